@@ -1,0 +1,59 @@
+/** Each folder of src/ may import only from those before it. */
+const LAYERS = ['types', 'helpers', 'services', 'reducers', 'components', 'screens'];
+const REACT = ['react', 'react-native', 'react-native-*', '@react-*'];
+const REDUX = ['react-redux', '@reduxjs/*'];
+const BARRED_PACKAGES = {
+  types: [...REACT, ...REDUX],
+  helpers: [...REACT, ...REDUX],
+  services: [...REACT, ...REDUX],
+};
+const TESTS = ['*.test.ts', '*.test.tsx'];
+
+const layerRules = LAYERS.slice(0, -1).map((layer, index) => ({
+  files: [`src/${layer}/**`],
+  excludedFiles: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            group: [
+              ...LAYERS.slice(index + 1).map(later => `**/${later}`),
+              ...(BARRED_PACKAGES[layer] ?? []),
+            ],
+            message: `src/${layer} may not depend on this. See docs/architecture.md.`,
+          },
+        ],
+      },
+    ],
+  },
+}));
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['build', '!.*.js'],
+  rules: { 'react/react-in-jsx-scope': 'off' },
+  overrides: [
+    ...layerRules,
+    {
+      files: ['src/**', 'App.tsx', 'bench/*.ts'],
+      excludedFiles: TESTS,
+      rules: {
+        '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+        '@typescript-eslint/no-explicit-any': 'error',
+        // Node and Chromium have these, so no test would notice that Hermes doesn't.
+        'no-restricted-properties': ['error', { property: 'toSorted' }, { property: 'at' }],
+      },
+    },
+    { files: ['src/services/engine/**'], rules: { 'no-bitwise': 'off' } },
+    {
+      files: ['*.mjs'],
+      parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+      env: { node: true, es2022: true },
+    },
+    { files: ['preview/**', 'browser-tests/**', 'bench/*.mjs'], env: { browser: true } },
+    { files: ['test/**'], env: { jest: true } },
+  ],
+};

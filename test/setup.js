@@ -1,0 +1,23 @@
+import { format } from 'node:util';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+const reanimated = require('react-native-reanimated');
+reanimated.setUpTests();
+// The drag list passes dependency lists, which Reanimated warns about on every render.
+reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
+
+let errors;
+
+beforeEach(() => {
+  errors = [];
+  console.error = (...args) => errors.push(format(...args));
+});
+
+afterEach(() => {
+  if (errors.length > 0) {
+    throw new Error(`The test logged errors:\n${errors.join('\n')}`);
+  }
+});
