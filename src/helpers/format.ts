@@ -1,0 +1,30 @@
+import type { Edition, Role, UnitCounts } from '../types';
+
+export const ROLE_NAMES: Record<Role, string> = { attacker: 'Attacker', defender: 'Defender' };
+
+/** Up to two decimals, without trailing zeros. */
+export function formatAmount(amount: number): string {
+  return String(Number(amount.toFixed(2)));
+}
+
+/** "1 unit", "1.5 rounds". */
+export function formatQuantity(amount: number, noun: string): string {
+  const number = formatAmount(amount);
+  return `${number} ${noun}${number === '1' ? '' : 's'}`;
+}
+
+/** Lowers a name's first letter, unless it starts with an abbreviation. */
+function inSentence(name: string): string {
+  return name.replace(/^[A-Z](?=[a-z])/, letter => letter.toLowerCase());
+}
+
+/** "2 infantry, 1 tank". */
+export function formatForce(edition: Edition, units: UnitCounts): string {
+  const parts = edition.unitTypes
+    .filter(({ id }) => units[id])
+    .map(
+      ({ id, name, pluralName }) =>
+        `${units[id]} ${inSentence(units[id] === 1 ? name : pluralName)}`,
+    );
+  return parts.join(', ') || 'No units';
+}

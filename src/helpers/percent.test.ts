@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { formatPercent, formatShares } from './percent';
+
+test.each([
+  [[0.5, 0.25, 0.25], 1, ['50.0%', '25.0%', '25.0%']],
+  [[1 / 3, 1 / 3, 1 / 3], 0, ['34%', '33%', '33%']],
+  [[0.9997, 0.0002, 0.0001], 1, ['>99.9%', '<0.1%', '<0.1%']],
+  [[0.9997, 0.0002, 0.0001], 2, ['99.97%', '0.02%', '0.01%']],
+  [[0.996, 0.004, 0], 0, ['>99%', '<1%', '0%']],
+  [[1 - 1e-8, 1e-8, 0], 1, ['100.0%', '0.0%', '0.0%']],
+])('%j with %i decimals reads %j', (chances, decimals, texts) => {
+  expect(formatShares(chances, decimals)).toEqual(texts);
+});
+
+test('three shares always add up to 100', () => {
+  const weight = fc.integer({ min: 100, max: 1000 });
+  fc.assert(
+    fc.property(
+      fc.tuple(weight, weight, weight),
+      fc.constantFrom(0, 1, 2),
+      ([a, b, c], decimals) => {
+        const texts = formatShares(
+          [a, b, c].map(part => part / (a + b + c)),
+          decimals,
+        );
+        expect(texts.reduce((total, text) => total + parseFloat(text), 0)).toBeCloseTo(100, 9);
+      },
+    ),
+    { seed: 1 },
+  );
+});
+
+test.each([
+  [0.12345, 2, '12.35%'],
+  [1e-6, 2, '<0.01%'],
+  [1, 0, '100%'],
+])('%d alone with %i decimals reads %s', (chance, decimals, text) => {
+  expect(formatPercent(chance, decimals)).toBe(text);
+});

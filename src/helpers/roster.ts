@@ -1,0 +1,97 @@
+import type {
+  BattleSetup,
+  BattleType,
+  Edition,
+  Role,
+  Roster,
+  Tech,
+  Unit,
+  UnitCounts,
+  UnitType,
+} from '../types';
+import { applyTechs } from './techs';
+
+export function opponentOf(role: Role): Role {
+  return role === 'attacker' ? 'defender' : 'attacker';
+}
+
+/** Whether the type takes hits in this battle. */
+export function isCombatant(unit: UnitType, battleType: BattleType, role: Role): boolean {
+  if (unit.domain === 'air') {
+    return (
+      battleType === 'land' || role === 'attacker' || !unit.special.includes('cannotDefendAtSea')
+    );
+  }
+  return unit.domain === battleType && !unit.special.includes('aa');
+}
+
+export function rosterOf(
+  edition: Edition,
+  techs: Tech[],
+  battleType: BattleType,
+  role: Role,
+): Roster {
+  const units = edition.unitTypes.map(type => applyTechs(type, techs));
+  const supportTrait = role === 'attacker' ? 'bombard' : 'aa';
+  return {
+    combatants: units.filter(unit => isCombatant(unit, battleType, role)),
+    support: units.filter(unit => battleType === 'land' && unit.special.includes(supportTrait)),
+  };
+}
+
+export function combatValue(unit: UnitType, role: Role): number {
+  return role === 'attacker' ? unit.attack : unit.defense;
+}
+
+export function countUnits(types: UnitType[], counts: UnitCounts): number {
+  return types.reduce((total, { id }) => total + (counts[id] ?? 0), 0);
+}
+
+/** How many `supportable` units the attacker's artillery can raise. */
+export function supportCapacity(units: Unit[], counts: UnitCounts): number {
+  return units.reduce((total, { id, supports }) => total + supports * (counts[id] ?? 0), 0);
+}
+
+/** Why the battle can't be fought yet, or null if it can. */
+export function missingForces(setup: BattleSetup, rosters: Record<Role, Roster>): string | null {
+  const attackers = countUnits(rosters.attacker.combatants, setup.attacker.units);
+  const defenders =
+    countUnits(rosters.defender.combatants, setup.defender.units) +
+    countUnits(rosters.defender.support, setup.defender.units);
+  if (attackers > 0) {
+    return defenders > 0 ? null : 'Add a defending unit.';
+  }
+  if (countUnits(rosters.attacker.support, setup.attacker.units) > 0) {
+    return 'Add an attacking unit. Ships can’t attack land alone.';
+  }
+  return defenders > 0 ? 'Add an attacking unit.' : 'Add a unit to each side.';
+}
+
+/** The ships that get to bombard: none without a landing, and the strongest first where it limits them. */
+export function bombardingShips(
+  edition: Edition,
+  attacker: Roster,
+  counts: UnitCounts,
+): UnitCounts {
+  const landing = countUnits(
+    attacker.combatants.filter(unit => unit.domain === 'land'),
+    counts,
+  );
+  let places = landing === 0 || edition.rules.bombardmentLimitedByLanding ? landing : Infinity;
+  const ships: UnitCounts = {};
+  [...attacker.support]
+    .sort((a, b) => b.attack - a.attack)
+    .forEach(({ id }) => {
+      const firing = Math.min(counts[id] ?? 0, places);
+      if (firing > 0) {
+        ships[id] = firing;
+        places -= firing;
+      }
+    });
+  return ships;
+}
+
+/** The counts of these types alone. */
+export function countsOf(types: UnitType[], counts: UnitCounts): UnitCounts {
+  return Object.fromEntries(types.filter(({ id }) => counts[id]).map(({ id }) => [id, counts[id]]));
+}

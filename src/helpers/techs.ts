@@ -1,0 +1,37 @@
+import type { CountryId, CountryTech, Edition, Tech, TechEffect, Unit, UnitType } from '../types';
+
+export function techsOf(edition: Edition, researched: CountryTech[], countryId: CountryId): Tech[] {
+  if (!edition.countries.some(({ id, canResearch }) => id === countryId && canResearch)) {
+    return [];
+  }
+  const entries = researched.filter(
+    entry => entry.editionId === edition.id && entry.countryId === countryId,
+  );
+  return edition.techs.filter(tech => entries.some(entry => entry.techIds.includes(tech.id)));
+}
+
+const EFFECTS: Record<TechEffect['effect'], (unit: Unit, value: number) => Partial<Unit>> = {
+  attackBonus: (unit, value) => ({ attack: unit.attack + value }),
+  defenseBonus: (unit, value) => ({ defense: unit.defense + value }),
+  costReduction: (unit, value) => ({ cost: unit.cost - value }),
+  diceRoll: (_, value) => ({ attackDice: value }),
+  artillerySupport: (_, value) => ({ supports: value }),
+  aaImmune: unit => ({ special: [...unit.special, 'aaImmune'] }),
+  bombard: unit => ({ special: [...unit.special, 'bombard'] }),
+};
+
+export function applyTechs(type: UnitType, techs: Tech[]): Unit {
+  const unit: Unit = Object.assign(
+    {
+      printedCost: type.cost,
+      attackDice: 1,
+      supports: type.special.includes('artillerySupport') ? 1 : 0,
+    },
+    type,
+  );
+  techs
+    .flatMap((tech): TechEffect[] => [tech, ...(tech.also ?? [])])
+    .filter(({ targets }) => targets.includes(type.id))
+    .forEach(({ effect, value }) => Object.assign(unit, EFFECTS[effect](unit, value)));
+  return unit;
+}

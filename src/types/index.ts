@@ -1,0 +1,4 @@
+export * from './battle';
+export * from './edition';
+export * from './result';
+export * from './settings';
