@@ -1,0 +1,39 @@
+import type { BattleSetup, CountryTech, EditionId, Settings } from '../../types';
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+/** Everything that the app stores, by key. */
+export type StoredValues = { settings: Settings } & Record<`setup:${EditionId}`, BattleSetup> &
+  Record<`techs:${EditionId}`, CountryTech[]>;
+
+export type StorageKey = keyof StoredValues;
+
+/** A usable value made from whatever was stored, and whether any of that had to be replaced. */
+export interface Validated<T> {
+  value: T;
+  isRepaired: boolean;
+}
+
+export function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function isOneOf<T>(options: readonly T[], value: unknown): value is T {
+  return options.includes(value as T);
+}
+
+export function isIdOf<T>(items: { id: T }[], value: unknown): value is T {
+  return items.some(({ id }) => id === value);
+}
+
+export function isDistinct(values: unknown[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+export function fieldsOf(value: unknown): Record<string, unknown> {
+  return isRecord(value) ? value : {};
+}
