@@ -1,0 +1,40 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Battle Odds</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      #root {
+        display: flex;
+      }
+      /* Or the browser takes a drag for a scroll. */
+      [data-testid^='grip-'] {
+        touch-action: none;
+      }
+      /* A browser has no font scale, so stack the two sides when their words no longer fit. */
+      [data-testid^='column-'] {
+        min-width: min-content;
+      }
+      /* The navigator's web back button is smaller than a phone's own. */
+      [aria-label$=', back'] {
+        min-width: 44px;
+        min-height: 44px;
+        margin: 0 4px;
+        justify-content: center;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./main.js"></script>
+  </body>
+</html>

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../helpers/theme';
+import { Label } from './Label';
+import { useTheme } from './themed';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './Touchable';
+
+interface Props extends TouchableProps {
+  variant?: 'primary' | 'secondary' | 'header';
+}
+
+export function Button({ variant = 'secondary', style, ...props }: Props): ReactElement {
+  const theme = useTheme();
+  const { backgroundColor, color } = {
+    primary: { backgroundColor: theme.signal, color: theme.onSignal },
+    secondary: { backgroundColor: theme.panel, color: theme.ink },
+    header: { backgroundColor: undefined, color: theme.onBand },
+  }[variant];
+  const isInHeader = variant === 'header';
+  return (
+    <Touchable
+      style={[
+        styles.button,
+        !isInHeader && styles.tall,
+        variant === 'primary' && styles.wide,
+        { backgroundColor },
+        style,
+      ]}
+      {...props}
+    >
+      {/* The platform's header doesn't grow with the text. */}
+      <Label
+        variant="strong"
+        color={color}
+        style={styles.text}
+        maxFontSizeMultiplier={isInHeader ? 1.4 : undefined}
+      >
+        {props.label}
+      </Label>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: SPACE.l },
+  tall: { minHeight: 48, paddingVertical: SPACE.xs },
+  wide: { flexGrow: 1 },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { techsOf } from '../helpers/techs';
+import { SPACE } from '../helpers/theme';
+import { useAppDispatch, useAppSelector } from '../reducers/hooks';
+import { selectEdition } from '../reducers/settings';
+import { selectResearch, techToggled } from '../reducers/techs';
+import type { Country } from '../types';
+import { Label } from './Label';
+import { LinkRow, SwitchRow } from './Row';
+import { themed } from './themed';
+
+export function CountryTechs({ country }: { country: Country }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const edition = useAppSelector(selectEdition);
+  const researched = techsOf(edition, useAppSelector(selectResearch), country.id);
+  const [isOpen, setOpen] = useState(false);
+
+  if (!country.canResearch) {
+    return (
+      <View style={styles.barred}>
+        <Label variant="strong">{country.name}</Label>
+        <Label variant="small" muted>
+          Can’t research
+        </Label>
+      </View>
+    );
+  }
+  return (
+    <View>
+      <LinkRow
+        title={country.name}
+        detail={researched.map(({ name }) => name).join(', ') || 'No technologies'}
+        icon={isOpen ? 'up' : 'down'}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen && (
+        <View style={styles.techs}>
+          {edition.techs.map(tech => (
+            <SwitchRow
+              key={tech.id}
+              title={tech.name}
+              detail={tech.summary}
+              isOn={researched.includes(tech)}
+              onPress={() =>
+                dispatch(
+                  techToggled({ editionId: edition.id, countryId: country.id, techId: tech.id }),
+                )
+              }
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed(theme =>
+  StyleSheet.create({
+    barred: { paddingVertical: SPACE.s },
+    techs: { paddingHorizontal: SPACE.m, backgroundColor: theme.panel },
+  }),
+);

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatQuantity, ROLE_NAMES } from '../../helpers/format';
+import { opponentOf } from '../../helpers/roster';
+import { SPACE } from '../../helpers/theme';
+import { selectCountryName, selectUnitTotal } from '../../reducers/battleSelectors';
+import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import { selectEdition } from '../../reducers/settings';
+import { countriesSwapped, countryChosen, selectCountryId } from '../../reducers/setups';
+import type { Role } from '../../types';
+import { Button } from '../Button';
+import { Choices } from '../Choices';
+import { Dialog } from '../Dialog';
+import { Icon } from '../Icon';
+import { Label } from '../Label';
+import { SideBand } from '../SideBand';
+import { useTheme } from '../themed';
+import { Touchable } from '../Touchable';
+
+function UnitTotal({ role }: { role: Role }): ReactElement {
+  const total = useAppSelector(state => selectUnitTotal(state, role));
+  return <SideBand role={role} detail={formatQuantity(total, 'unit')} />;
+}
+
+function CountryPicker({ role, onClose }: { role: Role; onClose: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { id: editionId, countries } = useAppSelector(selectEdition);
+  const chosen = useAppSelector(state => selectCountryId(state, role));
+  const taken = useAppSelector(state => selectCountryId(state, opponentOf(role)));
+  const title = `${ROLE_NAMES[role]} country`;
+  return (
+    <Dialog title={title} onCancel={onClose}>
+      <Choices
+        label={title}
+        columns={2}
+        choices={countries
+          .filter(({ id }) => id !== taken)
+          .map(({ id, name }) => ({ value: id, label: name }))}
+        value={chosen}
+        onChoose={countryId => {
+          dispatch(countryChosen({ editionId, role, countryId }));
+          onClose();
+        }}
+      />
+      <Button
+        label="Swap the two countries"
+        onPress={() => {
+          dispatch(countriesSwapped({ editionId }));
+          onClose();
+        }}
+      />
+    </Dialog>
+  );
+}
+
+export function SideHeader({ role }: { role: Role }): ReactElement {
+  const colors = useTheme()[role];
+  const country = useAppSelector(state => selectCountryName(state, role));
+  const [isPicking, setPicking] = useState(false);
+  return (
+    <View testID={`${role}-header`}>
+      <UnitTotal role={role} />
+      <Touchable
+        label={`${ROLE_NAMES[role]} country: ${country}`}
+        onPress={() => setPicking(true)}
+        style={[styles.country, { backgroundColor: colors.tint }]}
+      >
+        <Label variant="title" color={colors.ink} style={styles.name} maxFontSizeMultiplier={2}>
+          {country}
+        </Label>
+        <Icon name="down" color={colors.ink} />
+      </Touchable>
+      {isPicking && <CountryPicker role={role} onClose={() => setPicking(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  country: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.s },
+  name: { flex: 1 },
+});

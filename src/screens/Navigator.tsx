@@ -1,0 +1,96 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { Button } from '../components/Button';
+import { THEMES, TYPE } from '../helpers/theme';
+import type { Theme } from '../helpers/theme';
+import { useAppSelector } from '../reducers/hooks';
+import { selectEdition, selectIsLoaded, selectSettings } from '../reducers/settings';
+import { BattleSetupScreen } from './BattleSetupScreen';
+import { EditionPickerScreen } from './EditionPickerScreen';
+import { LossOrderScreen } from './LossOrderScreen';
+import { ResultsScreen } from './ResultsScreen';
+import type { Routes } from './routes';
+import { SettingsScreen } from './SettingsScreen';
+import { TechnologyScreen } from './TechnologyScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function navigationTheme(
+  base: NavigationTheme,
+  { ground, header, onBand }: Theme,
+): NavigationTheme {
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      background: ground,
+      card: header,
+      border: header,
+      text: onBand,
+      primary: onBand,
+    },
+  };
+}
+
+const LIGHT = navigationTheme(DefaultTheme, THEMES.light);
+const DARK = navigationTheme(DarkTheme, THEMES.dark);
+
+function headerButton(label: string, onPress: () => void): () => ReactElement {
+  return () => <Button variant="header" label={label} onPress={onPress} />;
+}
+
+export function Navigator(): ReactElement | null {
+  const isDark = useColorScheme() === 'dark';
+  const isLoaded = useAppSelector(selectIsLoaded);
+  const onboarded = useAppSelector(state => selectSettings(state).onboarded);
+  const edition = useAppSelector(selectEdition);
+  if (!isLoaded) {
+    return null;
+  }
+  return (
+    <NavigationContainer theme={isDark ? DARK : LIGHT}>
+      <Stack.Navigator
+        initialRouteName={onboarded ? 'BattleSetup' : 'EditionPicker'}
+        screenOptions={{
+          statusBarStyle: 'light',
+          headerTitleStyle: TYPE.title,
+          headerShadowVisible: false,
+          headerBackButtonDisplayMode: 'minimal',
+        }}
+      >
+        <Stack.Screen
+          name="EditionPicker"
+          component={EditionPickerScreen}
+          options={{ title: 'Battle Odds' }}
+        />
+        <Stack.Screen
+          name="BattleSetup"
+          component={BattleSetupScreen}
+          options={({ navigation }) => ({
+            title: edition.name,
+            headerRight: headerButton('Settings', () => navigation.navigate('Settings')),
+          })}
+        />
+        <Stack.Screen
+          name="LossOrder"
+          component={LossOrderScreen}
+          options={({ navigation }) => ({
+            title: 'Loss order',
+            presentation: 'modal',
+            // Dragging a row down must not pull the sheet shut.
+            gestureEnabled: false,
+            headerBackVisible: false,
+            headerLeft: () => null,
+            headerRight: headerButton('Cancel', () => navigation.goBack()),
+          })}
+        />
+        <Stack.Screen name="Technology" component={TechnologyScreen} />
+        <Stack.Screen name="Results" component={ResultsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

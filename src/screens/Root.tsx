@@ -1,0 +1,33 @@
+import type { Store } from '@reduxjs/toolkit';
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { appBackgrounded, appStarted } from '../reducers/appEvents';
+import type { RootState } from '../reducers/store';
+import { Navigator } from './Navigator';
+
+/** The whole app around a given store. */
+export function Root({ store }: { store: Store<RootState> }): ReactElement {
+  useEffect(() => {
+    store.dispatch(appStarted());
+    const subscription = AppState.addEventListener('change', state => {
+      if (state !== 'active') {
+        store.dispatch(appBackgrounded());
+      }
+    });
+    return () => subscription.remove();
+  }, [store]);
+
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView role="main">
+        <SafeAreaProvider>
+          <Navigator />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}
