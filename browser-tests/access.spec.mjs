@@ -1,0 +1,101 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './player.mjs';
+
+/** Visits the six screens and the dialogs, with realistic content, and calls `check` on each. */
+async function tour(player, check) {
+  await player.page.goto('/');
+  await player.button('Classic').waitFor();
+  await check('edition-picker');
+  await player.button('50th Anniversary').click();
+  await check('empty-setup');
+  await player.button('Technologies applied').click();
+  await player.button(/^Germany/).click();
+  await player.control('switch', 'Heavy Bombers').click();
+  await check('technology');
+  await player.button('Reset all').click();
+  await check('reset-dialog');
+  await player.button('Cancel').click();
+  await player.back();
+  await player.enter(
+    { Infantry: 6, Artillery: 2, Tank: 3, Fighter: 2, Bomber: 1, Battleship: 1 },
+    { Infantry: 9, Fighter: 2, 'AA gun': 1, Tank: 150 },
+  );
+  await player.button('Attacker loss order').click();
+  await player.button('Move Artillery up').click();
+  await check('loss-order');
+  await player.button('Save').click();
+  await player.button('Max rounds').click();
+  await check('rounds-dialog');
+  await player.choose('3');
+  await check('land-setup');
+  await player.calculate();
+  await check('results');
+  await player.back();
+  await player.choose('Sea');
+  await check('sea-setup');
+  await player.button('Defender country').click();
+  await check('country-dialog');
+  await player.button('Cancel').click();
+  await player.button('Settings').click();
+  await check('settings');
+}
+
+/** Runs in the page. Bars may be narrow. */
+function smallTargets() {
+  return [...document.querySelectorAll('a, button, input, [role=radio], [role=switch]')]
+    .filter(control => control.checkVisibility() && !control.closest('[aria-label$=outcomes]'))
+    .filter(({ offsetWidth, offsetHeight }) => offsetWidth < 44 || offsetHeight < 44)
+    .map(control => control.ariaLabel);
+}
+
+/** Runs in the page. Enlarges all text but the header's, which a phone's own header lays out. */
+function clippedText(scale) {
+  const texts = [...document.querySelectorAll('[data-testid=screen] *, [role=dialog] *')].filter(
+    element =>
+      element.checkVisibility() &&
+      (element.matches('input') ||
+        [...element.childNodes].some(node => node.nodeType === Node.TEXT_NODE)),
+  );
+  const sizes = texts.map(element => parseFloat(getComputedStyle(element).fontSize));
+  texts.forEach((element, index) => {
+    element.dataset.size ??= sizes[index];
+    element.style.fontSize = `${element.dataset.size * scale}px`;
+  });
+  return texts
+    .filter(element => !element.closest('[aria-label$=outcomes]'))
+    .filter(element => {
+      const { left, right } = element.getBoundingClientRect();
+      return left < 0 || right > window.innerWidth || element.scrollWidth > element.clientWidth + 1;
+    })
+    .map(element => element.textContent || element.ariaLabel);
+}
+
+for (const [colorScheme, width, height, textScale] of [
+  ['light', 390, 844, 1],
+  ['dark', 390, 844, 1],
+  ['light', 320, 568, 1],
+  ['dark', 320, 568, 1],
+  ['light', 320, 568, 2],
+]) {
+  test(`every screen is accessible: ${colorScheme}, ${width} wide, text at ${textScale}x`, async ({
+    player,
+    page,
+  }, info) => {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await tour(player, async screen => {
+      expect.soft(await page.evaluate(clippedText, textScale), `clipped on ${screen}`).toEqual([]);
+      expect.soft(await page.evaluate(smallTargets), `too small on ${screen}`).toEqual([]);
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect
+        .soft(
+          violations.flatMap(({ id, nodes }) =>
+            nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+          ),
+          `axe on ${screen}`,
+        )
+        .toEqual([]);
+      await page.screenshot({ path: info.outputPath(`${screen}.png`) });
+    });
+  });
+}
