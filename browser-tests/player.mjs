@@ -91,7 +91,9 @@ export class Player {
     await this.button(edition).click();
   }
 
-  /** Runs a request on the app's IndexedDB store, where AsyncStorage keeps its values on the web. */
+  /**
+   * Runs a request on the app's IndexedDB store, where AsyncStorage keeps its values on the web.
+   */
   storage(method, ...args) {
     return this.page.evaluate(
       ([name, values]) =>

@@ -61,8 +61,12 @@ test('a slow battle is warned of, shows that it is busy, and can be cancelled', 
 });
 
 test('a battle that is too large says so, and its setup is kept', async ({ player, page }) => {
-  await player.research('USSR', 'Radar');
-  await player.enter({ ...HUGE, Fighter: 99, Bomber: 99 }, { ...HUGE, Fighter: 99, 'AA gun': 1 });
+  await player.changeEdition('Classic');
+  await player.choose('Sea');
+  const fleet = { Transport: 99, Submarine: 99, Carrier: 99, Battleship: 99, Fighter: 99 };
+  await player.enter({ ...fleet, Bomber: 99 }, fleet);
+  await player.reorder('Attacker', 'Fighter up', 'Fighter up', 'Bomber up', 'Bomber up');
+  await player.reorder('Defender', 'Fighter up', 'Fighter up');
   await player.button('Calculate').click();
   await expect(page.getByRole('alert')).toContainText('too many possible outcomes');
   await player.button('Back to the setup').click();

@@ -6,7 +6,10 @@ import { MAX_CONTENT_WIDTH, SPACE } from '../helpers/theme';
 import { StorageNotice } from './StorageNotice';
 import { themed } from './themed';
 
-/** The frame under the header: clear of the phone's edges, with an optional footer that stays in reach. */
+/**
+ * The frame under the header: clear of the phone's edges, with an optional footer that stays in
+ * reach.
+ */
 export function Screen({
   footer,
   children,

@@ -6,7 +6,9 @@ import type { Role } from '../types';
 import { Heading, Label } from './Label';
 import { useTheme } from './themed';
 
-/** A pennant for the attacker and a square flag for the defender, so that colour isn't the only cue. */
+/**
+ * A pennant for the attacker and a square flag for the defender, so that colour isn't the only cue.
+ */
 export function Flag({ role, color }: { role: Role; color: string }): ReactElement {
   return (
     <View

@@ -6,7 +6,9 @@ export function isAlwaysLast(unit: UnitType): boolean {
   return unit.special.includes('defenseless');
 }
 
-/** Every type that can be lost in this battle: the saved ones first, then the rest, cheapest first. */
+/**
+ * Every type that can be lost in this battle: the saved ones first, then the rest, cheapest first.
+ */
 function fullLossOrder(
   edition: Edition,
   battleType: BattleType,

@@ -2,7 +2,10 @@ import type { Outcome } from '../types';
 
 const TIE = 1e-9;
 
-/** The index of the likeliest outcome from `start` on (the later one on a tie), or -1 if there is none. */
+/**
+ * The index of the likeliest outcome from `start` on (the later one on a tie), or -1 if there is
+ * none.
+ */
 export function likeliestIndex(outcomes: Outcome[], start: number = 0): number {
   let best = -1;
   let highest = 0;

@@ -67,7 +67,10 @@ export function missingForces(setup: BattleSetup, rosters: Record<Role, Roster>)
   return defenders > 0 ? 'Add an attacking unit.' : 'Add a unit to each side.';
 }
 
-/** The ships that get to bombard: none without a landing, and the strongest first where it limits them. */
+/**
+ * The ships that get to bombard: none without a landing, and the strongest first where it limits
+ * them.
+ */
 export function bombardingShips(
   edition: Edition,
   attacker: Roster,

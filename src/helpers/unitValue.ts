@@ -1,7 +1,9 @@
 import type { Role, Unit } from '../types';
 import { combatValue } from './roster';
 
-/** What a unit hits on: "3", "4×2" for several dice, or "1–2" when only some infantry have support. */
+/**
+ * What a unit hits on: "3", "4×2" for several dice, or "1–2" when only some infantry have support.
+ */
 export function formatUnitValue(
   unit: Unit,
   role: Role,

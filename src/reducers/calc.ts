@@ -5,7 +5,9 @@ import type { RootState } from './store';
 
 export interface CalcState {
   status: 'idle' | 'running' | 'done' | 'cancelled' | 'failed';
-  /** What the player sees while it runs: nothing yet, the busy indicator, or the offer to give up. */
+  /**
+   * What the player sees while it runs: nothing yet, the busy indicator, or the offer to give up.
+   */
   wait: 'brief' | 'busy' | 'overdue';
   result: Result | null;
   elapsedMs: number;

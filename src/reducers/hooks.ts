@@ -1,5 +1,4 @@
 import { useDispatch, useSelector } from 'react-redux';
-
 import type { AppDispatch, RootState } from './store';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

@@ -27,7 +27,9 @@ export function listenForPersistence(
   storage: KeyValueStorage,
 ): void {
   const writer = createWriter(storage);
-  /** Keys that may hold something the app hasn't seen. Only a change by the player writes over one. */
+  /**
+   * Keys that may hold something the app hasn't seen. Only a change by the player writes over one.
+   */
   const unread = new Set(STORAGE_KEYS);
 
   async function flush(dispatch: AppDispatch): Promise<void> {

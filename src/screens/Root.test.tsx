@@ -4,10 +4,8 @@ import stored from '../../test/fixtures/stored-format-1.json';
 import { memoryStorage } from '../../test/memoryStorage';
 import { slowEngine } from '../../test/slowEngine';
 import * as steppers from '../components/setup/CountStepper';
-
 import { selectSetup } from '../reducers/setups';
 import { createStore } from '../reducers/store';
-
 import { Root } from './Root';
 
 const press = name => fireEvent.press(screen.getByRole('button', { name }));

@@ -1,5 +1,7 @@
-/** Long enough not to waste the frame that each pause waits for, short enough for Cancel to answer. */
-const SLICE_MS = 20;
+/**
+ * Long enough not to waste the frame that each pause waits for, short enough for Cancel to answer.
+ */
+const SLICE_MS = 25;
 
 /** Runs steps until the slice's time is used or they are finished. */
 export function runSlice<T>(steps: Iterator<void, T>): IteratorResult<void, T> {
@@ -11,7 +13,9 @@ export function runSlice<T>(steps: Iterator<void, T>): IteratorResult<void, T> {
   return step;
 }
 
-/** Runs steps to their result, letting touches and timers in between. Resolves to null if cancelled. */
+/**
+ * Runs steps to their result, letting touches and timers in between. Resolves to null if cancelled.
+ */
 export async function runInSlices<T>(
   steps: Iterator<void, T>,
   signal: { aborted: boolean },

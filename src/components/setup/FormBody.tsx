@@ -6,7 +6,10 @@ import { SPACE } from '../../helpers/theme';
 import { ScrollBody } from '../Screen';
 import { TypingContext } from './typing';
 
-/** A scrolling body that keeps the field being typed in, and its message, in view as the keyboard takes room. */
+/**
+ * A scrolling body that keeps the field being typed in, and its message, in view as the keyboard
+ * takes room.
+ */
 export function FormBody({ children }: { children: ReactNode }): ReactElement {
   const typing = useContext(TypingContext);
   const frame = useRef<ViewInstance>(null);

@@ -15,11 +15,14 @@ export interface Budget {
 const DROPPABLE = 0.9 * ACCURACY;
 /** More than the chances that one step can skip before it accounts for them. */
 const FIRST_DROP_SHARES = 10_000;
-/** How fast the cutoff falls as drops add up, so that the allowance lasts through a battle of any size. */
+/**
+ * How fast the cutoff falls as drops add up, so that the allowance lasts through a battle of any
+ * size.
+ */
 const SHARES_PER_CUTOFF = 2;
 
 /** Leaves room under 256 MB for garbage and for the app around the engine. */
-const MAX_BYTES = 128 * 2 ** 20;
+const MAX_BYTES = 112 * 2 ** 20;
 /** One or two milliseconds on Hermes. */
 export const WORK_PER_STEP = 30_000;
 

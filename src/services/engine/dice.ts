@@ -53,7 +53,10 @@ function knownVolley(force: Force, classes: number): Volley | undefined {
   return (force.holds | force.firstLost) & classes ? force.volleys?.[classes] : NO_VOLLEY;
 }
 
-/** Each volley is that of the next smaller force with a die or two more, so a whole line costs little. */
+/**
+ * Each volley is that of the next smaller force with a die or two more, so a whole line costs
+ * little.
+ */
 function buildVolleys(army: Army, force: Force, classes: number): Volley {
   const missing: Force[] = [];
   let volley: Volley | undefined;

@@ -1,6 +1,6 @@
 import { drop, WORK_PER_STEP } from './budget';
 import type { Army, Force } from './force';
-import { createLosses, gatherLosses } from './losses';
+import { clearLosses, createLosses, gatherLosses } from './losses';
 import type { Losses } from './losses';
 import { rowOf } from './table';
 import type { Table } from './table';
@@ -61,15 +61,13 @@ export function advanceExchange(table: Table, exchange: Exchange): void {
   const { cutoff } = budget;
   const { first } = defender;
   const workPerRow = 5 + defender.length;
+
   let skipped = 0;
   let held: Float64Array | null = null;
   let heldChance = 0;
   let force = attacker.first;
-  for (
-    ;
-    force !== null && (budget.work += workPerRow) < WORK_PER_STEP + workPerRow;
-    force = force.nextShare
-  ) {
+  for (; force !== null && budget.work < WORK_PER_STEP; force = force.nextShare) {
+    budget.work += workPerRow;
     const chance = weight * force.share;
     force.share = 0;
     if (chance < cutoff) {
@@ -97,16 +95,8 @@ export function advanceExchange(table: Table, exchange: Exchange): void {
   }
   attacker.first = force;
   if (force === null) {
-    for (let left = first; left !== null; left = left.nextShare) {
-      left.share = 0;
-    }
-    defender.first = null;
-    attacker.isGathered = defender.isGathered = false;
-    attacker.submarineHits =
-      defender.submarineHits =
-      attacker.length =
-      defender.length =
-      exchange.weight =
-        0;
+    clearLosses(attacker);
+    clearLosses(defender);
+    exchange.weight = 0;
   }
 }

@@ -14,7 +14,10 @@ export interface Fire {
   any: Volley;
 }
 
-/** The shooter's classes whose hits may have to pass over a unit. All others act as hits of any kind. */
+/**
+ * The shooter's classes whose hits may have to pass over a unit. All others act as hits of any
+ * kind.
+ */
 export function restrictedClasses(shooter: Force, target: Force): number {
   return (
     (shooter.submarineDice > target.hitsBeforeAircraft ? SUBMARINES : 0) |
@@ -22,7 +25,10 @@ export function restrictedClasses(shooter: Force, target: Force): number {
   );
 }
 
-/** Sets `fire` to that of the shooter's units of these classes. Returns the chance that it does no harm. */
+/**
+ * Sets `fire` to that of the shooter's units of these classes. Returns the chance that it does no
+ * harm.
+ */
 export function aim(
   fire: Fire,
   army: Army,

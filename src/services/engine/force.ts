@@ -24,7 +24,10 @@ export interface Force {
   share: number;
   nextShare: Force | null;
 
-  /** The next smaller force, once known: this one without its sunk submarines, or else after one hit of any kind. */
+  /**
+   * The next smaller force, once known: this one without its sunk submarines, or else after one hit
+   * of any kind.
+   */
   next: Force | null;
   /** The class of what the next smaller force lacks. */
   firstLost: number;
@@ -51,7 +54,11 @@ export interface Force {
   nextOfRank: Force | null;
   /** An attacking force's rows in the table, by rounds fought. */
   rows: (Row | undefined)[];
-  /** Caches: volleys by set of classes, the dice that it has over `next`, and what restricted hits leave. */
+  isQueued: boolean;
+  /**
+   * Caches: volleys by set of classes, the dice that it has over `next`, and what restricted hits
+   * leave.
+   */
   volleys: (Volley | undefined)[] | null;
   extraDice: Dice | null;
   afterRestricted: (Force | undefined)[][] | null;
@@ -137,6 +144,7 @@ function createForce(army: Army, key: number, counts: Uint8Array, sunkSubmarines
     hitsBeforeSubmarines,
     nextOfRank: null,
     rows: [],
+    isQueued: false,
     volleys: null,
     extraDice: null,
     afterRestricted: null,

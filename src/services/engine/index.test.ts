@@ -108,7 +108,16 @@ describe('an invalid setup', () => {
 });
 
 test('a battle that would not fit in memory is stopped', () => {
-  const units = { infantry: 99, artillery: 99, tank: 99, fighter: 99, bomber: 99, aaGun: 1 };
-  const defender = { units, techs: ['radar'] };
-  expect(() => solve(units, units, { edition: 'anniv50', defender })).toThrow(BattleTooLargeError);
+  const units = {
+    transport: 99,
+    submarine: 99,
+    carrier: 99,
+    battleship: 99,
+    fighter: 99,
+    bomber: 99,
+  };
+  const side = { units, lossOrder: ['fighter', 'bomber'] };
+  expect(() =>
+    solve(units, units, { edition: 'classic', type: 'sea', attacker: side, defender: side }),
+  ).toThrow(BattleTooLargeError);
 });

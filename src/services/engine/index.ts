@@ -1,10 +1,8 @@
-import { likeliestIndex } from '../../helpers/outcomes';
 import type { BattleSetup, CountryTech, Result } from '../../types';
 import { compileBattle } from './battle';
 import { stepIsOver } from './budget';
 import { playOpening } from './opening';
-import { recordSurvivor, summarise } from './survivors';
-import type { Survivors } from './survivors';
+import { createSurvivors, recordSurvivor, summarise } from './survivors';
 import { sweep } from './sweep';
 
 export { BattleTooLargeError, InvalidSetupError } from './errors';
@@ -12,12 +10,12 @@ export { BattleTooLargeError, InvalidSetupError } from './errors';
 /** Works a battle out in short steps. Stop calling `next` to cancel. */
 export function* battleSteps(setup: BattleSetup, techs: CountryTech[]): Generator<void, Result> {
   const battle = compileBattle(setup, techs);
-  const attackerSurvivors: Survivors = [];
-  const defenderSurvivors: Survivors = [];
+  const attackerSurvivors = createSurvivors(battle.attacker);
+  const defenderSurvivors = createSurvivors(battle.defender);
   yield* playOpening(battle);
   yield* sweep(battle, attackerSurvivors);
   for (const force of battle.defender.forces.values()) {
-    recordSurvivor(defenderSurvivors, battle.defender, force);
+    recordSurvivor(defenderSurvivors, force);
     if (stepIsOver(battle.budget)) {
       yield;
     }
@@ -26,8 +24,8 @@ export function* battleSteps(setup: BattleSetup, techs: CountryTech[]): Generato
   const { endings } = battle;
   // Just under 1 by what was dropped. Dividing by it makes each list add up.
   const total = Object.values(endings).reduce((sum, chance) => sum + chance);
-  const attacker = yield* summarise(attackerSurvivors, battle.attacker, total);
-  const defender = yield* summarise(defenderSurvivors, battle.defender, total);
+  const attacker = yield* summarise(attackerSurvivors, total);
+  const defender = yield* summarise(defenderSurvivors, total);
   return {
     pAttacker: (endings.capture + endings.winWithoutCapture) / total,
     pDefender: (endings.defenderWins + endings.retreat) / total,
@@ -38,10 +36,7 @@ export function* battleSteps(setup: BattleSetup, techs: CountryTech[]): Generato
     pStalemate: endings.stalemate / total,
     attackerOutcomes: attacker.outcomes,
     defenderOutcomes: defender.outcomes,
-    mostLikely: {
-      attacker: attacker.outcomes[likeliestIndex(attacker.outcomes)],
-      defender: defender.outcomes[likeliestIndex(defender.outcomes)],
-    },
+    mostLikely: { attacker: attacker.mostLikely, defender: defender.mostLikely },
     expectedRounds: battle.expectedRounds,
     expectedAaLosses: battle.expectedAaLosses,
     ipcLossAttacker: attacker.ipcLoss,

@@ -90,3 +90,13 @@ export function gatherLosses(losses: Losses, weight: number): boolean {
   losses.submarineHits = submarineHits;
   return (losses.isGathered = submarineHits === submarineEnd);
 }
+
+/** Makes ready for the next fire. */
+export function clearLosses(losses: Losses): void {
+  for (let force = losses.first; force !== null; force = force.nextShare) {
+    force.share = 0;
+  }
+  losses.first = null;
+  losses.length = losses.submarineHits = 0;
+  losses.isGathered = false;
+}

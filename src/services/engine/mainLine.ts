@@ -47,7 +47,10 @@ export function tabulate(line: MainLine, force: Force): Volley {
   return (line.volleys[force.id] = volley);
 }
 
-/** Adds to a row what the volley leaves of main-line force `id`. The weight may be negative (see `Relay`). */
+/**
+ * Adds to a row what the volley leaves of main-line force `id`. The weight may be negative (see
+ * `Relay`).
+ */
 export function hitMainLine(
   chances: Float64Array,
   id: number,

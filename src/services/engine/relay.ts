@@ -1,6 +1,5 @@
 import { arrayBytes, drop, release, reserve } from './budget';
 import type { Budget } from './budget';
-
 import type { MainLine } from './mainLine';
 import { addAndRoll, addSpread, emptySpread, roll, trim, widen } from './spread';
 import type { Dice, Spread } from './spread';
@@ -37,7 +36,10 @@ function boundFor(relay: Relay, size: number, { last, army }: MainLine): Spread 
   return spread;
 }
 
-/** Takes out the chances that have reached their force. All of that force's dice are still owed on them. */
+/**
+ * Takes out the chances that have reached their force. All of that force's dice are still owed on
+ * them.
+ */
 export function takeArrivals(relay: Relay, size: number, budget: Budget): Spread | null {
   const spread = relay.bound[size];
   if (spread) {

@@ -2,14 +2,12 @@ import type { Battle } from './battle';
 import { drop } from './budget';
 import { volleyOf } from './dice';
 import { endingOf, transportsAreDoomed } from './ending';
-
 import { aim, restrictedClasses } from './fire';
 import { canBeStruck, playFirstStrike, strikesFirst } from './firstStrike';
 import { without } from './force';
 import type { Force } from './force';
 import { EVERYTHING, HAS_DEFENSELESS, SUBMARINES } from './line';
 import type { Segment } from './line';
-
 import { rowOf } from './table';
 import { NO_VOLLEY, withDice } from './volley';
 
@@ -67,9 +65,9 @@ export function isPlainRound(turn: Turn, defender: Force): boolean {
 }
 
 /**
- * Plays any round, leaving its main fire in the battle's exchange. `ready` is the chance of starting it with
- * this pair, and `struck` that of reaching the pair through a first strike. Without the latter,
- * the pair must be one that `settle` has turned down.
+ * Plays any round, leaving its main fire in the battle's exchange. `ready` is the chance of
+ * starting it with this pair, and `struck` that of reaching the pair through a first strike.
+ * Without the latter, the pair must be one that `settle` has turned down.
  *
  * Each step also adds its no-loss case to the pair's own entry. Where that is the entry being
  * played, it is never read again, so the case is counted here instead.

@@ -29,7 +29,9 @@ export interface Scan extends Turn {
 
 /** Rough cost of deciding how a pair's round goes, in inner-loop steps. */
 const ROUND_WORK = 100;
-/** Skipping a whole exchange saves far more than skipping one term, so it is worth a larger drop. */
+/**
+ * Skipping a whole exchange saves far more than skipping one term, so it is worth a larger drop.
+ */
 const EXCHANGE_CUTOFFS = 50;
 
 /** What the relay brings, and the last round's plain fights in which the attacker wasn't hit. */
@@ -38,8 +40,8 @@ function owedTo(
   attacker: Force,
   { relay, plainRounds }: Row,
 ): Float64Array {
-  const owed = ((relay && takeArrivals(relay, attacker.size, budget)) ?? emptySpread(mainLine.last))
-    .p;
+  const arrivals = relay && takeArrivals(relay, attacker.size, budget);
+  const owed = arrivals ? arrivals.p : new Float64Array(mainLine.last + 1);
   if (plainRounds) {
     const defenseMisses = mainLine.exactly[0];
     for (let id = plainRounds.lo; id < plainRounds.hi; id++) {
@@ -66,7 +68,10 @@ export function startScan(battle: Battle, attacker: Force, rounds: number, row: 
   };
 }
 
-/** Notes a plain round for the relay. Returns the chance that it leads back into this row, with the volley owed. */
+/**
+ * Notes a plain round for the relay. Returns the chance that it leads back into this row, with the
+ * volley owed.
+ */
 function playPlainRound(scan: Scan, defender: Force, chance: number): number {
   const { battle, plainRounds } = scan;
   const { mainLine } = battle;

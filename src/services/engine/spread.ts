@@ -6,7 +6,9 @@ export interface Spread {
   last: number;
 }
 
-/** The chance of each die to hit. A negative one takes such a die away, and comes after the others. */
+/**
+ * The chance of each die to hit. A negative one takes such a die away, and comes after the others.
+ */
 export type Dice = number[];
 
 export const SIDES = 6;
@@ -60,7 +62,10 @@ function addDie(spread: Spread, hit: number): void {
   carryPastEnd(spread, carried);
 }
 
-/** Adds the products of `a` and `b` over the spread's range and rolls the dice. The engine's hottest loop, so one pass does both. */
+/**
+ * Adds the products of `a` and `b` over the spread's range and rolls the dice. The engine's hottest
+ * loop, so one pass does both.
+ */
 export function addAndRoll(spread: Spread, a: Float64Array, b: Float64Array, dice: Dice): void {
   const { p, hi } = spread;
   const hit = dice.length > 0 ? dice[0] : 0;

@@ -1,86 +1,103 @@
+import { likeliestIndex } from '../../helpers/outcomes';
 import type { Outcome, UnitCounts } from '../../types';
 import { reserve, stepIsOver } from './budget';
 import type { Army, Force } from './force';
 
-interface Survivor {
-  units: UnitCounts;
-  chance: number;
-  /** The same for forces that differ only in damage. */
-  key: number;
-  printedCost: number;
+/** The forces that one side ends with. There may be hundreds of thousands, so each is kept bare. */
+export interface Survivors {
+  army: Army;
+  /** By number of units, so that no single sort is long. */
+  bySize: (Outcome[] | undefined)[];
   ipcLoss: number;
 }
-
-/** The forces that a side ends with, by number of units, so that no single sort is long. */
-export type Survivors = (Survivor[] | undefined)[];
 
 export interface SideResult {
   outcomes: Outcome[];
+  mostLikely: Outcome;
   ipcLoss: number;
 }
 
-const SURVIVOR_BYTES = 400;
-const SURVIVOR_WORK = 100;
+const OUTCOME_BYTES = 200;
+const OUTCOME_WORK = 100;
 
-export function recordSurvivor(survivors: Survivors, { line, budget }: Army, force: Force): void {
-  if (force.finalChance === 0) {
-    return;
-  }
-  const survivor: Survivor = {
-    units: {},
-    chance: force.finalChance,
-    key: 0,
-    printedCost: 0,
-    ipcLoss: 0,
-  };
-  let size = 0;
-  line.forEach(({ unit, count, isSpareHit, keyWeight }, index) => {
-    const left = force.counts[index];
-    if (!isSpareHit) {
-      size += left;
-      survivor.key += left * keyWeight;
-      survivor.printedCost += left * unit.printedCost;
-      survivor.ipcLoss += (count - left) * unit.cost;
-      if (left > 0) {
-        survivor.units[unit.id] = (survivor.units[unit.id] ?? 0) + left;
-      }
-    }
-  });
-  (survivors[size] ??= []).push(survivor);
-  reserve(budget, SURVIVOR_BYTES);
-  budget.work += SURVIVOR_WORK;
+export function createSurvivors(army: Army): Survivors {
+  return { army, bySize: [], ipcLoss: 0 };
 }
 
-function addOutcomes(result: SideResult, sameSize: Survivor[], total: number): void {
-  const { outcomes } = result;
-  sameSize.sort((a, b) => a.printedCost - b.printedCost || a.key - b.key);
-  sameSize.forEach(({ units, chance, key, ipcLoss }, index) => {
-    const p = chance / total;
-    result.ipcLoss += p * ipcLoss;
-    if (index > 0 && sameSize[index - 1].key === key) {
-      outcomes[outcomes.length - 1].p += p;
-    } else {
-      outcomes.push({ units, p });
+export function recordSurvivor(survivors: Survivors, { counts, finalChance }: Force): void {
+  if (finalChance === 0) {
+    return;
+  }
+  const { line, budget } = survivors.army;
+  const units: UnitCounts = {};
+  let size = 0;
+  let lost = 0;
+  for (let index = 0; index < line.length; index++) {
+    const { unit, count, isSpareHit } = line[index];
+    const left = counts[index];
+    if (!isSpareHit) {
+      size += left;
+      lost += count - left;
+      survivors.ipcLoss += finalChance * (count - left) * unit.cost;
+      if (left > 0) {
+        units[unit.id] = (units[unit.id] ?? 0) + left;
+      }
     }
-  });
+  }
+  const sameSize = (survivors.bySize[size] ??= []);
+  // Spare hits go first, so only forces that have lost no unit can differ by damage alone.
+  if (lost === 0 && sameSize.length > 0) {
+    sameSize[0].p += finalChance;
+  } else {
+    sameSize.push({ units, p: finalChance });
+    reserve(budget, OUTCOME_BYTES);
+  }
+  budget.work += OUTCOME_WORK;
+}
+
+function byPrintedCost({ line }: Army, sameSize: Outcome[]): Outcome[] {
+  if (sameSize.length === 1) {
+    return sameSize;
+  }
+  const types = [...new Set(line.map(({ unit }) => unit))];
+  return sameSize
+    .map((outcome, index) => ({
+      outcome,
+      index,
+      cost: types.reduce(
+        (sum, { id, printedCost }) => sum + (outcome.units[id] ?? 0) * printedCost,
+        0,
+      ),
+    }))
+    .sort((a, b) => a.cost - b.cost || b.index - a.index)
+    .map(({ outcome }) => outcome);
 }
 
 /** `total` is the chance that all survivors add up to. */
 export function* summarise(
-  survivors: Survivors,
-  { budget }: Army,
+  { army, bySize, ipcLoss }: Survivors,
   total: number,
 ): Generator<void, SideResult> {
-  const result: SideResult = { outcomes: [], ipcLoss: 0 };
-  for (let size = 0; size < survivors.length; size++) {
-    const sameSize = survivors[size];
+  const outcomes: Outcome[] = [];
+  const likeliestOfEachSize: Outcome[] = [];
+  for (let size = 0; size < bySize.length; size++) {
+    const sameSize = bySize[size];
     if (sameSize) {
-      addOutcomes(result, sameSize, total);
-      budget.work += sameSize.length * SURVIVOR_WORK;
-      if (stepIsOver(budget)) {
+      const sorted = byPrintedCost(army, sameSize);
+      sorted.forEach(outcome => {
+        outcome.p /= total;
+        outcomes.push(outcome);
+      });
+      likeliestOfEachSize.push(sorted[likeliestIndex(sorted)]);
+      army.budget.work += sorted.length * OUTCOME_WORK;
+      if (stepIsOver(army.budget)) {
         yield;
       }
     }
   }
-  return result;
+  return {
+    outcomes,
+    mostLikely: likeliestOfEachSize[likeliestIndex(likeliestOfEachSize)],
+    ipcLoss: ipcLoss / total,
+  };
 }

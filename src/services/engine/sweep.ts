@@ -2,14 +2,13 @@ import type { Battle } from './battle';
 import { stepIsOver } from './budget';
 import { extraDiceOf } from './dice';
 import { nextOf, retire } from './force';
-
 import { advanceRelay, createRelay, mergeRelay } from './relay';
 import { advanceScan, startScan } from './scan';
 import type { Scan } from './scan';
 import { emptySpread } from './spread';
 import { recordSurvivor } from './survivors';
 import type { Survivors } from './survivors';
-import { discardRows, rowOf } from './table';
+import { discardRows, enqueue, rowOf } from './table';
 
 /** Passes what a finished scan leaves to the relay on to the rows that come next. */
 function handOn({ battle, attacker, rounds, nextRounds, row, plainRounds }: Scan): void {
@@ -55,8 +54,12 @@ export function* sweep(battle: Battle, survivors: Survivors): Generator<void, vo
         }
       }
     }
+    if (attacker.next) {
+      // It may never get a row, but it holds a volley that has to be freed too.
+      enqueue(table, attacker.next);
+    }
     discardRows(table, attacker);
-    recordSurvivor(survivors, battle.attacker, attacker);
+    recordSurvivor(survivors, attacker);
     retire(battle.attacker, attacker);
   }
 }

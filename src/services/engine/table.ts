@@ -18,7 +18,7 @@ export interface Row {
 
 /** The rows that hold weight and have not been played yet. */
 export interface Table {
-  /** Attacking forces that have rows, in rising order of key. */
+  /** Attacking forces that await their turn, in rising order of key. */
   pending: Force[];
 
   defender: Army;
@@ -31,7 +31,12 @@ export function createTable(defender: Army): Table {
   return { pending: [], defender };
 }
 
-function enqueue({ pending, defender }: Table, force: Force): void {
+/** Gives an attacking force its turn in the sweep, once. */
+export function enqueue({ pending, defender }: Table, force: Force): void {
+  if (force.isQueued) {
+    return;
+  }
+  force.isQueued = true;
   const end = pending.length;
   let index = end;
   for (; index > 0 && pending[index - 1].key > force.key; index--) {
@@ -54,12 +59,10 @@ function widened(chances: Float64Array, width: number): Float64Array {
 /** The row, with a column for every defending force known so far. */
 export function rowOf(table: Table, attacker: Force, rounds: number): Row {
   const { rows } = attacker;
-  if (rows.length === 0) {
-    enqueue(table, attacker);
-  }
   const { count, budget } = table.defender;
   let row = rows[rounds];
   if (!row) {
+    enqueue(table, attacker);
     reserve(budget, arrayBytes(count));
     row = rows[rounds] = {
       ready: new Float64Array(count),

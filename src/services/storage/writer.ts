@@ -3,7 +3,10 @@ import type { KeyValueStorage, StorageKey } from './stored';
 export interface Writer {
   /** Notes a key's newest value, for the next flush. */
   stage(key: StorageKey, value: unknown): void;
-  /** Writes all that is staged, and resolves to whether it all went through. What failed stays staged. */
+  /**
+   * Writes all that is staged, and resolves to whether it all went through. What failed stays
+   * staged.
+   */
   flush(): Promise<boolean>;
 }
 
