@@ -59,13 +59,12 @@ export const setupsSlice = createSlice({
         }
       },
     ),
-    /** An empty order is the default one. */
-    lossOrderSaved: edit<{ role: Role; order: UnitId[] }>((setup, { role, order }) => {
+    /** `null` goes back to the default order. */
+    lossOrderSaved: edit<{ role: Role; order: UnitId[] | null }>((setup, { role, order }) => {
       const side = setup[role];
-      side.lossOrder =
-        order.length > 0
-          ? mergeLossOrder(EDITIONS[setup.editionId], setup.battleType, role, side.lossOrder, order)
-          : [];
+      side.lossOrder = order
+        ? mergeLossOrder(EDITIONS[setup.editionId], setup.battleType, role, side.lossOrder, order)
+        : [];
     }),
     maxRoundsChosen: edit<{ maxRounds: number | null }>((setup, { maxRounds }) => {
       setup.maxRounds = maxRounds;

@@ -36,7 +36,6 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
   const [timesCleared, setTimesCleared] = useState(0);
 
   function clear(): void {
-    typing.current = null;
     setTimesCleared(timesCleared + 1);
     dispatch(setupCleared({ editionId }));
   }

@@ -48,7 +48,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
 
   function save(): void {
     const { from, to } = drag.current ?? { from: 0, to: 0 };
-    const order = custom || from !== to ? moveItem(movable, from, to).map(({ id }) => id) : [];
+    const order = custom || from !== to ? moveItem(movable, from, to).map(({ id }) => id) : null;
     dispatch(lossOrderSaved({ editionId, role, order }));
     navigation.goBack();
   }
@@ -93,7 +93,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
             <Label variant="small" muted style={styles.header}>
               {custom
                 ? 'Types that you add later are lost last. Reset brings back the default order.'
-                : 'This is the default order: cheapest first.'}
+                : 'By default, the cheapest type is lost first.'}
             </Label>
           </View>
         }

@@ -45,6 +45,28 @@ test('Calculate stays put while the focused field holds a refused number', async
   expect(store.getState().calc.status).toBe('idle');
 });
 
+test('a refused number in a field that has gone does not hold Calculate back', async () => {
+  const store = await open();
+  await fireEvent(count('Attacker Carrier'), 'focus');
+  await fireEvent.changeText(count('Attacker Carrier'), 'x');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Land' }));
+  await press('More: Defender Tank');
+  await press('Calculate');
+  expect(store.getState().calc.status).not.toBe('idle');
+});
+
+test('saving a side without ships keeps its order on land', async () => {
+  const { attacker, ...setup } = JSON.parse(stored['setup:anniv50']);
+  const army = { ...attacker, units: { infantry: 1, tank: 1 }, lossOrder: ['tank', 'infantry'] };
+  await open(
+    memoryStorage({ ...stored, 'setup:anniv50': JSON.stringify({ ...setup, attacker: army }) }),
+  );
+  await press(/^Attacker loss order/);
+  await press('Save');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Land' }));
+  expect(screen.getByText('Tank, Infantry')).toBeOnTheScreen();
+});
+
 test('a stepper tap redraws one stepper', async () => {
   await open();
   spy = jest.spyOn(steppers, 'CountStepper');

@@ -10,6 +10,7 @@ import { themed } from '../themed';
 const PLOT_HEIGHT = 140;
 /** Keeps the least likely outcomes visible. */
 const MIN_BAR_HEIGHT = 1;
+const MAX_BAR_WIDTH = 72;
 
 /** What all of a plot's bars share. */
 export interface Bars {
@@ -44,9 +45,11 @@ const Bar = memo(function BarView({
     >
       {isSelected && <View style={styles.pointer} />}
       <View
-        style={
-          isSelected ? [styles.selected, { height }] : { height, backgroundColor: bars.colors.ink }
-        }
+        style={[
+          styles.bar,
+          { height, backgroundColor: bars.colors.ink },
+          isSelected && styles.selected,
+        ]}
       />
     </Pressable>
   );
@@ -95,13 +98,14 @@ const useStyles = themed(theme =>
     bars: { flexDirection: 'row', borderBottomWidth: 1, borderColor: theme.muted },
     column: {
       height: PLOT_HEIGHT + 12,
+      alignItems: 'center',
       justifyContent: 'flex-end',
       paddingHorizontal: 1,
     },
+    bar: { width: '100%', maxWidth: MAX_BAR_WIDTH },
     pressed: { backgroundColor: theme.panel },
     selected: { backgroundColor: theme.signal, borderWidth: 1, borderColor: theme.ink },
     pointer: {
-      alignSelf: 'center',
       marginBottom: 2,
       borderTopWidth: 8,
       borderLeftWidth: 5,

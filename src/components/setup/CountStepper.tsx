@@ -1,4 +1,4 @@
-import { useContext, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { ViewInstance } from 'react-native';
@@ -9,7 +9,7 @@ import type { SideColors } from '../../helpers/theme';
 import { IconButton } from '../IconButton';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
-import { TypingContext } from './typing';
+import { forgetField, TypingContext } from './typing';
 
 interface Props {
   /** Names what is counted, such as "Attacker Tank". */
@@ -33,6 +33,12 @@ export function CountStepper({ label, count, colors, onChange }: Props): ReactEl
   const [draft, setDraft] = useState<Draft | null>(null);
   const [isRefused, setRefused] = useState(false);
 
+  // A field that goes away while it has the focus gets no blur.
+  useEffect(() => {
+    const view = field.current;
+    return () => forgetField(typing, view);
+  }, [typing]);
+
   function change(newCount: number, refused: boolean): void {
     setRefused(refused);
     if (typing.current?.field === field.current) {
@@ -55,9 +61,7 @@ export function CountStepper({ label, count, colors, onChange }: Props): ReactEl
 
   function stopTyping(): void {
     setDraft(null);
-    if (typing.current?.field === field.current) {
-      typing.current = null;
-    }
+    forgetField(typing, field.current);
   }
 
   const isUsed = count > 0;

@@ -9,3 +9,9 @@ export interface Typing {
 }
 
 export const TypingContext = createContext<RefObject<Typing | null>>({ current: null });
+
+export function forgetField(typing: RefObject<Typing | null>, field: ViewInstance | null): void {
+  if (typing.current?.field === field) {
+    typing.current = null;
+  }
+}
