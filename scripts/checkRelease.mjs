@@ -1,8 +1,8 @@
 // Checks what can be checked of a release without a phone's SDK.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
-import { HERMES_FOLDER } from './hermesFolder.mjs';
+import { readFileSync, statSync } from 'node:fs';
+import { bundle, HERMES_FOLDER, reactNative } from './tools.mjs';
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMES_FOLDER}/hermesc`;
 const NATIVE_MODULES = [
@@ -14,12 +14,6 @@ const NATIVE_MODULES = [
   'react-native-worklets',
 ];
 
-function reactNative(...args) {
-  return execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {
-    encoding: 'utf8',
-  });
-}
-
 assert.doesNotMatch(
   readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8'),
   /uses-permission/,
@@ -27,24 +21,13 @@ assert.doesNotMatch(
 assert.doesNotMatch(readFileSync('ios/BattleOdds/Info.plist', 'utf8'), /UsageDescription/);
 
 const { dependencies } = JSON.parse(reactNative('config'));
-mkdirSync('build/release', { recursive: true });
 for (const platform of ['android', 'ios']) {
   const linked = Object.keys(dependencies).filter(name => dependencies[name].platforms[platform]);
   assert.deepEqual(linked.sort(), NATIVE_MODULES);
 
-  const bundle = `build/release/${platform}.js`;
+  const source = `build/release/${platform}.js`;
   const bytecode = `build/release/${platform}.hbc`;
-  reactNative(
-    'bundle',
-    '--platform',
-    platform,
-    '--dev',
-    'false',
-    '--entry-file',
-    'index.js',
-    '--bundle-output',
-    bundle,
-  );
-  execFileSync(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
+  bundle('index.js', platform, source);
+  execFileSync(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, source]);
   console.log(`${platform}: ${(statSync(bytecode).size / 2 ** 20).toFixed(2)} MB of bytecode`);
 }

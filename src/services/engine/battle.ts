@@ -1,6 +1,6 @@
 import { isCount, isRoundLimit, MAX_COUNT, MAX_ROUNDS } from '../../helpers/limits';
 import { lossOrderInForce } from '../../helpers/lossOrder';
-import { bombardingShips, missingForces, rosterOf } from '../../helpers/roster';
+import { bombardingShips, countUnits, missingForces, rosterOf } from '../../helpers/roster';
 import { techsOf } from '../../helpers/techs';
 import { BATTLE_TYPES, EDITION_IDS, ROLES } from '../../types';
 import type { BattleSetup, CountryTech, EditionRules, Role, Roster } from '../../types';
@@ -81,7 +81,8 @@ export function compileBattle(setup: BattleSetup, techs: CountryTech[]): Battle 
   const missing = missingForces(setup, rosters);
   check(missing === null, `A side is empty. ${missing}`);
 
-  const budget = createBudget();
+  const sizeOf = (role: Role): number => countUnits(rosters[role].combatants, setup[role].units);
+  const budget = createBudget(sizeOf('attacker') * sizeOf('defender'));
   const armyFor = (role: Role): Army => {
     const order = lossOrderInForce(edition, setup.battleType, role, setup[role]).flatMap(({ id }) =>
       rosters[role].combatants.filter(unit => unit.id === id),

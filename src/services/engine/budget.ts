@@ -5,6 +5,8 @@ import { BattleTooLargeError } from './errors';
 export interface Budget {
   /** A chance below this may be dropped. */
   cutoff: number;
+  /** Skipping a whole exchange saves far more than one term, so it is worth this many cutoffs. */
+  cutoffsPerExchange: number;
   droppable: number;
   dropShares: number;
   bytes: number;
@@ -26,8 +28,10 @@ const MAX_BYTES = 112 * 2 ** 20;
 /** One or two milliseconds on Hermes. */
 export const WORK_PER_STEP = 30_000;
 
-export function createBudget(): Budget {
+/** `pairs` is the product of the two sides' sizes. The fewer the pairs, the more each may take. */
+export function createBudget(pairs: number): Budget {
   return {
+    cutoffsPerExchange: Math.max(40, Math.min(400, 60_000 / pairs)),
     cutoff: DROPPABLE / FIRST_DROP_SHARES,
     droppable: DROPPABLE,
     dropShares: FIRST_DROP_SHARES,

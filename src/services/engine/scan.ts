@@ -29,10 +29,6 @@ export interface Scan extends Turn {
 
 /** Rough cost of deciding how a pair's round goes, in inner-loop steps. */
 const ROUND_WORK = 100;
-/**
- * Skipping a whole exchange saves far more than skipping one term, so it is worth a larger drop.
- */
-const EXCHANGE_CUTOFFS = 50;
 
 /** What the relay brings, and the last round's plain fights in which the attacker wasn't hit. */
 function owedTo(
@@ -127,7 +123,7 @@ export function advanceScan(scan: Scan): boolean {
         if (struck === 0 && id <= last && rounds > 0 && isPlainRound(scan, defender)) {
           owed += playPlainRound(scan, defender, ready);
           plainMakeup = hasSubmarines(scan.attacker, defender) ? -1 : defender.makeup;
-        } else if (chance < EXCHANGE_CUTOFFS * budget.cutoff) {
+        } else if (chance < budget.cutoffsPerExchange * budget.cutoff) {
           drop(budget, chance);
         } else {
           playRound(scan, defender, ready, struck);

@@ -1,0 +1,28 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+/** Where the Hermes packages keep this system's programs. */
+export const HERMES_FOLDER = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[
+  process.platform
+];
+
+export function reactNative(...args) {
+  return execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {
+    encoding: 'utf8',
+  });
+}
+
+/** Makes a release bundle. Like a Hermes build for a phone, it is not minified. */
+export function bundle(entry, platform, output) {
+  mkdirSync(dirname(output), { recursive: true });
+  reactNative(
+    'bundle',
+    `--entry-file=${entry}`,
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${output}`,
+    `--assets-dest=${dirname(output)}`,
+  );
+}
