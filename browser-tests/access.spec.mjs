@@ -48,9 +48,9 @@ function smallTargets() {
     .map(control => control.ariaLabel);
 }
 
-/** Runs in the page. Enlarges all text but the header's, which a phone's own header lays out. */
+/** Runs in the page. Enlarges all text, then lists what no longer fits. */
 function clippedText(scale) {
-  const texts = [...document.querySelectorAll('[data-testid=screen] *, [role=dialog] *')].filter(
+  const texts = [...document.querySelectorAll('[role=main] *, [role=dialog] *')].filter(
     element =>
       element.checkVisibility() &&
       (element.matches('input') ||

@@ -31,6 +31,13 @@
         margin: 0 4px;
         justify-content: center;
       }
+      /* As on a phone, the header's text stays a size that fits it. */
+      h1 {
+        font-size: 20px !important;
+      }
+      [data-testid='header-button'] * {
+        font-size: 16px !important;
+      }
     </style>
   </head>
   <body>

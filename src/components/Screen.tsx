@@ -19,7 +19,7 @@ export function Screen({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <SafeAreaView testID="screen" edges={['left', 'right', 'bottom']} style={styles.screen}>
+    <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.screen}>
       <StorageNotice />
       <View style={styles.body}>{children}</View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -39,7 +39,7 @@ const LIGHT = navigationTheme(DefaultTheme, THEMES.light);
 const DARK = navigationTheme(DarkTheme, THEMES.dark);
 
 function headerButton(label: string, onPress: () => void): () => ReactElement {
-  return () => <Button variant="header" label={label} onPress={onPress} />;
+  return () => <Button testID="header-button" variant="header" label={label} onPress={onPress} />;
 }
 
 export function Navigator(): ReactElement | null {

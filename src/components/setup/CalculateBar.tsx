@@ -26,15 +26,17 @@ function Status(): ReactElement {
   const bombardment = useAppSelector(selectBombardment);
   const attackers = useAppSelector(state => selectUnitTotal(state, 'attacker'));
   const defenders = useAppSelector(state => selectUnitTotal(state, 'defender'));
+  const isLarge = Math.max(attackers, defenders) > LARGE_FORCE;
   return (
     <>
       {bombardment && <Note>{bombardment}</Note>}
-      {Math.max(attackers, defenders) > LARGE_FORCE && (
-        <Note>{`Over ${LARGE_FORCE} units on a side: this may be slow.`}</Note>
+      {isLarge && <Note>{`Over ${LARGE_FORCE} units on a side: this may be slow.`}</Note>}
+      {/* The totals give way to a note, to leave room for the form above a keyboard. */}
+      {(missing || !(bombardment || isLarge)) && (
+        <Label variant="small" muted>
+          {missing ?? `${attackers} attacking, ${defenders} defending`}
+        </Label>
       )}
-      <Label variant="small" muted>
-        {missing ?? `${attackers} attacking, ${defenders} defending`}
-      </Label>
     </>
   );
 }
