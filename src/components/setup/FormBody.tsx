@@ -33,7 +33,7 @@ export function FormBody({ children }: { children: ReactNode }): ReactElement {
         ref={scroller}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-        onContentSizeChange={revealField}
+        onContentSizeChange={() => typing.current?.isRefused && revealField()}
       >
         {children}
       </ScrollBody>
