@@ -4,7 +4,7 @@ import { AIRCRAFT, SUBMARINES } from './line';
 import { NO_VOLLEY } from './volley';
 import type { Volley } from './volley';
 
-/** One side's hits on a force , by what they can take. */
+/** One side's hits on a force, by what they can take. */
 export interface Fire {
   target: Force;
   /** Can't take aircraft. */
@@ -12,6 +12,10 @@ export interface Fire {
   /** Can't take submarines. */
   blind: Volley;
   any: Volley;
+}
+
+export function submarinesCanHit(target: Force): boolean {
+  return (target.holds & ~AIRCRAFT) !== 0;
 }
 
 /**
@@ -41,7 +45,7 @@ export function aim(
   let unharmed = 1;
   fire.target = target;
   fire.submarine = fire.blind = fire.any = NO_VOLLEY;
-  if (restricted & SUBMARINES && holds & ~AIRCRAFT) {
+  if (restricted & SUBMARINES && submarinesCanHit(target)) {
     unharmed *= (fire.submarine = volleyOf(army, shooter, SUBMARINES)).misses;
   }
   if (restricted & AIRCRAFT && holds & ~SUBMARINES) {

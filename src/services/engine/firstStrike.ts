@@ -1,10 +1,13 @@
 import { MAX_COUNT } from '../../helpers/limits';
 import type { Battle } from './battle';
 import { drop } from './budget';
+import { volleyOf } from './dice';
+import { submarinesCanHit } from './fire';
 import { afterRestrictedHits, keepingSubmarineDice } from './force';
 import type { Army, Force } from './force';
-import { AIRCRAFT, HAS_DESTROYER, HAS_FIRST_STRIKE } from './line';
+import { HAS_DESTROYER, HAS_FIRST_STRIKE, SUBMARINES } from './line';
 import { rowOf, struckOf } from './table';
+import { NO_VOLLEY } from './volley';
 import type { Volley } from './volley';
 
 /** The defending force that each number of hits leaves. Scratch space for one call. */
@@ -14,9 +17,9 @@ export function strikesFirst(shooter: Force, target: Force): boolean {
   return (shooter.traits & HAS_FIRST_STRIKE) !== 0 && (target.traits & HAS_DESTROYER) === 0;
 }
 
-/** Whether there is anything that a first strike could take. */
-export function canBeStruck(target: Force): boolean {
-  return (target.holds & ~AIRCRAFT) !== 0;
+/** The hits of a first strike. None if the target has nothing that they could take. */
+export function strikeVolley(army: Army, shooter: Force, target: Force): Volley {
+  return submarinesCanHit(target) ? volleyOf(army, shooter, SUBMARINES) : NO_VOLLEY;
 }
 
 function afterStrike(army: Army, target: Force, hits: number, keepsDice: boolean): Force {

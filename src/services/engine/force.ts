@@ -23,7 +23,6 @@ export interface Force {
   /** The chance of being left by the hits that are being placed, and the next such force. */
   share: number;
   nextShare: Force | null;
-
   /**
    * The next smaller force, once known: this one without its sunk submarines, or else after one hit
    * of any kind.
@@ -44,7 +43,6 @@ export interface Force {
   traits: number;
   /** Those three in one number. */
   makeup: number;
-
   /** The dice of its submarines and of its blind aircraft. */
   submarineDice: number;
   blindDice: number;
@@ -162,7 +160,7 @@ function createForce(army: Army, key: number, counts: Uint8Array, sunkSubmarines
   return force;
 }
 
-export function forceOf(army: Army, counts: Uint8Array, sunkSubmarines: number): Force {
+function forceOf(army: Army, counts: Uint8Array, sunkSubmarines: number): Force {
   const { line } = army;
   let key = sunkSubmarines;
   for (let index = 0, end = line.length; index < end; index++) {

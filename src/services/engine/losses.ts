@@ -7,7 +7,6 @@ import { NO_VOLLEY } from './volley';
 /** The forces that a fire may leave of its target, worked out in resumable steps. */
 export interface Losses extends Fire {
   army: Army;
-
   /** The next number of submarine hits to place. */
   submarineHits: number;
   /** The forces left, linked by `nextShare`, each with its chance in `share`. */
@@ -23,7 +22,6 @@ export function createLosses(army: Army): Losses {
     submarine: NO_VOLLEY,
     blind: NO_VOLLEY,
     any: NO_VOLLEY,
-
     submarineHits: 0,
     first: null,
     length: 0,

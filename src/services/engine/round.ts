@@ -1,9 +1,8 @@
 import type { Battle } from './battle';
 import { drop } from './budget';
-import { volleyOf } from './dice';
 import { endingOf, transportsAreDoomed } from './ending';
 import { aim, restrictedClasses } from './fire';
-import { canBeStruck, playFirstStrike, strikesFirst } from './firstStrike';
+import { playFirstStrike, strikesFirst, strikeVolley } from './firstStrike';
 import { without } from './force';
 import type { Force } from './force';
 import { EVERYTHING, HAS_DEFENSELESS, SUBMARINES } from './line';
@@ -94,14 +93,8 @@ export function playRound(turn: Turn, defender: Force, ready: number, struck: nu
   if (starts < budget.cutoff) {
     drop(budget, starts);
   } else if (struck === 0 || !settle(turn, defender, starts)) {
-    const attack =
-      attackerStrikes && canBeStruck(defender)
-        ? volleyOf(battle.attacker, attacker, SUBMARINES)
-        : NO_VOLLEY;
-    const defense =
-      defenderStrikes && canBeStruck(attacker)
-        ? volleyOf(battle.defender, defender, SUBMARINES)
-        : NO_VOLLEY;
+    const attack = attackerStrikes ? strikeVolley(battle.attacker, attacker, defender) : NO_VOLLEY;
+    const defense = defenderStrikes ? strikeVolley(battle.defender, defender, attacker) : NO_VOLLEY;
     const strikesMiss = attack.misses * defense.misses;
     starts /= 1 - strikesMiss * repeats;
     battle.expectedRounds += starts;

@@ -20,7 +20,6 @@ export interface Row {
 export interface Table {
   /** Attacking forces that await their turn, in rising order of key. */
   pending: Force[];
-
   defender: Army;
 }
 
