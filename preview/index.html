@@ -17,7 +17,8 @@
         display: flex;
       }
       /* Or the browser takes a drag for a scroll. */
-      [data-testid^='grip-'] {
+      [data-testid^='grip-'],
+      [data-testid^='drag-'] {
         touch-action: none;
       }
       /* A browser has no font scale, so stack the two sides when their words no longer fit. */

@@ -1,6 +1,5 @@
 import { rosterOf } from '../src/helpers/roster';
-import { EDITIONS } from '../src/services/editions';
-import { EDITION_IDS } from '../src/types';
+import { EDITION_IDS, EDITIONS } from '../src/services/editions';
 import type { BattleType, Edition, Role, UnitCounts } from '../src/types';
 import type { BattleCase, CaseSide } from './battleCase';
 

@@ -9,6 +9,9 @@ reanimated.setUpTests();
 // The drag list passes dependency lists, which Reanimated warns about on every render.
 reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
 
+// The preset's TextInput lacks this method.
+require('react-native').TextInput.prototype.setSelection = jest.fn();
+
 let errors;
 
 beforeEach(() => {

@@ -5,7 +5,7 @@ import { techsOf } from '../helpers/techs';
 import { SPACE } from '../helpers/theme';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { selectEdition } from '../reducers/settings';
-import { selectResearch, techToggled } from '../reducers/techs';
+import { selectResearch, techSwitched } from '../reducers/techs';
 import type { Country } from '../types';
 import { Label } from './Label';
 import { LinkRow, SwitchRow } from './Row';
@@ -47,7 +47,12 @@ export function CountryTechs({ country }: { country: Country }): ReactElement {
               isOn={researched.includes(tech)}
               onPress={() =>
                 dispatch(
-                  techToggled({ editionId: edition.id, countryId: country.id, techId: tech.id }),
+                  techSwitched({
+                    editionId: edition.id,
+                    countryId: country.id,
+                    techId: tech.id,
+                    isOn: !researched.includes(tech),
+                  }),
                 )
               }
             />

@@ -5,6 +5,7 @@ import { MAX_CONTENT_WIDTH, SPACE } from '../helpers/theme';
 import { Button } from './Button';
 import { Heading } from './Label';
 import { themed } from './themed';
+import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
@@ -24,13 +25,17 @@ export function Dialog({ title, onCancel, children }: Props): ReactElement {
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <View style={styles.scrim}>
-        <View
+      <View style={styles.scrim} onAccessibilityEscape={onCancel}>
+        {/* Screen readers and keyboards have Cancel. */}
+        <Touchable
+          label="Close"
+          aria-hidden
+          tabIndex={-1}
           style={[styles.backdrop, { minHeight: insets.top + SPACE.xl }]}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onCancel}
+          onPress={onCancel}
         />
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           style={styles.sheet}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.m }]}
         >

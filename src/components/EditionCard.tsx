@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../helpers/theme';
-import { EDITION_IDS } from '../types';
+import { EDITION_IDS } from '../services/editions';
 import type { Edition } from '../types';
 import { Icon } from './Icon';
 import { Label } from './Label';

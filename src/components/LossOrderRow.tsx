@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { VALUE_NAMES } from '../helpers/format';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
-import type { Role, UnitType } from '../types';
+import { selectUnitValue } from '../reducers/battleSelectors';
+import { useAppSelector } from '../reducers/hooks';
+import { selectCount } from '../reducers/setups';
+import type { Role, Unit } from '../types';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { useTheme } from './themed';
 
+const HOLD_MS = 200;
+
 interface Moves {
   isDragged: boolean;
+  /** Where the list has to scroll, a swipe scrolls it, and only the grip drags at once. */
+  needsHolding: boolean;
   onDrag: () => void;
   /** Absent at the ends of the list. */
   onUp?: () => void;
@@ -16,64 +25,77 @@ interface Moves {
 
 interface Props {
   role: Role;
-  unit: UnitType;
-  count: number;
+  unit: Unit;
   /** Absent for a type that is always lost last. */
   moves?: Moves;
 }
 
-export function LossOrderRow({ role, unit, count, moves }: Props): ReactElement {
+function Description({ role, unit, moves }: Props): ReactElement {
+  const count = useAppSelector(state =>
+    selectCount(state, { role, group: 'units', unitId: unit.id }),
+  );
+  const value = useAppSelector(state => selectUnitValue(state, role, unit));
+  return (
+    <View accessible style={styles.text}>
+      <Label variant="strong">
+        {unit.name} <Label>×{count}</Label>
+      </Label>
+      <Label variant="small" muted>
+        {moves ? `${VALUE_NAMES[role]} ${value} · ${unit.cost}\u00a0IPC` : 'Always lost last'}
+      </Label>
+    </View>
+  );
+}
+
+/** Screen readers and keyboards move a row with its two buttons. */
+const TOUCH_ONLY = { accessible: false, tabIndex: -1 } as const;
+
+export function LossOrderRow(props: Props): ReactElement {
+  const { role, unit, moves } = props;
   const theme = useTheme();
   const { ink, tint } = theme[role];
-  const backgroundColor = moves?.isDragged ? theme.signalTint : tint;
+  if (!moves) {
+    return (
+      <View
+        testID={`order-${unit.id}`}
+        style={[styles.row, styles.fixed, { backgroundColor: theme.panel }]}
+      >
+        <Description {...props} />
+      </View>
+    );
+  }
+  const { isDragged, needsHolding, onDrag, onUp, onDown } = moves;
   return (
     <View
       testID={`order-${unit.id}`}
-      style={[
-        styles.row,
-        moves ? { backgroundColor } : [styles.fixed, { backgroundColor: theme.panel }],
-      ]}
+      style={[styles.row, { backgroundColor: isDragged ? theme.signalTint : tint }]}
     >
-      {moves && (
-        // Screen readers and keyboards use the two buttons instead.
-        <IconButton
-          testID={`grip-${unit.id}`}
-          icon="grip"
-          label={`Drag ${unit.name}`}
-          aria-hidden
-          tabIndex={-1}
-          color={ink}
-          onPressIn={moves.onDrag}
-        />
-      )}
-      <View style={styles.name}>
-        <Label variant="strong">
-          {unit.name} <Label>×{count}</Label>
-        </Label>
-        {!moves && (
-          <Label variant="small" muted>
-            Always lost last
-          </Label>
-        )}
-      </View>
-      {moves && (
-        <>
-          <IconButton
-            icon="up"
-            label={`Move ${unit.name} up`}
-            color={ink}
-            disabled={!moves.onUp}
-            onPress={moves.onUp}
-          />
-          <IconButton
-            icon="down"
-            label={`Move ${unit.name} down`}
-            color={ink}
-            disabled={!moves.onDown}
-            onPress={moves.onDown}
-          />
-        </>
-      )}
+      <Pressable {...TOUCH_ONLY} testID={`grip-${unit.id}`} style={styles.grip} onPressIn={onDrag}>
+        <Icon name="grip" color={ink} />
+      </Pressable>
+      <Pressable
+        {...TOUCH_ONLY}
+        testID={`${needsHolding ? 'hold' : 'drag'}-${unit.id}`}
+        style={styles.body}
+        delayLongPress={HOLD_MS}
+        {...(needsHolding ? { onLongPress: onDrag } : { onPressIn: onDrag })}
+      >
+        <Description {...props} />
+      </Pressable>
+      <IconButton
+        icon="up"
+        label={`Move ${unit.name} up`}
+        color={ink}
+        disabled={!onUp}
+        onPress={onUp}
+      />
+      <IconButton
+        icon="down"
+        label={`Move ${unit.name} down`}
+        color={ink}
+        disabled={!onDown}
+        onPress={onDown}
+      />
     </View>
   );
 }
@@ -81,5 +103,7 @@ export function LossOrderRow({ role, unit, count, moves }: Props): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: 52, marginHorizontal: SPACE.m, marginBottom: 2 },
   fixed: { paddingLeft: TOUCH_TARGET },
-  name: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
+  grip: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  body: { flex: 1, flexDirection: 'row' },
+  text: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
 });

@@ -1,29 +1,36 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ScrollViewInstance, ScrollViewProps } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, SPACE } from '../helpers/theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, NOTICE_ROOM, SPACE } from '../helpers/theme';
 import { StorageNotice } from './StorageNotice';
 import { themed } from './themed';
 
-/**
- * The frame under the header: clear of the phone's edges, with an optional footer that stays in
- * reach.
- */
-export function Screen({
-  footer,
-  children,
-}: {
+interface Props {
+  /** Stays in reach under the content. */
   footer?: ReactNode;
+  /** Lies over the foot of the content, with any storage notice. */
+  notice?: ReactNode;
   children?: ReactNode;
-}): ReactElement {
+}
+
+/** The frame under the header, clear of the phone's edges. */
+export function Screen({ footer, notice, children }: Props): ReactElement {
   const styles = useStyles();
+  const { left, right, bottom } = useSafeAreaInsets();
   return (
-    <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.screen}>
-      <StorageNotice />
-      <View style={styles.body}>{children}</View>
+    <View
+      style={[styles.screen, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
+    >
+      <View style={styles.body}>
+        {children}
+        <View style={styles.notices}>
+          <StorageNotice />
+          {notice}
+        </View>
+      </View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </SafeAreaView>
+    </View>
   );
 }
 
@@ -49,7 +56,8 @@ const useStyles = themed(theme =>
   StyleSheet.create({
     screen: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
     body: { flex: 1 },
-    content: { padding: SPACE.m, gap: SPACE.m },
+    notices: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+    content: { padding: SPACE.m, paddingBottom: NOTICE_ROOM, gap: SPACE.m },
     footer: {
       paddingHorizontal: SPACE.m,
       paddingVertical: SPACE.s,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, ViewProps } from 'react-native';
 import { TOUCH_TARGET } from '../helpers/theme';
+import { useTapGuard } from './tapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
@@ -9,13 +10,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: ViewProps['style'];
 }
 
-/** The base of every control: large enough for a thumb, labelled, and dimmed while pressed. */
+/**
+ * The base of every control: large enough for a thumb, labelled, dimmed while pressed, and safe from
+ * a double tap meant for another.
+ */
 export function Touchable({
   label,
   role = 'button',
   style,
+  onPress,
   ...props
 }: TouchableProps): ReactElement {
+  const guard = useTapGuard();
   return (
     <Pressable
       role={role}
@@ -26,6 +32,12 @@ export function Touchable({
         pressed && styles.pressed,
         props.disabled && styles.disabled,
       ]}
+      onPress={event => {
+        if (!guard.isStray(event)) {
+          guard.note(event);
+          onPress?.(event);
+        }
+      }}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import type { Edition, Role, UnitCounts } from '../types';
 
 export const ROLE_NAMES: Record<Role, string> = { attacker: 'Attacker', defender: 'Defender' };
+export const VALUE_NAMES: Record<Role, string> = { attacker: 'Attack', defender: 'Defense' };
 
 /** Up to two decimals, without trailing zeros. */
 export function formatAmount(amount: number): string {
@@ -14,17 +15,21 @@ export function formatQuantity(amount: number, noun: string): string {
 }
 
 /** Lowers a name's first letter, unless it starts with an abbreviation. */
-function inSentence(name: string): string {
+export function inSentence(name: string): string {
   return name.replace(/^[A-Z](?=[a-z])/, letter => letter.toLowerCase());
 }
 
-/** "2 infantry, 1 tank". */
+/** "a, b and c". */
+export function formatList(items: string[]): string {
+  return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
+}
+
+/** "2 infantry, 1 tank". No line breaks between a count and its unit. */
 export function formatForce(edition: Edition, units: UnitCounts): string {
   const parts = edition.unitTypes
     .filter(({ id }) => units[id])
-    .map(
-      ({ id, name, pluralName }) =>
-        `${units[id]} ${inSentence(units[id] === 1 ? name : pluralName)}`,
+    .map(({ id, name, pluralName }) =>
+      `${units[id]} ${inSentence(units[id] === 1 ? name : pluralName)}`.replace(/ /g, '\u00a0'),
     );
   return parts.join(', ') || 'No units';
 }

@@ -1,34 +1,29 @@
-import { BATTLE_TYPES } from '../types';
-import type { BattleType, Edition, Role, Side, UnitId, UnitType } from '../types';
-import { isCombatant } from './roster';
+import type { BattleType, Edition, Role, Side, Unit, UnitId, UnitType } from '../types';
+import { combatValue, isCombatant } from './roster';
+
+type Ordered = Pick<Side, 'units' | 'lossOrder'>;
 
 export function isAlwaysLast(unit: UnitType): boolean {
   return unit.special.includes('defenseless');
 }
 
-/**
- * Every type that can be lost in this battle: the saved ones first, then the rest, cheapest first.
- */
-function fullLossOrder(
-  edition: Edition,
-  battleType: BattleType,
-  role: Role,
-  saved: UnitId[],
-): UnitType[] {
+export function idsOf(types: UnitType[]): UnitId[] {
+  return types.map(({ id }) => id);
+}
+
+/** The ranked types first, and then the rest, cheapest first. */
+function inLossOrder(edition: Edition, types: UnitType[], ranking: UnitId[]): UnitType[] {
   const place = (unit: UnitType): number => {
-    const index = saved.indexOf(unit.id);
-    return index < 0 ? saved.length : index;
+    const index = ranking.indexOf(unit.id);
+    return index < 0 ? ranking.length : index;
   };
-  const types = edition.unitTypes;
-  return types
-    .filter(unit => isCombatant(unit, battleType, role))
-    .sort(
-      (a, b) =>
-        Number(isAlwaysLast(a)) - Number(isAlwaysLast(b)) ||
-        place(a) - place(b) ||
-        a.cost - b.cost ||
-        types.indexOf(a) - types.indexOf(b),
-    );
+  return [...types].sort(
+    (a, b) =>
+      Number(isAlwaysLast(a)) - Number(isAlwaysLast(b)) ||
+      place(a) - place(b) ||
+      a.cost - b.cost ||
+      edition.unitTypes.indexOf(a) - edition.unitTypes.indexOf(b),
+  );
 }
 
 /** The types that the side has in this battle, first lost first. */
@@ -36,36 +31,55 @@ export function lossOrderInForce(
   edition: Edition,
   battleType: BattleType,
   role: Role,
-  side: Pick<Side, 'units' | 'lossOrder'>,
+  { units, lossOrder }: Ordered,
 ): UnitType[] {
-  return fullLossOrder(edition, battleType, role, side.lossOrder).filter(
-    ({ id }) => side.units[id],
+  const present = edition.unitTypes.filter(
+    unit => units[unit.id] && isCombatant(unit, battleType, role),
+  );
+  return inLossOrder(edition, present, lossOrder);
+}
+
+export function isDefaultOrder(edition: Edition, order: UnitId[]): boolean {
+  const types = edition.unitTypes.filter(({ id }) => order.includes(id));
+  return inLossOrder(edition, types, []).every(({ id }, index) => id === order[index]);
+}
+
+/** The ranking with `chosen` in their new order. Types that are absent keep their places. */
+export function rearranged(ranking: UnitId[], chosen: UnitId[]): UnitId[] {
+  let next = 0;
+  return [...new Set([...ranking, ...chosen])].map(id =>
+    chosen.includes(id) ? chosen[next++] : id,
   );
 }
 
-/**
- * The list to store when the player saves `chosen` for one battle type. Land and sea share
- * the list, so the other type's units are woven in where they stood among the aircraft.
- */
-export function mergeLossOrder(
-  edition: Edition,
-  battleType: BattleType,
-  role: Role,
-  saved: UnitId[],
-  chosen: UnitId[],
-): UnitId[] {
-  const otherOrder = BATTLE_TYPES.filter(type => type !== battleType).flatMap(type =>
-    fullLossOrder(edition, type, role, saved),
-  );
-  const isShared = (id: UnitId): boolean => otherOrder.some(unit => unit.id === id);
-  const waiting = [...chosen];
-  const merged: UnitId[] = [];
-  for (const unit of otherOrder) {
-    if (chosen.includes(unit.id)) {
-      merged.push(...waiting.splice(0, waiting.findIndex(isShared) + 1));
-    } else if (!isCombatant(unit, battleType, role)) {
-      merged.push(unit.id);
+/** Lowest combat value first, then cheapest. */
+export function weakestFirst(units: Unit[], role: Role): Unit[] {
+  const strength = (unit: Unit): number =>
+    combatValue(unit, role) * (role === 'attacker' ? unit.attackDice : 1);
+  return [...units].sort((a, b) => strength(a) - strength(b) || a.printedCost - b.printedCost);
+}
+
+/** A type that joined a saved order at the end, behind dearer ones. */
+export interface Latecomer {
+  unit: UnitType;
+  dearer: UnitType[];
+  /** The ranking with the type in its usual place, and with the type where it stands. */
+  moved: UnitId[];
+  kept: UnitId[];
+}
+
+export function latecomerOf(inForce: UnitType[], ranking: UnitId[]): Latecomer | null {
+  const movable = inForce.filter(unit => !isAlwaysLast(unit));
+  for (const [index, unit] of movable.entries()) {
+    const dearer = movable.slice(0, index).filter(({ cost }) => cost > unit.cost);
+    if (!ranking.includes(unit.id) && dearer.length > 0) {
+      return {
+        unit,
+        dearer,
+        moved: ranking.flatMap(id => (id === dearer[0].id ? [unit.id, id] : id)),
+        kept: [...ranking, unit.id],
+      };
     }
   }
-  return [...merged, ...waiting];
+  return null;
 }

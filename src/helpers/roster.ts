@@ -1,6 +1,8 @@
 import type {
   BattleSetup,
   BattleType,
+  CountryId,
+  CountryTech,
   Edition,
   Role,
   Roster,
@@ -9,10 +11,14 @@ import type {
   UnitCounts,
   UnitType,
 } from '../types';
-import { applyTechs } from './techs';
+import { applyTechs, techsOf } from './techs';
 
 export function opponentOf(role: Role): Role {
   return role === 'attacker' ? 'defender' : 'attacker';
+}
+
+export function byRole<T>(make: (role: Role) => T): Record<Role, T> {
+  return { attacker: make('attacker'), defender: make('defender') };
 }
 
 /** Whether the type takes hits in this battle. */
@@ -37,6 +43,21 @@ export function rosterOf(
     combatants: units.filter(unit => isCombatant(unit, battleType, role)),
     support: units.filter(unit => battleType === 'land' && unit.special.includes(supportTrait)),
   };
+}
+
+/** Only land can be taken. */
+export function allowsMustTake(battleType: BattleType): boolean {
+  return battleType === 'land';
+}
+
+export function rostersOf(
+  edition: Edition,
+  research: CountryTech[],
+  setup: Pick<BattleSetup, 'battleType'> & Record<Role, { countryId: CountryId }>,
+): Record<Role, Roster> {
+  return byRole(role =>
+    rosterOf(edition, techsOf(edition, research, setup[role].countryId), setup.battleType, role),
+  );
 }
 
 export function combatValue(unit: UnitType, role: Role): number {
@@ -67,6 +88,13 @@ export function missingForces(setup: BattleSetup, rosters: Record<Role, Roster>)
   return defenders > 0 ? 'Add an attacking unit.' : 'Add a unit to each side.';
 }
 
+export function countGroundUnits({ combatants }: Roster, counts: UnitCounts): number {
+  return countUnits(
+    combatants.filter(unit => unit.domain === 'land'),
+    counts,
+  );
+}
+
 /**
  * The ships that get to bombard: none without a landing, and the strongest first where it limits
  * them.
@@ -76,10 +104,7 @@ export function bombardingShips(
   attacker: Roster,
   counts: UnitCounts,
 ): UnitCounts {
-  const landing = countUnits(
-    attacker.combatants.filter(unit => unit.domain === 'land'),
-    counts,
-  );
+  const landing = countGroundUnits(attacker, counts);
   let places = landing === 0 || edition.rules.bombardmentLimitedByLanding ? landing : Infinity;
   const ships: UnitCounts = {};
   [...attacker.support]

@@ -57,6 +57,8 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const TOUCH_TARGET = 44;
+/** Kept free at the end of whatever scrolls, so that a notice never hides the last of it. */
+export const NOTICE_ROOM = 64;
 export const MAX_CONTENT_WIDTH = 640;
 
 export const TYPE = {

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { Loaded } from '../services/storage';
+import type { StoredValues } from '../services/storage';
 
 export const appStarted = createAction('app/started');
 export const appBackgrounded = createAction('app/backgrounded');
-export const storageLoaded = createAction<Loaded>('storage/loaded');
-export const storageWritten = createAction<{ succeeded: boolean }>('storage/written');
+export const appForegrounded = createAction('app/foregrounded');
+export const storageRead = createAction<Partial<StoredValues>>('app/storageRead');

@@ -1,86 +1,43 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { formatForce } from '../helpers/format';
-import { lossOrderInForce } from '../helpers/lossOrder';
-import {
-  bombardingShips,
-  countUnits,
-  missingForces,
-  rosterOf,
-  supportCapacity,
-} from '../helpers/roster';
+import { countryNameOf } from '../helpers/battle';
+import { battleOf } from '../helpers/entry';
+import { missingForces, rosterOf, supportCapacity } from '../helpers/roster';
 import { techsOf } from '../helpers/techs';
 import { formatUnitValue } from '../helpers/unitValue';
-import type { Role, Unit, UnitType } from '../types';
+import type { Role, Unit } from '../types';
 import { selectEdition } from './settings';
-import { selectBattleType, selectCount, selectCountryId, selectSetup } from './setups';
+import { selectBattleType, selectCountryId, selectEntry } from './setups';
 import type { RootState } from './store';
 import { selectResearch } from './techs';
 
 const selectRole = (_: RootState, role: Role): Role => role;
+
+/** The one place where what is stored becomes the battle that is fought. */
+export const selectBattle = createSelector([selectEdition, selectEntry, selectResearch], battleOf);
 
 export const selectTechs = createSelector(
   [selectEdition, selectResearch, selectCountryId],
   techsOf,
 );
 
+/** Unlike the battle's own, it stays the same while counts change. */
 export const selectRoster = createSelector(
   [selectEdition, selectTechs, selectBattleType, selectRole],
   rosterOf,
 );
 
 export function selectCountryName(state: RootState, role: Role): string {
-  const countryId = selectCountryId(state, role);
-  return selectEdition(state).countries.find(({ id }) => id === countryId)?.name ?? countryId;
-}
-
-export function selectUnitTotal(state: RootState, role: Role): number {
-  return countUnits(selectRoster(state, role).combatants, selectSetup(state)[role].units);
+  return countryNameOf(selectBattle(state), role);
 }
 
 export function selectUnitValue(state: RootState, role: Role, unit: Unit): string {
-  const capacity = supportCapacity(
-    selectRoster(state, role).combatants,
-    selectSetup(state)[role].units,
-  );
-  return formatUnitValue(unit, role, selectCount(state, role, unit.id), capacity);
+  const { setup, rosters } = selectBattle(state);
+  const { units } = setup[role];
+  const capacity = supportCapacity(rosters[role].combatants, units);
+  return formatUnitValue(unit, role, units[unit.id] ?? 0, capacity);
 }
 
 export function selectMissingForces(state: RootState): string | null {
-  return missingForces(selectSetup(state), {
-    attacker: selectRoster(state, 'attacker'),
-    defender: selectRoster(state, 'defender'),
-  });
-}
-
-/** Names the ships that will bombard, since they may be left over from a sea battle. */
-export function selectBombardment(state: RootState): string | null {
-  const edition = selectEdition(state);
-  const ships = bombardingShips(
-    edition,
-    selectRoster(state, 'attacker'),
-    selectSetup(state).attacker.units,
-  );
-  return Object.keys(ships).length > 0 ? `Shore bombardment: ${formatForce(edition, ships)}` : null;
-}
-
-export function selectLossOrder(state: RootState, role: Role): UnitType[] {
-  return lossOrderInForce(
-    selectEdition(state),
-    selectBattleType(state),
-    role,
-    selectSetup(state)[role],
-  );
-}
-
-export function selectDefaultLossOrder(state: RootState, role: Role): UnitType[] {
-  const { units } = selectSetup(state)[role];
-  return lossOrderInForce(selectEdition(state), selectBattleType(state), role, {
-    units,
-    lossOrder: [],
-  });
-}
-
-export function selectHasCustomOrder(state: RootState, role: Role): boolean {
-  const byDefault = selectDefaultLossOrder(state, role);
-  return selectLossOrder(state, role).some((unit, index) => unit !== byDefault[index]);
+  const { setup, rosters } = selectBattle(state);
+  return missingForces(setup, rosters);
 }

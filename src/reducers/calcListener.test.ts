@@ -7,7 +7,7 @@ import {
   waitingContinued,
 } from './calc';
 import { editionChosen } from './settings';
-import { techToggled } from './techs';
+import { techSwitched } from './techs';
 
 let store;
 const calc = () => store.getState().calc;
@@ -61,7 +61,7 @@ test('a slow one is busy from 200 ms, and offers to stop every 30 s', async () =
 test.each([
   calculationDismissed(),
   editionChosen('classic'),
-  techToggled({ editionId: 'revised', countryId: 'germany', techId: 'superSubs' }),
+  techSwitched({ editionId: 'revised', countryId: 'germany', techId: 'superSubs', isOn: true }),
 ])('$type stops the work and discards it', async action => {
   const runs = slowEngine(1000);
   store.dispatch(calculationRequested());

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { battleSteps } from '../services/engine';
 import { runInSlices } from '../services/runInSlices';
+import { selectBattle } from './battleSelectors';
 import {
   calculationDismissed,
   calculationFailed,
@@ -10,9 +11,7 @@ import {
   calculationTookLong,
   waitingContinued,
 } from './calc';
-import { selectSetup } from './setups';
 import type { StartListening } from './store';
-import { selectResearch } from './techs';
 
 const BUSY_AFTER_MS = 200;
 const OVERDUE_AFTER_MS = 30_000;
@@ -21,9 +20,7 @@ export function listenForCalculations(startListening: StartListening): void {
   // A result belongs to the setup that it was asked for.
   startListening({
     predicate: (_, state, before) =>
-      state.calc.status !== 'idle' &&
-      (selectSetup(state) !== selectSetup(before) ||
-        selectResearch(state) !== selectResearch(before)),
+      state.calc.status !== 'idle' && selectBattle(state).key !== selectBattle(before).key,
     effect: (_, { dispatch }) => {
       dispatch(calculationDismissed());
     },
@@ -49,12 +46,10 @@ export function listenForCalculations(startListening: StartListening): void {
         }
       });
 
+      const { setup, research } = selectBattle(getState());
       const start = Date.now();
       try {
-        const result = await runInSlices(
-          battleSteps(selectSetup(getState()), selectResearch(getState())),
-          signal,
-        );
+        const result = await runInSlices(battleSteps(setup, research), signal);
         if (result && !signal.aborted) {
           // Freezing the top spares the store a walk through what may be thousands of outcomes.
           dispatch(

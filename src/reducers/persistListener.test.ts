@@ -1,32 +1,34 @@
 import fc from 'fast-check';
-import stored from '../../test/fixtures/stored-format-1.json';
+import format1 from '../../test/fixtures/stored-format-1.json';
+import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
-import { setCounts, startedStore } from '../../test/startedStore';
+import { setCounts, startedStore, wait } from '../../test/startedStore';
+import { battleOf } from '../helpers/entry';
+import { EDITION_IDS, EDITIONS } from '../services/editions';
 import { solveBattle } from '../services/engine';
-import { DEFAULT_SETTINGS, defaultSetup } from '../services/storage';
-import { EDITION_IDS } from '../types';
-import { appBackgrounded, appStarted } from './appEvents';
-import { decimalsChosen, editionChosen, selectNotice } from './settings';
-import { createStore } from './store';
-import { techToggled } from './techs';
+import { DEFAULT_SETTINGS, defaultEntry } from '../services/storage';
+import { appBackgrounded } from './appEvents';
+import { storedValues } from './persistListener';
+import { decimalsChosen, editionChosen } from './settings';
+import { battleTypeChosen } from './setups';
+import { faultsDismissed, selectIsOpen, selectStorageNotice, storageRetried } from './storage';
+import { techSwitched } from './techs';
 
 const parsed = Object.fromEntries(
-  Object.entries(stored).map(([key, text]) => [key, JSON.parse(text)]),
+  Object.entries(stored).map(([key, text]) => [
+    key,
+    JSON.parse(text, (name, part) => (name === 'version' ? undefined : part)),
+  ]),
 );
-const wait = ms => jest.advanceTimersByTimeAsync(ms);
 const writtenKeys = storage => storage.setItem.mock.calls.map(([key]) => key);
-const toggleRadar = techToggled({ editionId: 'anniv50', countryId: 'usa', techId: 'radar' });
-
-function valuesIn(store) {
-  const { settings, setups, techs } = store.getState();
-  return Object.fromEntries([
-    ['settings', settings.values],
-    ...EDITION_IDS.flatMap(id => [
-      [`setup:${id}`, setups[id]],
-      [`techs:${id}`, techs[id]],
-    ]),
-  ]);
-}
+const valuesIn = store => storedValues(store.getState());
+const noticeIn = store => selectStorageNotice(store.getState())?.text ?? null;
+const toggleRadar = techSwitched({
+  editionId: 'anniv50',
+  countryId: 'usa',
+  techId: 'radar',
+  isOn: true,
+});
 
 async function start(items = stored, prepare = () => {}) {
   const storage = memoryStorage(items);
@@ -38,30 +40,31 @@ beforeEach(() => jest.useFakeTimers());
 
 describe('opening', () => {
   test.each([
-    ['stored format 1 opens whole', stored, parsed],
+    ['stored format 2 opens whole', stored, parsed],
+    ['stored format 1 opens', format1, { settings: parsed.settings }],
     [
       'a fresh install has the defaults',
       {},
-      { settings: DEFAULT_SETTINGS, 'setup:revised': defaultSetup('revised') },
+      { settings: DEFAULT_SETTINGS, 'setup:revised': defaultEntry('revised') },
     ],
   ])('%s, without a notice or a write', async (_, items, values) => {
     const { storage, store } = await start(items);
     await wait(1000);
     expect(valuesIn(store)).toMatchObject(values);
-    expect(selectNotice(store.getState())).toBeNull();
+    expect(noticeIn(store)).toBeNull();
     expect(writtenKeys(storage)).toEqual([]);
   });
 
-  test('nothing is written before loading has finished', async () => {
-    const storage = memoryStorage(stored);
-    storage.getItem.mockImplementationOnce(
-      key => new Promise(resolve => setTimeout(resolve, 5000, stored[key])),
-    );
-    const store = createStore(storage);
-    [appStarted(), decimalsChosen(0), toggleRadar, appBackgrounded()].forEach(store.dispatch);
-    await wait(10_000);
-    expect(writtenKeys(storage)).toEqual([]);
-    expect(valuesIn(store)).toEqual(parsed);
+  test('a read that never answers holds up the start for 2 s, and is taken if it comes', async () => {
+    const { storage, store } = await start(stored, ({ held }) => held.add('techs:anniv50'));
+    expect(selectIsOpen(store.getState())).toBe(false);
+    await wait(2000);
+    expect(selectIsOpen(store.getState())).toBe(true);
+    expect(noticeIn(store)).toBe('Couldn’t read the saved 50th Anniversary technologies.');
+    storage.release();
+    await wait(0);
+    expect(valuesIn(store)).toMatchObject(parsed);
+    expect(noticeIn(store)).toBeNull();
   });
 });
 
@@ -112,25 +115,49 @@ describe('writing', () => {
     expect(storage.json('settings').decimals).toBe(1);
   });
 
+  test('a write that never answers is shown, and holds up only its own key', async () => {
+    const { storage, store } = await start();
+    storage.held.add('settings');
+    [decimalsChosen(0), decimalsChosen(1), toggleRadar].forEach(store.dispatch);
+    await wait(2000);
+    expect(noticeIn(store)).toBe('Couldn’t save the settings.');
+    expect(storage.json('techs:anniv50')).toHaveLength(3);
+    storage.release();
+    await wait(0);
+    expect(storage.json('settings').decimals).toBe(1);
+    expect(noticeIn(store)).toBeNull();
+  });
+
+  test('a failed write comes before an earlier notice', async () => {
+    const { store } = await start({ ...stored, 'setup:classic': '{' }, ({ failingWrites }) =>
+      failingWrites.add('settings'),
+    );
+    store.dispatch(decimalsChosen(0));
+    await wait(0);
+    expect(noticeIn(store)).toBe('Couldn’t save the settings.');
+    store.dispatch(faultsDismissed('unsaved'));
+    expect(noticeIn(store)).toBe('Reset damaged data in the Classic battle.');
+  });
+
   test('a failed write is shown, and retried on a change to any key', async () => {
     const { storage, store } = await start(stored, ({ failingWrites }) =>
       failingWrites.add('techs:anniv50'),
     );
     store.dispatch(toggleRadar);
     await wait(0);
-    expect(selectNotice(store.getState())).toBe('unsaved');
+    expect(noticeIn(store)).toBe('Couldn’t save the 50th Anniversary technologies.');
     expect(store.getState().techs.anniv50).toHaveLength(3);
 
     storage.failingWrites.clear();
     store.dispatch(decimalsChosen(0));
     await wait(0);
     expect(storage.json('techs:anniv50')).toHaveLength(3);
-    expect(selectNotice(store.getState())).toBeNull();
+    expect(noticeIn(store)).toBeNull();
   });
 });
 
 describe('a corrupt value', () => {
-  const setupWith = change => JSON.stringify({ ...parsed['setup:classic'], ...change });
+  const setupWith = change => JSON.stringify({ ...JSON.parse(stored['setup:classic']), ...change });
   const attackerWith = change =>
     setupWith({ attacker: { ...parsed['setup:classic'].attacker, ...change } });
 
@@ -145,14 +172,22 @@ describe('a corrupt value', () => {
       attackerWith({ countryId: 'germany' }),
       attackerWith({ units: { tank: 100 } }),
       attackerWith({ units: { cruiser: 1 } }),
-      attackerWith({ lossOrder: ['tank', 'tank'] }),
-    ].map(text => ['setup:classic', text, defaultSetup('classic')]),
+      attackerWith({ bombarding: { battleship: -1 } }),
+      attackerWith({ lossOrders: { land: ['tank', 'tank'], sea: [] } }),
+      attackerWith({ lossOrders: { land: [] } }),
+      setupWith({ mustTake: 'yes' }),
+      setupWith({ battleType: 'air' }),
+      setupWith({ updatedAt: 5 }),
+      setupWith({ version: 'two' }),
+      format1['setup:classic'].replace('"lossOrder":[]', '"lossOrder":7'),
+    ].map(text => ['setup:classic', text, defaultEntry('classic')]),
   ])('resets only %s (case %#), and says so once', async (key, text, fallback) => {
     const { storage, store } = await start({ ...stored, [key]: text });
-    expect(valuesIn(store)).toEqual({ ...parsed, [key]: fallback });
-    expect(selectNotice(store.getState())).toBe('repaired');
+    expect(valuesIn(store)).toMatchObject({ ...parsed, [key]: fallback });
+    expect(valuesIn(store)[key]).toEqual(fallback);
+    expect(noticeIn(store)).toMatch(/^Reset damaged data in the \w/);
     expect(writtenKeys(storage)).toEqual([key]);
-    expect(selectNotice((await startedStore(storage)).getState())).toBeNull();
+    expect(noticeIn(await startedStore(storage))).toBeNull();
   });
 
   test('leaves the valid technologies beside it', async () => {
@@ -169,38 +204,46 @@ describe('a corrupt value', () => {
       entry('uk', 'radar'),
       entry('usa', 'superSubs'),
     ]);
-    expect(selectNotice(store.getState())).toBe('repaired');
+    expect(noticeIn(store)).toMatch(/^Reset damaged data in the \w/);
   });
 });
 
-describe('a failed read', () => {
-  const failRead = ({ failingReads }) => failingReads.add('setup:anniv50');
+describe('after a failed read', () => {
+  const land = battleTypeChosen({ editionId: 'anniv50', battleType: 'land' });
+  const changes = [
+    [
+      'techs:anniv50',
+      toggleRadar,
+      [...parsed['techs:anniv50'], { countryId: 'usa', techIds: ['radar'] }],
+    ],
+    ['setup:anniv50', land, { battleType: 'land', attacker: parsed['setup:anniv50'].attacker }],
+    ['settings', editionChosen('revised'), { ...parsed.settings, activeEdition: 'revised' }],
+  ];
 
-  test('is shown, and its key is not written until the player changes it', async () => {
-    const { storage, store } = await start(stored, failRead);
-    expect(selectNotice(store.getState())).toBe('unread');
-    [toggleRadar, editionChosen('classic'), editionChosen('anniv50'), appBackgrounded()].forEach(
-      store.dispatch,
-    );
-    await wait(1000);
-    expect(writtenKeys(storage)).not.toContain('setup:anniv50');
+  test.each(changes)(
+    'a change to %s goes on top of what was stored',
+    async (key, action, value) => {
+      const { storage, store } = await start(stored, ({ failingReads }) => failingReads.add(key));
+      expect(noticeIn(store)).toMatch(/^Couldn’t read the saved /);
+      storage.failingReads.clear();
+      store.dispatch(action);
+      await wait(300);
+      expect(storage.json(key)).toMatchObject(value);
+      expect(valuesIn(store)[key]).toMatchObject(value);
+      expect(noticeIn(store)).toBeNull();
+    },
+  );
 
-    setCounts(store, 'attacker', { tank: 1 });
-    await wait(300);
-    expect(storage.json('setup:anniv50').attacker.units).toEqual({ tank: 1 });
-  });
-
-  test.each([
-    ['is tried again on an edition change', {}, parsed['setup:anniv50'].attacker.units],
-    ['gives way to a change made while it is tried again', { tank: 1 }, { tank: 1 }],
-  ])('%s', async (_, entered, units) => {
-    const { storage, store } = await start(stored, failRead);
+  test.each(changes)('%s is not written until it has been read', async (key, action, value) => {
+    const { storage, store } = await start(stored, ({ failingReads }) => failingReads.add(key));
+    [action, appBackgrounded()].forEach(store.dispatch);
+    await wait(10_000);
+    expect(writtenKeys(storage)).toEqual([]);
+    expect(noticeIn(store)).toMatch(/^Couldn’t save the /);
     storage.failingReads.clear();
-    store.dispatch(editionChosen('anniv50'));
-    setCounts(store, 'attacker', entered);
-    await wait(1000);
-    expect(store.getState().setups.anniv50.attacker.units).toEqual(units);
-    expect(selectNotice(store.getState())).toBeNull();
+    store.dispatch(storageRetried());
+    await wait(0);
+    expect(storage.json(key)).toMatchObject(value);
   });
 });
 
@@ -221,7 +264,9 @@ test('the app starts in a valid state from arbitrary, truncated and altered JSON
       fc.json(),
       fc.string(),
       fc.nat(stored[key].length).map(end => stored[key].slice(0, end)),
-      altered(parsed[key]).map(value => JSON.stringify(value)),
+      ...[stored, format1].map(items =>
+        altered(JSON.parse(items[key])).map(value => JSON.stringify(value)),
+      ),
     );
 
   await fc.assert(
@@ -230,20 +275,20 @@ test('the app starts in a valid state from arbitrary, truncated and altered JSON
       async items => {
         const { storage, store } = await start(items);
         const { settings, setups, techs } = store.getState();
-        expect(settings.isLoaded).toBe(true);
-        expect(EDITION_IDS).toContain(settings.values.activeEdition);
-        expect([0, 1, 2]).toContain(settings.values.decimals);
+        expect(selectIsOpen(store.getState())).toBe(true);
+        expect(EDITION_IDS).toContain(settings.activeEdition);
+        expect([0, 1, 2]).toContain(settings.decimals);
         for (const id of EDITION_IDS) {
-          const [attacker, defender] = [setups[id].attacker, setups[id].defender].map(side => ({
+          const entry = setups.entries[id];
+          const [attacker, defender] = [entry.attacker, entry.defender].map(side => ({
             ...side,
             units: { ...side.units, infantry: 1, fighter: 1 },
           }));
-          expect(
-            solveBattle({ ...setups[id], attacker, defender }, techs[id]).expectedRounds,
-          ).toBeGreaterThan(0);
+          const { setup } = battleOf(EDITIONS[id], { ...entry, attacker, defender }, techs[id]);
+          expect(solveBattle(setup, techs[id]).expectedRounds).toBeGreaterThan(0);
         }
         const reopened = await startedStore(storage);
-        expect(selectNotice(reopened.getState())).toBeNull();
+        expect(noticeIn(reopened)).toBeNull();
         expect(valuesIn(reopened)).toEqual(valuesIn(store));
       },
     ),

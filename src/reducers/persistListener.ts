@@ -1,85 +1,66 @@
-import { createWriter, loadValues, STORAGE_KEYS } from '../services/storage';
-import type { KeyValueStorage, StorageKey, StoredValues } from '../services/storage';
-import { EDITION_IDS } from '../types';
-import { appBackgrounded, appStarted, storageLoaded, storageWritten } from './appEvents';
-import { editionChosen } from './settings';
-import type { AppDispatch, RootState, StartListening } from './store';
+import { isAnyOf } from '@reduxjs/toolkit';
+import type { Store } from '@reduxjs/toolkit';
+import { EDITION_IDS } from '../services/editions';
+import { createKeeper } from '../services/storage';
+import type { KeyValueStorage, StoredValues } from '../services/storage';
+import { appBackgrounded, appForegrounded, appStarted, storageRead } from './appEvents';
+import { faultFound, faultMended, storageOpened, storageRetried } from './storage';
+import type { RootState, StartListening } from './store';
 
 const SETUP_DEBOUNCE_MS = 300;
 
-function storedValues({ settings, setups, techs }: RootState): StoredValues {
-  return Object.fromEntries([
-    ['settings', settings.values],
-    ...EDITION_IDS.flatMap(id => [
-      [`setup:${id}`, setups[id]],
-      [`techs:${id}`, techs[id]],
-    ]),
-  ]);
+export function storedValues({ settings, setups, techs }: RootState): StoredValues {
+  const values: StoredValues = { settings };
+  EDITION_IDS.forEach(id => {
+    values[`setup:${id}`] = setups.entries[id];
+    values[`techs:${id}`] = techs[id];
+  });
+  return values;
 }
 
-function changedKeys(state: RootState, before: RootState): StorageKey[] {
-  const [values, oldValues] = [storedValues(state), storedValues(before)];
-  return STORAGE_KEYS.filter(key => values[key] !== oldValues[key]);
+function needsWritingAtOnce(state: RootState, before: RootState): boolean {
+  return state.settings !== before.settings || state.techs !== before.techs;
 }
 
 export function listenForPersistence(
   startListening: StartListening,
+  { dispatch, getState }: Store<RootState>,
   storage: KeyValueStorage,
 ): void {
-  const writer = createWriter(storage);
-  /**
-   * Keys that may hold something the app hasn't seen. Only a change by the player writes over one.
-   */
-  const unread = new Set(STORAGE_KEYS);
-
-  async function flush(dispatch: AppDispatch): Promise<void> {
-    dispatch(storageWritten({ succeeded: await writer.flush() }));
-  }
-
-  async function load(dispatch: AppDispatch): Promise<void> {
-    const keys = [...unread];
-    const loaded = await loadValues(storage, keys);
-    // The player's own change during the read is newer than what was read.
-    keys.filter(key => !unread.has(key)).forEach(key => delete loaded.values[key]);
-    keys.filter(key => !loaded.unread.includes(key)).forEach(key => unread.delete(key));
-    dispatch(storageLoaded(loaded));
-    const repaired = loaded.repaired.filter(key => key in loaded.values);
-    if (repaired.length > 0) {
-      repaired.forEach(key => writer.stage(key, loaded.values[key]));
-      await flush(dispatch);
-    }
-  }
-
-  startListening({ actionCreator: appStarted, effect: (_, { dispatch }) => load(dispatch) });
-
-  startListening({
-    predicate: (action, state, before) =>
-      before.settings.isLoaded &&
-      !storageLoaded.match(action) &&
-      changedKeys(state, before).length > 0,
-    effect: async (_, { cancelActiveListeners, delay, dispatch, getOriginalState, getState }) => {
-      const keys = changedKeys(getState(), getOriginalState());
-      const values = storedValues(getState());
-      keys.forEach(key => {
-        unread.delete(key);
-        writer.stage(key, values[key]);
-      });
-      cancelActiveListeners();
-      if (keys.every(key => key.startsWith('setup:'))) {
-        await delay(SETUP_DEBOUNCE_MS);
+  const keeper = createKeeper(storage, {
+    values: () => storedValues(getState()),
+    onRead: values => dispatch(storageRead(values)),
+    onFault: fault => dispatch(faultFound(fault)),
+    onMended: fault => {
+      if (getState().storage.faults[fault.kind].includes(fault.key)) {
+        dispatch(faultMended(fault));
       }
-      await flush(dispatch);
     },
   });
 
-  startListening({ actionCreator: appBackgrounded, effect: (_, { dispatch }) => flush(dispatch) });
+  startListening({
+    actionCreator: appStarted,
+    effect: async () => {
+      await keeper.sync();
+      dispatch(storageOpened());
+    },
+  });
 
   startListening({
-    actionCreator: editionChosen,
-    effect: async (_, { dispatch }) => {
-      if (unread.size > 0) {
-        await load(dispatch);
+    matcher: isAnyOf(appBackgrounded, appForegrounded, storageRetried),
+    effect: keeper.sync,
+  });
+
+  startListening({
+    predicate: (action, state, before) =>
+      !storageRead.match(action) &&
+      (needsWritingAtOnce(state, before) || state.setups.entries !== before.setups.entries),
+    effect: async (_, { cancelActiveListeners, delay, getOriginalState }) => {
+      cancelActiveListeners();
+      if (!needsWritingAtOnce(getState(), getOriginalState())) {
+        await delay(SETUP_DEBOUNCE_MS);
       }
+      await keeper.sync();
     },
   });
 }

@@ -1,106 +1,152 @@
-import { createSlice } from '@reduxjs/toolkit';
-import type { PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current } from '@reduxjs/toolkit';
+import { countIn, emptySide, isSameField, typesInBothBattles } from '../helpers/entry';
 import { isCount } from '../helpers/limits';
-import { mergeLossOrder } from '../helpers/lossOrder';
+import { idsOf, isDefaultOrder } from '../helpers/lossOrder';
+import { parseCount } from '../helpers/parseCount';
 import { opponentOf } from '../helpers/roster';
-import { EDITIONS } from '../services/editions';
-import { defaultSetup } from '../services/storage';
-import { EDITION_IDS, ROLES } from '../types';
-import type { BattleSetup, BattleType, CountryId, EditionId, Role, UnitId } from '../types';
-import { storageLoaded } from './appEvents';
-import { selectEditionId } from './settings';
+import { EDITION_IDS, EDITIONS } from '../services/editions';
+import { defaultEntry } from '../services/storage';
+import { ROLES } from '../types';
+import type { BattleType, CountField, CountryId, Entry, Role, UnitId } from '../types';
+import { storageRead } from './appEvents';
+import { editionChosen, selectEditionId } from './settings';
+import { edit } from './setupEdit';
+import type { SetupsState } from './setupEdit';
 import type { RootState } from './store';
 
-export type SetupsState = Record<EditionId, BattleSetup>;
+const NOTHING_PENDING = { typing: null, undo: null, hasCarriedAircraft: false };
 
-type EditPayload<T> = T & { editionId: EditionId };
+const initialState: SetupsState = {
+  entries: Object.fromEntries(EDITION_IDS.map(id => [id, defaultEntry(id)])),
+  ...NOTHING_PENDING,
+};
 
-interface Edit<T> {
-  prepare(payload: EditPayload<T>): { payload: EditPayload<T>; meta: { time: string } };
-  reducer(
-    state: SetupsState,
-    action: PayloadAction<EditPayload<T>, string, { time: string }>,
-  ): void;
+function carriedIds(entry: Entry, role: Role): UnitId[] {
+  return idsOf(typesInBothBattles(EDITIONS[entry.editionId], role));
 }
 
-/** A change to one edition's setup. The action carries the time, so that reducers need no clock. */
-function edit<T = object>(change: (setup: BattleSetup, payload: T) => void): Edit<T> {
-  return {
-    prepare: payload => ({ payload, meta: { time: new Date().toISOString() } }),
-    reducer(state, { payload, meta }) {
-      const setup = state[payload.editionId];
-      change(setup, payload);
-      setup.updatedAt = meta.time;
-    },
-  };
+function setCount(state: SetupsState, entry: Entry, field: CountField, count: number): void {
+  const counts = entry[field.role][field.group];
+  if (count === 0) {
+    delete counts[field.unitId];
+  } else if (isCount(count)) {
+    counts[field.unitId] = count;
+  }
+  state.hasCarriedAircraft &&= !carriedIds(entry, field.role).includes(field.unitId);
+}
+
+function setRanking(entry: Entry, role: Role, battleType: BattleType, ranking: UnitId[]): void {
+  const isDefault = isDefaultOrder(EDITIONS[entry.editionId], ranking);
+  entry[role].lossOrders[battleType] = isDefault ? [] : ranking;
+}
+
+/** Call before the entry is changed. */
+function offerUndo(state: SetupsState, entry: Entry, done: string): void {
+  state.undo = { done, before: current(entry) };
 }
 
 export const setupsSlice = createSlice({
   name: 'setups',
-  initialState: Object.fromEntries(EDITION_IDS.map(id => [id, defaultSetup(id)])) as SetupsState,
+  initialState,
   reducers: {
-    battleTypeChosen: edit<{ battleType: BattleType }>((setup, { battleType }) => {
-      setup.battleType = battleType;
+    battleTypeChosen: edit<{ battleType: BattleType }>((entry, { battleType }, { state }) => {
+      state.hasCarriedAircraft ||= entry.battleType !== battleType;
+      entry.battleType = battleType;
     }),
-    countryChosen: edit<{ role: Role; countryId: CountryId }>((setup, { role, countryId }) => {
-      if (setup[opponentOf(role)].countryId !== countryId) {
-        setup[role].countryId = countryId;
+    /** Choosing the other side's country swaps the two. */
+    countryChosen: edit<{ role: Role; countryId: CountryId }>((entry, { role, countryId }) => {
+      const opponent = entry[opponentOf(role)];
+      if (opponent.countryId === countryId) {
+        opponent.countryId = entry[role].countryId;
       }
+      entry[role].countryId = countryId;
     }),
-    countriesSwapped: edit(({ attacker, defender }) => {
-      [attacker.countryId, defender.countryId] = [defender.countryId, attacker.countryId];
+    sidesSwapped: edit((entry, _, { state }) => {
+      [entry.attacker, entry.defender] = [entry.defender, entry.attacker];
+      state.hasCarriedAircraft = false;
     }),
-    unitCountChanged: edit<{ role: Role; unitId: UnitId; count: number }>(
-      (setup, { role, unitId, count }) => {
-        if (count === 0) {
-          delete setup[role].units[unitId];
-        } else if (isCount(count)) {
-          setup[role].units[unitId] = count;
-        }
+    unitCountChanged: edit<{ field: CountField; count: number }>(
+      (entry, { field, count }, { state }) => setCount(state, entry, field, count),
+    ),
+    /** Valid text counts as it is typed, so Calculate never misses it. */
+    countTyped: edit<{ field: CountField; text: string }>(
+      (entry, { field, text }, { state, typing }) => {
+        const isContinued = typing && !typing.isFinished && isSameField(typing.field, field);
+        const countBefore = isContinued ? typing.countBefore : countIn(entry, field);
+        state.typing = { field, text, countBefore, isFinished: false };
+        setCount(state, entry, field, parseCount(text) ?? countBefore);
       },
     ),
-    /** `null` goes back to the default order. */
-    lossOrderSaved: edit<{ role: Role; order: UnitId[] | null }>((setup, { role, order }) => {
-      const side = setup[role];
-      side.lossOrder = order
-        ? mergeLossOrder(EDITIONS[setup.editionId], setup.battleType, role, side.lossOrder, order)
-        : [];
+    typingFinished({ typing }) {
+      if (typing) {
+        typing.isFinished = true;
+      }
+    },
+    refusalDismissed(state) {
+      state.typing = null;
+    },
+    lossOrderSaved: edit<{ role: Role; battleType: BattleType; ranking: UnitId[] }>(
+      (entry, { role, battleType, ranking }) => setRanking(entry, role, battleType, ranking),
+    ),
+    maxRoundsChosen: edit<{ maxRounds: number | null }>((entry, { maxRounds }) => {
+      entry.maxRounds = maxRounds;
     }),
-    maxRoundsChosen: edit<{ maxRounds: number | null }>((setup, { maxRounds }) => {
-      setup.maxRounds = maxRounds;
+    mustTakeSwitched: edit<{ isOn: boolean }>((entry, { isOn }) => {
+      entry.mustTake = isOn;
     }),
-    mustTakeToggled: edit(setup => {
-      setup.mustTake = !setup.mustTake;
+    carriedAircraftRemoved: edit((entry, _, { state }) => {
+      offerUndo(state, entry, 'Aircraft removed.');
+      ROLES.forEach(role => carriedIds(entry, role).forEach(id => delete entry[role].units[id]));
+      state.hasCarriedAircraft = false;
     }),
-    setupCleared: edit(setup => {
-      ROLES.forEach(role => {
-        setup[role].units = {};
-        setup[role].lossOrder = [];
-      });
-      setup.maxRounds = null;
-      setup.mustTake = false;
+    carriedAircraftKept(state) {
+      state.hasCarriedAircraft = false;
+    },
+    setupCleared: edit((entry, _, { state }) => {
+      offerUndo(state, entry, 'Battle cleared.');
+      ROLES.forEach(role => (entry[role] = emptySide(entry[role].countryId)));
+      entry.maxRounds = null;
+      entry.mustTake = false;
     }),
+    editUndone: edit((entry, _, { undo }) => {
+      Object.assign(entry, undo?.before);
+    }),
+    undoDismissed(state) {
+      state.undo = null;
+    },
   },
   extraReducers: builder =>
-    builder.addCase(storageLoaded, (state, { payload: { values } }) => {
-      EDITION_IDS.forEach(id => (state[id] = values[`setup:${id}`] ?? state[id]));
-    }),
+    builder
+      .addCase(storageRead, ({ entries }, { payload }) => {
+        EDITION_IDS.forEach(id => (entries[id] = payload[`setup:${id}`] ?? entries[id]));
+      })
+      .addCase(editionChosen, state => ({ ...state, ...NOTHING_PENDING })),
 });
 
 export const {
   battleTypeChosen,
   countryChosen,
-  countriesSwapped,
+  sidesSwapped,
   unitCountChanged,
+  countTyped,
+  typingFinished,
+  refusalDismissed,
   lossOrderSaved,
   maxRoundsChosen,
-  mustTakeToggled,
+  mustTakeSwitched,
+  carriedAircraftRemoved,
+  carriedAircraftKept,
   setupCleared,
+  editUndone,
+  undoDismissed,
 } = setupsSlice.actions;
 
-export const selectSetup = (state: RootState): BattleSetup => state.setups[selectEditionId(state)];
-export const selectBattleType = (state: RootState): BattleType => selectSetup(state).battleType;
+export const selectEntry = (state: RootState): Entry =>
+  state.setups.entries[selectEditionId(state)];
+export const selectBattleType = (state: RootState): BattleType => selectEntry(state).battleType;
 export const selectCountryId = (state: RootState, role: Role): CountryId =>
-  selectSetup(state)[role].countryId;
-export const selectCount = (state: RootState, role: Role, unitId: UnitId): number =>
-  selectSetup(state)[role].units[unitId] ?? 0;
+  selectEntry(state)[role].countryId;
+export const selectCount = (state: RootState, field: CountField): number =>
+  countIn(selectEntry(state), field);
+export const selectRanking = (state: RootState, role: Role): UnitId[] =>
+  selectEntry(state)[role].lossOrders[selectBattleType(state)];

@@ -1,26 +1,29 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import type { Dispatch, Store, TypedStartListening } from '@reduxjs/toolkit';
+import type { Dispatch, Store, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../services/storage';
+import { storageRead } from './appEvents';
 import { calcSlice, calculationFinished } from './calc';
 import { listenForCalculations } from './calcListener';
+import { journalSlice, replay, STORED_SLICES } from './journal';
 import { listenForPersistence } from './persistListener';
-import { settingsSlice } from './settings';
-import { setupsSlice } from './setups';
-import { techsSlice } from './techs';
+import { storageSlice } from './storage';
 
-const rootReducer = combineSlices(settingsSlice, setupsSlice, techsSlice, calcSlice);
+const slices = combineSlices(...STORED_SLICES, calcSlice, storageSlice, journalSlice);
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<typeof slices>;
 export type AppDispatch = Dispatch;
 export type StartListening = TypedStartListening<RootState, AppDispatch>;
 
+function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  const next = slices(state, action);
+  return storageRead.match(action) ? { ...next, ...replay(next.journal) } : next;
+}
+
 export function createStore(storage: KeyValueStorage): Store<RootState> {
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
-  listenForCalculations(listeners.startListening);
-  listenForPersistence(listeners.startListening, storage);
   // The development checks would walk every outcome on every action.
-  const ignoredPaths = ['calc.result'];
-  return configureStore({
+  const ignoredPaths = ['calc'];
+  const store = configureStore({
     reducer: rootReducer,
     middleware: defaults =>
       defaults({
@@ -28,4 +31,7 @@ export function createStore(storage: KeyValueStorage): Store<RootState> {
         serializableCheck: { ignoredPaths, ignoredActions: [calculationFinished.type] },
       }).prepend(listeners.middleware),
   });
+  listenForCalculations(listeners.startListening);
+  listenForPersistence(listeners.startListening, store, storage);
+  return store;
 }

@@ -1,31 +1,35 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { EDITION_IDS } from '../types';
+import { EDITION_IDS } from '../services/editions';
 import type { CountryId, CountryTech, EditionId, TechId } from '../types';
-import { storageLoaded } from './appEvents';
+import { storageRead } from './appEvents';
 import { selectEditionId } from './settings';
 import type { RootState } from './store';
 
 export type TechsState = Record<EditionId, CountryTech[]>;
 
-const initialState: TechsState = { classic: [], revised: [], anniv50: [] };
+interface TechSwitch {
+  editionId: EditionId;
+  countryId: CountryId;
+  techId: TechId;
+  isOn: boolean;
+}
+
+const initialState: TechsState = Object.fromEntries(EDITION_IDS.map(id => [id, []]));
 
 export const techsSlice = createSlice({
   name: 'techs',
   initialState,
   reducers: {
-    techToggled(
-      state,
-      { payload }: PayloadAction<{ editionId: EditionId; countryId: CountryId; techId: TechId }>,
-    ) {
-      const { editionId, countryId, techId } = payload;
+    techSwitched(state, { payload }: PayloadAction<TechSwitch>) {
+      const { editionId, countryId, techId, isOn } = payload;
       const entry = state[editionId].find(other => other.countryId === countryId);
-      if (!entry) {
-        state[editionId].push({ editionId, countryId, techIds: [techId] });
-      } else if (entry.techIds.includes(techId)) {
-        entry.techIds = entry.techIds.filter(id => id !== techId);
+      const others = entry?.techIds.filter(id => id !== techId) ?? [];
+      const techIds = isOn ? [...others, techId] : others;
+      if (entry) {
+        entry.techIds = techIds;
       } else {
-        entry.techIds.push(techId);
+        state[editionId].push({ editionId, countryId, techIds });
       }
     },
     techsReset(state, { payload: editionId }: PayloadAction<EditionId>) {
@@ -33,12 +37,12 @@ export const techsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(storageLoaded, (state, { payload: { values } }) => {
-      EDITION_IDS.forEach(id => (state[id] = values[`techs:${id}`] ?? state[id]));
+    builder.addCase(storageRead, (state, { payload }) => {
+      EDITION_IDS.forEach(id => (state[id] = payload[`techs:${id}`] ?? state[id]));
     }),
 });
 
-export const { techToggled, techsReset } = techsSlice.actions;
+export const { techSwitched, techsReset } = techsSlice.actions;
 
 export const selectResearch = (state: RootState): CountryTech[] =>
   state.techs[selectEditionId(state)];

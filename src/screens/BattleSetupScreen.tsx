@@ -1,9 +1,11 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Choices } from '../components/Choices';
 import type { Choice } from '../components/Choices';
+import { OfferBar } from '../components/OfferBar';
 import { Screen } from '../components/Screen';
 import { BattleOptions } from '../components/setup/BattleOptions';
 import { CalculateBar } from '../components/setup/CalculateBar';
@@ -12,13 +14,13 @@ import { LossOrderButton } from '../components/setup/LossOrderButton';
 import { SideColumns } from '../components/setup/SideColumns';
 import { SideHeader } from '../components/setup/SideHeader';
 import { TechChips } from '../components/setup/TechChips';
-import { TypingContext } from '../components/setup/typing';
-import type { Typing } from '../components/setup/typing';
 import { UnitList } from '../components/setup/UnitList';
+import { hasAnythingToClear } from '../helpers/entry';
 import { calculationRequested } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
+import { selectOffer } from '../reducers/offers';
 import { selectEditionId } from '../reducers/settings';
-import { battleTypeChosen, selectBattleType, setupCleared } from '../reducers/setups';
+import { battleTypeChosen, selectBattleType, selectEntry, setupCleared } from '../reducers/setups';
 import type { BattleType } from '../types';
 import type { ScreenProps } from './routes';
 
@@ -31,13 +33,19 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
   const dispatch = useAppDispatch();
   const editionId = useAppSelector(selectEditionId);
   const battleType = useAppSelector(selectBattleType);
-  const headerHeight = useHeaderHeight();
-  const typing = useRef<Typing | null>(null);
+  const canClear = useAppSelector(state => hasAnythingToClear(selectEntry(state)));
+  // The keyboard covers the home bar, so the room kept for that may go under it.
+  const keyboardOffset = useHeaderHeight() - useSafeAreaInsets().bottom;
   const [timesCleared, setTimesCleared] = useState(0);
+
+  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
 
   function clear(): void {
     setTimesCleared(timesCleared + 1);
-    dispatch(setupCleared({ editionId }));
+    // A second Clear must not replace the battle that Undo would bring back.
+    if (canClear) {
+      dispatch(setupCleared({ editionId }));
+    }
   }
 
   function calculate(): void {
@@ -46,43 +54,44 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
   }
 
   return (
-    <TypingContext value={typing}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={headerHeight}
-        style={styles.fill}
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.fill}
+    >
+      <Screen
+        notice={<OfferBar select={selectOffer} />}
+        footer={<CalculateBar onClear={clear} onCalculate={calculate} />}
       >
-        <Screen footer={<CalculateBar onClear={clear} onCalculate={calculate} />}>
-          {/* A new key starts a new form: at the top, without typed text or its messages. */}
-          <FormBody key={`${editionId} ${timesCleared}`}>
-            <Choices
-              label="Battle type"
-              choices={BATTLE_TYPE_CHOICES}
-              value={battleType}
-              onChoose={type => dispatch(battleTypeChosen({ editionId, battleType: type }))}
-            />
-            <SideColumns>
-              {role => (
-                <>
-                  <SideHeader role={role} />
-                  <UnitList role={role} />
-                </>
-              )}
-            </SideColumns>
-            <SideColumns>
-              {role => (
-                <LossOrderButton
-                  role={role}
-                  onPress={() => navigation.navigate('LossOrder', { role })}
-                />
-              )}
-            </SideColumns>
-            <BattleOptions onOpenTechnology={() => navigation.navigate('Technology')} />
-            <TechChips />
-          </FormBody>
-        </Screen>
-      </KeyboardAvoidingView>
-    </TypingContext>
+        {/* A new key starts a new form: at the top, with no field in focus. */}
+        <FormBody key={`${editionId} ${timesCleared}`}>
+          <Choices
+            label="Battle type"
+            choices={BATTLE_TYPE_CHOICES}
+            value={battleType}
+            onChoose={type => dispatch(battleTypeChosen({ editionId, battleType: type }))}
+          />
+          <SideColumns>
+            {role => (
+              <>
+                <SideHeader role={role} />
+                <UnitList role={role} />
+              </>
+            )}
+          </SideColumns>
+          <SideColumns>
+            {role => (
+              <LossOrderButton
+                role={role}
+                onPress={() => navigation.navigate('LossOrder', { role })}
+              />
+            )}
+          </SideColumns>
+          <BattleOptions onOpenTechnology={() => navigation.navigate('Technology')} />
+          <TechChips />
+        </FormBody>
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -4,8 +4,7 @@ import { Heading, Label } from '../components/Label';
 import { Screen, ScrollBody } from '../components/Screen';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { editionChosen, selectSettings } from '../reducers/settings';
-import { EDITIONS } from '../services/editions';
-import { EDITION_IDS } from '../types';
+import { EDITION_IDS, EDITIONS } from '../services/editions';
 import type { EditionId } from '../types';
 import type { ScreenProps } from './routes';
 

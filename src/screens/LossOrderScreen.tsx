@@ -1,55 +1,47 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
-import { shallowEqual } from 'react-redux';
 import { Button } from '../components/Button';
 import { Label } from '../components/Label';
+import { LossOrderList } from '../components/LossOrderList';
+import type { Move } from '../components/LossOrderList';
 import { LossOrderRow } from '../components/LossOrderRow';
+import { Note } from '../components/Note';
 import { ButtonRow, Screen } from '../components/Screen';
 import { SideBand } from '../components/SideBand';
-import { isAlwaysLast } from '../helpers/lossOrder';
+import { countryNameOf, holdsBackGroundUnit, lossOrderOf, movableTypesOf } from '../helpers/battle';
+import { battleOf, withRanking } from '../helpers/entry';
+import { idsOf, isAlwaysLast, isDefaultOrder, rearranged } from '../helpers/lossOrder';
 import { moveItem } from '../helpers/moveItem';
 import { SPACE } from '../helpers/theme';
-import {
-  selectCountryName,
-  selectDefaultLossOrder,
-  selectLossOrder,
-} from '../reducers/battleSelectors';
+import { selectBattle } from '../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
-import { lossOrderSaved, selectSetup } from '../reducers/setups';
-import type { UnitType } from '../types';
+import { lossOrderSaved, selectEntry, selectRanking } from '../reducers/setups';
+import type { UnitId } from '../types';
 import type { ScreenProps } from './routes';
-
-/** Settles a dropped row several times faster than the list's own spring. */
-const DROP_SPRING = { stiffness: 900, damping: 30, overshootClamping: true };
 
 export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>): ReactElement {
   const { role } = route.params;
   const dispatch = useAppDispatch();
-  const { editionId, [role]: side } = useAppSelector(selectSetup);
-  const country = useAppSelector(state => selectCountryName(state, role));
-  const inForce = useAppSelector(state => selectLossOrder(state, role), shallowEqual);
-  const byDefault = useAppSelector(state => selectDefaultLossOrder(state, role), shallowEqual);
-  /** Null is the default order, which also places types that are added later. */
-  const [custom, setCustom] = useState<UnitType[] | null>(
-    side.lossOrder.length > 0 ? inForce : null,
+  const { edition, research } = useAppSelector(selectBattle);
+  const entry = useAppSelector(selectEntry);
+  const [ranking, setRanking] = useState(useAppSelector(state => selectRanking(state, role)));
+  const drag = useRef<Move | null>(null);
+  const battle = useMemo(
+    () => battleOf(edition, withRanking(entry, role, ranking), research),
+    [edition, entry, role, ranking, research],
   );
-  /** The list reports a drop only once the row has settled, and Save may come sooner. */
-  const drag = useRef<{ from: number; to: number } | null>(null);
-  const movable = (custom ?? byDefault).filter(unit => !isAlwaysLast(unit));
+  const { editionId, battleType } = battle.setup;
+  const inForce = lossOrderOf(battle, role);
+  const movable = movableTypesOf(battle, role);
 
-  function move(from: number, to: number): void {
-    drag.current = null;
-    if (from !== to) {
-      setCustom(moveItem(movable, from, to));
-    }
+  function rankingAfter({ from, to }: Move): UnitId[] {
+    return rearranged(ranking, idsOf(moveItem(movable, from, to)));
   }
 
   function save(): void {
-    const { from, to } = drag.current ?? { from: 0, to: 0 };
-    const order = custom || from !== to ? moveItem(movable, from, to).map(({ id }) => id) : null;
-    dispatch(lossOrderSaved({ editionId, role, order }));
+    const saved = rankingAfter(drag.current ?? { from: 0, to: 0 });
+    dispatch(lossOrderSaved({ editionId, role, battleType, ranking: saved }));
     navigation.goBack();
   }
 
@@ -57,69 +49,49 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
     <Screen
       footer={
         <ButtonRow>
-          <Button label="Reset" onPress={() => setCustom(null)} />
+          <Button label="Reset" onPress={() => setRanking([])} />
           <Button label="Save" variant="primary" onPress={save} />
         </ButtonRow>
       }
     >
-      <DraggableFlatList
-        data={movable}
-        keyExtractor={({ id }) => id}
-        containerStyle={styles.list}
-        animationConfig={DROP_SPRING}
-        onDragBegin={from => (drag.current = { from, to: from })}
-        onPlaceholderIndexChange={to => (drag.current &&= { ...drag.current, to })}
-        onDragEnd={({ from, to }) => move(from, to)}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <SideBand role={role} detail={country} />
+      <LossOrderList
+        role={role}
+        units={movable}
+        drag={drag}
+        onMove={move => setRanking(rankingAfter(move))}
+        header={
+          <View style={styles.text}>
+            <SideBand
+              role={role}
+              detail={`${countryNameOf(battle, role)}, ${
+                battleType === 'land' ? 'on land' : 'at sea'
+              }`}
+            />
             <Label variant="small" muted>
               {inForce.length > 0
                 ? 'The top type is lost first. Drag a row or use its arrows.'
                 : 'This side has no units to order. Add some in the battle setup.'}
             </Label>
+            {holdsBackGroundUnit(battle, role) && (
+              <Note>Must take is on: one ground unit is held back until last.</Note>
+            )}
           </View>
         }
-        ListFooterComponent={
+        footer={
           <View>
             {inForce.filter(isAlwaysLast).map(unit => (
-              <LossOrderRow
-                key={unit.id}
-                role={role}
-                unit={unit}
-                count={side.units[unit.id] ?? 0}
-              />
+              <LossOrderRow key={unit.id} role={role} unit={unit} />
             ))}
-            <Label variant="small" muted style={styles.header}>
-              {custom
-                ? 'Types that you add later are lost last. Reset brings back the default order.'
-                : 'By default, the cheapest type is lost first.'}
+            <Label variant="small" muted style={styles.text}>
+              {isDefaultOrder(edition, ranking)
+                ? 'By default, the cheapest type is lost first.'
+                : 'A type keeps its place while it is absent, and new types are lost last. Reset brings back the default order.'}
             </Label>
           </View>
         }
-        extraData={movable.map(({ id }) => id).join()}
-        renderItem={({ item, drag: onDrag, isActive }) => {
-          const index = movable.indexOf(item);
-          return (
-            <LossOrderRow
-              role={role}
-              unit={item}
-              count={side.units[item.id] ?? 0}
-              moves={{
-                isDragged: isActive,
-                onDrag,
-                onUp: index > 0 ? () => move(index, index - 1) : undefined,
-                onDown: index < movable.length - 1 ? () => move(index, index + 1) : undefined,
-              }}
-            />
-          );
-        }}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  header: { padding: SPACE.m, gap: SPACE.s },
-});
+const styles = StyleSheet.create({ text: { padding: SPACE.m, gap: SPACE.s } });

@@ -7,7 +7,8 @@ import { Button } from '../components/Button';
 import { THEMES, TYPE } from '../helpers/theme';
 import type { Theme } from '../helpers/theme';
 import { useAppSelector } from '../reducers/hooks';
-import { selectEdition, selectIsLoaded, selectSettings } from '../reducers/settings';
+import { selectEdition, selectSettings } from '../reducers/settings';
+import { selectIsOpen } from '../reducers/storage';
 import { BattleSetupScreen } from './BattleSetupScreen';
 import { EditionPickerScreen } from './EditionPickerScreen';
 import { LossOrderScreen } from './LossOrderScreen';
@@ -44,10 +45,10 @@ function headerButton(label: string, onPress: () => void): () => ReactElement {
 
 export function Navigator(): ReactElement | null {
   const isDark = useColorScheme() === 'dark';
-  const isLoaded = useAppSelector(selectIsLoaded);
+  const isOpen = useAppSelector(selectIsOpen);
   const onboarded = useAppSelector(state => selectSettings(state).onboarded);
   const edition = useAppSelector(selectEdition);
-  if (!isLoaded) {
+  if (!isOpen) {
     return null;
   }
   return (

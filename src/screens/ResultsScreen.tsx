@@ -2,12 +2,10 @@ import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { Heading, Label } from '../components/Label';
-import { Note } from '../components/Note';
 import { BattleSummary } from '../components/results/BattleSummary';
 import { Busy } from '../components/results/Busy';
 import { ResultDetails } from '../components/results/ResultDetails';
 import { Screen, ScrollBody } from '../components/Screen';
-import { selectBombardment } from '../reducers/battleSelectors';
 import { calculationDismissed, selectCalc, waitingContinued } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import type { ScreenProps } from './routes';
@@ -15,7 +13,6 @@ import type { ScreenProps } from './routes';
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElement {
   const dispatch = useAppDispatch();
   const { status, wait, result, failure } = useAppSelector(selectCalc);
-  const bombardment = useAppSelector(selectBombardment);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(calculationDismissed())),
@@ -26,7 +23,6 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
     <Screen>
       <ScrollBody>
         <BattleSummary />
-        {bombardment && <Note>{bombardment}</Note>}
         {status === 'running' && wait !== 'brief' && (
           <Busy
             isOverdue={wait === 'overdue'}

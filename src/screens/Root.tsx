@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { appBackgrounded, appStarted } from '../reducers/appEvents';
+import { appBackgrounded, appForegrounded, appStarted } from '../reducers/appEvents';
 import type { RootState } from '../reducers/store';
 import { Navigator } from './Navigator';
 
@@ -14,11 +14,13 @@ export function Root({ store }: { store: Store<RootState> }): ReactElement {
   useEffect(() => {
     store.dispatch(appStarted());
     const subscription = AppState.addEventListener('change', state => {
-      if (state !== 'active') {
-        store.dispatch(appBackgrounded());
-      }
+      store.dispatch(state === 'active' ? appForegrounded() : appBackgrounded());
     });
-    return () => subscription.remove();
+    // Android may destroy the activity, and with it the views, while the store lives on.
+    return () => {
+      subscription.remove();
+      store.dispatch(appBackgrounded());
+    };
   }, [store]);
 
   return (

@@ -7,7 +7,7 @@ import { formatPercent } from '../helpers/percent';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import {
   decimalsChosen,
-  errorReportingToggled,
+  errorReportingSwitched,
   selectEdition,
   selectSettings,
 } from '../reducers/settings';
@@ -42,7 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           title="Error reporting"
           detail="Nothing is sent: the app works offline and only stores this choice."
           isOn={errorReporting}
-          onPress={() => dispatch(errorReportingToggled())}
+          onPress={() => dispatch(errorReportingSwitched(!errorReporting))}
         />
         <Heading>About</Heading>
         <Label variant="small" muted>

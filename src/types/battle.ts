@@ -1,4 +1,4 @@
-import type { CountryId, EditionId, TechId, Unit, UnitId } from './edition';
+import type { CountryId, Edition, EditionId, TechId, Unit, UnitId } from './edition';
 
 export const ROLES = ['attacker', 'defender'] as const;
 export type Role = (typeof ROLES)[number];
@@ -15,6 +15,7 @@ export interface Side {
   lossOrder: UnitId[];
 }
 
+/** One battle as it is fought. Bombarding ships are among the attacker's `units`. */
 export interface BattleSetup {
   editionId: EditionId;
   battleType: BattleType;
@@ -37,4 +38,14 @@ export interface Roster {
   combatants: Unit[];
   /** AA guns or bombarding ships: they fire once and can't be hit. */
   support: Unit[];
+}
+
+/** A setup with all that is needed to calculate and describe it. */
+export interface Battle {
+  /** The same for any two battles that must have the same result. */
+  key: string;
+  edition: Edition;
+  setup: BattleSetup;
+  research: CountryTech[];
+  rosters: Record<Role, Roster>;
 }

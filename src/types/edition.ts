@@ -1,5 +1,5 @@
-export const EDITION_IDS = ['classic', 'revised', 'anniv50'] as const;
-export type EditionId = (typeof EDITION_IDS)[number];
+/** Any id in `services/editions`, which is the one list of editions. */
+export type EditionId = string;
 
 export type CountryId = 'ussr' | 'germany' | 'uk' | 'japan' | 'usa' | 'italy' | 'china';
 
@@ -100,6 +100,8 @@ export interface EditionRules {
 export interface Edition {
   id: EditionId;
   name: string;
+  /** When it came out. Editions are listed in this order. */
+  year: number;
   summary: string;
   countries: Country[];
   /** In display order, which also breaks ties of cost in the default loss order. */

@@ -1,4 +1,5 @@
 export * from './battle';
 export * from './edition';
+export * from './entry';
 export * from './result';
 export * from './settings';

@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatForce } from '../../helpers/format';
 import { countsOf } from '../../helpers/roster';
-import { selectCountryName, selectRoster, selectTechs } from '../../reducers/battleSelectors';
+import {
+  selectBattle,
+  selectCountryName,
+  selectRoster,
+  selectTechs,
+} from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectEdition } from '../../reducers/settings';
-import { selectSetup } from '../../reducers/setups';
 import { ROLES } from '../../types';
 import type { Role } from '../../types';
 import { Label } from '../Label';
@@ -14,15 +18,12 @@ import { useTheme } from '../themed';
 function SideSummary({ role }: { role: Role }): ReactElement {
   const theme = useTheme();
   const edition = useAppSelector(selectEdition);
-  const setup = useAppSelector(selectSetup);
+  const { setup } = useAppSelector(selectBattle);
   const country = useAppSelector(state => selectCountryName(state, role));
   const { combatants, support } = useAppSelector(state => selectRoster(state, role));
   const techs = useAppSelector(state => selectTechs(state, role));
   const isAttacker = role === 'attacker';
-  const force = formatForce(
-    edition,
-    countsOf(isAttacker ? combatants : [...combatants, ...support], setup[role].units),
-  );
+  const force = formatForce(edition, countsOf([...combatants, ...support], setup[role].units));
   const options = [
     ...techs.map(({ name }) => name),
     ...(isAttacker && setup.mustTake && setup.battleType === 'land' ? ['must take'] : []),

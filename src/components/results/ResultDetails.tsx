@@ -4,10 +4,9 @@ import { formatAmount, formatQuantity } from '../../helpers/format';
 import { describeOdds } from '../../helpers/odds';
 import { countUnits } from '../../helpers/roster';
 import { SPACE } from '../../helpers/theme';
-import { selectRoster } from '../../reducers/battleSelectors';
+import { selectBattle, selectRoster } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';
-import { selectSetup } from '../../reducers/setups';
 import { ROLES } from '../../types';
 import type { Result } from '../../types';
 import { Label } from '../Label';
@@ -16,7 +15,7 @@ import { OddsPanel } from './OddsPanel';
 import { SideResult } from './SideResult';
 
 export function ResultDetails({ result }: { result: Result }): ReactElement {
-  const setup = useAppSelector(selectSetup);
+  const { setup } = useAppSelector(selectBattle);
   const decimals = useAppSelector(selectDecimals);
   const hasAaGun = useAppSelector(
     state => countUnits(selectRoster(state, 'defender').support, setup.defender.units) > 0,

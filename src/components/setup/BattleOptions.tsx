@@ -2,14 +2,15 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_ROUNDS } from '../../helpers/limits';
+import { allowsMustTake } from '../../helpers/roster';
 import { selectTechs } from '../../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import {
   maxRoundsChosen,
-  mustTakeToggled,
+  mustTakeSwitched,
   selectBattleType,
-  selectSetup,
+  selectEntry,
 } from '../../reducers/setups';
 import { ROLES } from '../../types';
 import { Choices } from '../Choices';
@@ -33,8 +34,8 @@ export function BattleOptions({
   const dispatch = useAppDispatch();
   const editionId = useAppSelector(selectEditionId);
   const battleType = useAppSelector(selectBattleType);
-  const maxRounds = useAppSelector(state => selectSetup(state).maxRounds);
-  const mustTake = useAppSelector(state => selectSetup(state).mustTake);
+  const maxRounds = useAppSelector(state => selectEntry(state).maxRounds);
+  const mustTake = useAppSelector(state => selectEntry(state).mustTake);
   const techCount = useAppSelector(state => ROLES.flatMap(role => selectTechs(state, role)).length);
   const [isPicking, setPicking] = useState(false);
   return (
@@ -46,12 +47,12 @@ export function BattleOptions({
         icon="down"
         onPress={() => setPicking(true)}
       />
-      {battleType === 'land' && (
+      {allowsMustTake(battleType) && (
         <SwitchRow
           title="Must take"
           detail="The attacker keeps one ground unit until last"
           isOn={mustTake}
-          onPress={() => dispatch(mustTakeToggled({ editionId }))}
+          onPress={() => dispatch(mustTakeSwitched({ editionId, isOn: !mustTake }))}
         />
       )}
       <LinkRow

@@ -1,113 +1,48 @@
-import { useContext, useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import type { ViewInstance } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_COUNT } from '../../helpers/limits';
-import { COUNT_HINT, parseCount } from '../../helpers/parseCount';
-import { TOUCH_TARGET, TYPE } from '../../helpers/theme';
-import type { SideColors } from '../../helpers/theme';
-import { IconButton } from '../IconButton';
-import { Label } from '../Label';
+import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import { selectEditionId } from '../../reducers/settings';
+import { selectCount, unitCountChanged } from '../../reducers/setups';
+import type { CountField } from '../../types';
 import { useTheme } from '../themed';
-import { forgetField, TypingContext } from './typing';
+import { CountInput } from './CountInput';
+import { StepButton } from './StepButton';
 
 interface Props {
+  field: CountField;
   /** Names what is counted, such as "Attacker Tank". */
   label: string;
-  count: number;
-  colors: SideColors;
-  onChange: (count: number) => void;
 }
 
-/** Typed text, and the count to go back to if it turns out not to be one. */
-interface Draft {
-  text: string;
-  countBefore: number;
-}
-
-/** Valid text counts as it is typed, so Calculate never misses it. */
-export function CountStepper({ label, count, colors, onChange }: Props): ReactElement {
-  const theme = useTheme();
-  const typing = useContext(TypingContext);
-  const field = useRef<ViewInstance>(null);
-  const [draft, setDraft] = useState<Draft | null>(null);
-  const [isRefused, setRefused] = useState(false);
-
-  // A field that goes away while it has the focus gets no blur.
-  useEffect(() => {
-    const view = field.current;
-    return () => forgetField(typing, view);
-  }, [typing]);
-
-  function change(newCount: number, refused: boolean): void {
-    setRefused(refused);
-    if (typing.current?.field === field.current) {
-      typing.current.isRefused = refused;
-    }
-    onChange(newCount);
-  }
-
-  function type(text: string): void {
-    const countBefore = draft?.countBefore ?? count;
-    const typed = parseCount(text);
-    setDraft({ text, countBefore });
-    change(typed ?? countBefore, typed === null);
-  }
+export function CountStepper({ field, label }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const editionId = useAppSelector(selectEditionId);
+  const count = useAppSelector(state => selectCount(state, field));
+  const { ink, tint } = useTheme()[field.role];
+  const look = { color: ink, style: [styles.step, { backgroundColor: tint }] };
 
   function step(by: number): void {
-    setDraft(null);
-    change(count + by, false);
+    dispatch(unitCountChanged({ editionId, field, count: count + by }));
   }
 
-  function stopTyping(): void {
-    setDraft(null);
-    forgetField(typing, field.current);
-  }
-
-  const isUsed = count > 0;
-  const tint = { backgroundColor: colors.tint };
   return (
-    <View ref={field} collapsable={false}>
-      <View style={styles.stepper}>
-        <IconButton
-          icon="minus"
-          label={`Fewer: ${label}`}
-          color={colors.ink}
-          style={[styles.step, tint]}
-          disabled={!isUsed}
-          onPress={() => step(-1)}
-        />
-        <TextInput
-          aria-label={`${label} count`}
-          value={draft?.text ?? String(count)}
-          inputMode="numeric"
-          returnKeyType="done"
-          selectTextOnFocus
-          maxFontSizeMultiplier={2}
-          onFocus={() => (typing.current = { field: field.current, isRefused: false })}
-          onChangeText={type}
-          onBlur={stopTyping}
-          style={[
-            styles.input,
-            isUsed
-              ? { backgroundColor: colors.band, color: theme.onBand }
-              : [tint, { color: theme.muted }],
-          ]}
-        />
-        <IconButton
-          icon="plus"
-          label={`More: ${label}`}
-          color={colors.ink}
-          style={[styles.step, tint]}
-          disabled={count === MAX_COUNT}
-          onPress={() => step(1)}
-        />
-      </View>
-      {isRefused && (
-        <Label role="alert" variant="label" color={theme.error}>
-          {COUNT_HINT}
-        </Label>
-      )}
+    <View style={styles.stepper}>
+      <StepButton
+        {...look}
+        icon="minus"
+        label={`Fewer: ${label}`}
+        disabled={count === 0}
+        onPress={() => step(-1)}
+      />
+      <CountInput field={field} label={label} count={count} />
+      <StepButton
+        {...look}
+        icon="plus"
+        label={`More: ${label}`}
+        disabled={count === MAX_COUNT}
+        onPress={() => step(1)}
+      />
     </View>
   );
 }
@@ -115,12 +50,4 @@ export function CountStepper({ label, count, colors, onChange }: Props): ReactEl
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', gap: 1 },
   step: { flexGrow: 1 },
-  input: {
-    ...TYPE.title,
-    flexGrow: 1,
-    width: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
-    padding: 0,
-    textAlign: 'center',
-  },
 });

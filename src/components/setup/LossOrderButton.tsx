@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { hasCustomOrder, lossOrderOf } from '../../helpers/battle';
 import { ROLE_NAMES } from '../../helpers/format';
 import { SPACE } from '../../helpers/theme';
-import { selectHasCustomOrder, selectLossOrder } from '../../reducers/battleSelectors';
+import { selectBattle } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import type { Role } from '../../types';
 import { Icon } from '../Icon';
@@ -22,11 +23,11 @@ export function LossOrderButton({
   const styles = useStyles();
   const order =
     useAppSelector(state =>
-      selectLossOrder(state, role)
+      lossOrderOf(selectBattle(state), role)
         .map(({ name }) => name)
         .join(', '),
     ) || 'No units yet';
-  const isCustom = useAppSelector(state => selectHasCustomOrder(state, role));
+  const isCustom = useAppSelector(state => hasCustomOrder(selectBattle(state), role));
   return (
     <Touchable
       label={`${ROLE_NAMES[role]} loss order${isCustom ? ', custom' : ''}: ${order}`}

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { unitTotalOf } from '../../helpers/battle';
 import { formatQuantity, ROLE_NAMES } from '../../helpers/format';
 import { opponentOf } from '../../helpers/roster';
 import { SPACE } from '../../helpers/theme';
-import { selectCountryName, selectUnitTotal } from '../../reducers/battleSelectors';
+import { selectBattle, selectCountryName } from '../../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEdition } from '../../reducers/settings';
-import { countriesSwapped, countryChosen, selectCountryId } from '../../reducers/setups';
-import type { Role } from '../../types';
+import { countryChosen, selectCountryId } from '../../reducers/setups';
+import type { CountryId, Role } from '../../types';
 import { Button } from '../Button';
 import { Choices } from '../Choices';
 import { Dialog } from '../Dialog';
@@ -19,7 +20,7 @@ import { useTheme } from '../themed';
 import { Touchable } from '../Touchable';
 
 function UnitTotal({ role }: { role: Role }): ReactElement {
-  const total = useAppSelector(state => selectUnitTotal(state, role));
+  const total = useAppSelector(state => unitTotalOf(selectBattle(state), role));
   return <SideBand role={role} detail={formatQuantity(total, 'unit')} />;
 }
 
@@ -29,6 +30,12 @@ function CountryPicker({ role, onClose }: { role: Role; onClose: () => void }): 
   const chosen = useAppSelector(state => selectCountryId(state, role));
   const taken = useAppSelector(state => selectCountryId(state, opponentOf(role)));
   const title = `${ROLE_NAMES[role]} country`;
+
+  function choose(countryId: CountryId): void {
+    dispatch(countryChosen({ editionId, role, countryId }));
+    onClose();
+  }
+
   return (
     <Dialog title={title} onCancel={onClose}>
       <Choices
@@ -38,18 +45,9 @@ function CountryPicker({ role, onClose }: { role: Role; onClose: () => void }): 
           .filter(({ id }) => id !== taken)
           .map(({ id, name }) => ({ value: id, label: name }))}
         value={chosen}
-        onChoose={countryId => {
-          dispatch(countryChosen({ editionId, role, countryId }));
-          onClose();
-        }}
+        onChoose={choose}
       />
-      <Button
-        label="Swap the two countries"
-        onPress={() => {
-          dispatch(countriesSwapped({ editionId }));
-          onClose();
-        }}
-      />
+      <Button label="Swap the two countries" onPress={() => choose(taken)} />
     </Dialog>
   );
 }

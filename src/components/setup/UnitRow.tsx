@@ -1,29 +1,22 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ROLE_NAMES } from '../../helpers/format';
+import { ROLE_NAMES, VALUE_NAMES } from '../../helpers/format';
 import { SPACE } from '../../helpers/theme';
 import { selectUnitValue } from '../../reducers/battleSelectors';
-import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
-import { selectEditionId } from '../../reducers/settings';
-import { selectCount, unitCountChanged } from '../../reducers/setups';
-import type { Role, Unit } from '../../types';
+import { useAppSelector } from '../../reducers/hooks';
+import type { CountField, Role, Unit } from '../../types';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
 import { CountStepper } from './CountStepper';
 
-const VALUE_NAMES: Record<Role, string> = { attacker: 'Attack', defender: 'Defense' };
-
-export const UnitRow = memo(function UnitRowView({
-  role,
-  unit,
-}: {
+interface Props {
   role: Role;
+  group: CountField['group'];
   unit: Unit;
-}): ReactElement {
-  const dispatch = useAppDispatch();
-  const editionId = useAppSelector(selectEditionId);
-  const count = useAppSelector(state => selectCount(state, role, unit.id));
+}
+
+export const UnitRow = memo(function UnitRowView({ role, group, unit }: Props): ReactElement {
   const value = useAppSelector(state => selectUnitValue(state, role, unit));
   const colors = useTheme()[role];
   return (
@@ -40,12 +33,8 @@ export const UnitRow = memo(function UnitRowView({
         </Label>
       </View>
       <CountStepper
+        field={{ role, group, unitId: unit.id }}
         label={`${ROLE_NAMES[role]} ${unit.name}`}
-        count={count}
-        colors={colors}
-        onChange={newCount =>
-          dispatch(unitCountChanged({ editionId, role, unitId: unit.id, count: newCount }))
-        }
       />
     </View>
   );

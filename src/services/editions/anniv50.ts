@@ -4,6 +4,7 @@ import { FIVE_POWERS, heavyBombers, SUPER_SUBS, unitType } from './shared';
 export const anniv50: Edition = {
   id: 'anniv50',
   name: '50th Anniversary',
+  year: 2008,
   summary: 'Seven powers. Adds cruisers, and transports can’t defend.',
   countries: [
     ...FIVE_POWERS,

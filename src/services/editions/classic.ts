@@ -16,6 +16,7 @@ const unitTypes: UnitType[] = [
 export const classic: Edition = {
   id: 'classic',
   name: 'Classic',
+  year: 1984,
   summary: 'Five powers. No artillery or destroyers, and tanks defend at 2.',
   countries: FIVE_POWERS,
   unitTypes,

@@ -1,6 +1,10 @@
 import type { Edition, EditionId } from '../../types';
-import { anniv50 } from './anniv50';
-import { classic } from './classic';
-import { revised } from './revised';
+import * as all from './all';
 
-export const EDITIONS: Record<EditionId, Edition> = { classic, revised, anniv50 };
+const oldestFirst: Edition[] = Object.values(all).sort((a, b) => a.year - b.year);
+
+export const EDITION_IDS: EditionId[] = oldestFirst.map(({ id }) => id);
+
+export const EDITIONS: Record<EditionId, Edition> = Object.fromEntries(
+  oldestFirst.map(edition => [edition.id, edition]),
+);

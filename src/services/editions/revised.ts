@@ -4,6 +4,7 @@ import { FIVE_POWERS, heavyBombers, SUPER_SUBS, unitType } from './shared';
 export const revised: Edition = {
   id: 'revised',
   name: 'Revised',
+  year: 2004,
   summary: 'Five powers. Adds artillery, destroyers and two-hit battleships.',
   countries: FIVE_POWERS,
   unitTypes: [

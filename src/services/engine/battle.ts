@@ -2,9 +2,9 @@ import { isCount, isRoundLimit, MAX_COUNT, MAX_ROUNDS } from '../../helpers/limi
 import { lossOrderInForce } from '../../helpers/lossOrder';
 import { bombardingShips, countUnits, missingForces, rosterOf } from '../../helpers/roster';
 import { techsOf } from '../../helpers/techs';
-import { BATTLE_TYPES, EDITION_IDS, ROLES } from '../../types';
+import { BATTLE_TYPES, ROLES } from '../../types';
 import type { BattleSetup, CountryTech, EditionRules, Role, Roster } from '../../types';
-import { EDITIONS } from '../editions';
+import { EDITION_IDS, EDITIONS } from '../editions';
 import { createBudget } from './budget';
 import type { Budget } from './budget';
 import type { Ending } from './ending';

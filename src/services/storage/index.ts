@@ -1,6 +1,7 @@
-export { loadValues, STORAGE_KEYS } from './load';
-export type { Loaded } from './load';
+export { describeFaults } from './describe';
+export { STORAGE_KEYS } from './formats';
+export { createKeeper } from './keeper';
 export { DEFAULT_SETTINGS } from './settings';
-export { defaultSetup } from './setup';
-export type { KeyValueStorage, StorageKey, StoredValues } from './stored';
-export { createWriter } from './writer';
+export { defaultEntry } from './setup';
+export { FAULT_KINDS } from './stored';
+export type { Fault, FaultKind, KeyValueStorage, StorageKey, StoredValues } from './stored';

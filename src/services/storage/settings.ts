@@ -1,5 +1,6 @@
-import { DECIMALS, EDITION_IDS } from '../../types';
+import { DECIMALS } from '../../types';
 import type { Settings } from '../../types';
+import { EDITION_IDS } from '../editions';
 import { fieldsOf, isOneOf } from './stored';
 import type { Validated } from './stored';
 

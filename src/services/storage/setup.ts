@@ -1,55 +1,64 @@
+import { emptySide } from '../../helpers/entry';
 import { isCount, isRoundLimit } from '../../helpers/limits';
 import { BATTLE_TYPES } from '../../types';
-import type { BattleSetup, Edition, EditionId, Side } from '../../types';
+import type { Edition, EditionId, Entry, SideEntry, UnitCounts, UnitId } from '../../types';
 import { fieldsOf, isDistinct, isIdOf, isOneOf, isRecord } from './stored';
 import type { Validated } from './stored';
 
-export function defaultSetup(editionId: EditionId): BattleSetup {
+export const SETUP_VERSION = 2;
+
+export function defaultEntry(editionId: EditionId): Entry {
   return {
     editionId,
     battleType: 'land',
-    attacker: { countryId: 'germany', units: {}, lossOrder: [] },
-    defender: { countryId: 'ussr', units: {}, lossOrder: [] },
+    attacker: emptySide('germany'),
+    defender: emptySide('ussr'),
     maxRounds: null,
     mustTake: false,
     updatedAt: '1970-01-01T00:00:00.000Z',
   };
 }
 
-function isSide({ countries, unitTypes }: Edition, stored: unknown): stored is Side {
-  const { countryId, units, lossOrder } = fieldsOf(stored);
+export function isCounts({ unitTypes }: Edition, stored: unknown): stored is UnitCounts {
   return (
-    isIdOf(countries, countryId) &&
-    isRecord(units) &&
-    Object.entries(units).every(([id, count]) => isIdOf(unitTypes, id) && isCount(count)) &&
-    Array.isArray(lossOrder) &&
-    lossOrder.every(id => isIdOf(unitTypes, id)) &&
-    isDistinct(lossOrder)
+    isRecord(stored) &&
+    Object.entries(stored).every(([id, count]) => isIdOf(unitTypes, id) && isCount(count))
   );
 }
 
-export function validateSetup(edition: Edition, stored: unknown): Validated<BattleSetup> {
-  const { editionId, battleType, attacker, defender, maxRounds, mustTake, updatedAt } =
-    fieldsOf(stored);
-  return editionId === edition.id &&
+export function isRanking({ unitTypes }: Edition, stored: unknown): stored is UnitId[] {
+  return Array.isArray(stored) && stored.every(id => isIdOf(unitTypes, id)) && isDistinct(stored);
+}
+
+function validSide(edition: Edition, stored: unknown): SideEntry | null {
+  const { countryId, units, bombarding, lossOrders } = fieldsOf(stored);
+  const { land, sea } = fieldsOf(lossOrders);
+  return isIdOf(edition.countries, countryId) &&
+    isCounts(edition, units) &&
+    isCounts(edition, bombarding) &&
+    isRanking(edition, land) &&
+    isRanking(edition, sea)
+    ? { countryId, units, bombarding, lossOrders: { land, sea } }
+    : null;
+}
+
+export function validateSetup(edition: Edition, stored: unknown): Validated<Entry> {
+  const fields = fieldsOf(stored);
+  const { version, editionId, battleType, maxRounds, mustTake, updatedAt } = fields;
+  const attacker = validSide(edition, fields.attacker);
+  const defender = validSide(edition, fields.defender);
+  return version === SETUP_VERSION &&
+    editionId === edition.id &&
     isOneOf(BATTLE_TYPES, battleType) &&
-    isSide(edition, attacker) &&
-    isSide(edition, defender) &&
+    attacker &&
+    defender &&
     attacker.countryId !== defender.countryId &&
     isRoundLimit(maxRounds) &&
     typeof mustTake === 'boolean' &&
     typeof updatedAt === 'string'
     ? {
-        value: {
-          editionId: edition.id,
-          battleType,
-          attacker,
-          defender,
-          maxRounds,
-          mustTake,
-          updatedAt,
-        },
+        value: { editionId, battleType, attacker, defender, maxRounds, mustTake, updatedAt },
         isRepaired: false,
       }
-    : { value: defaultSetup(edition.id), isRepaired: true };
+    : { value: defaultEntry(edition.id), isRepaired: true };
 }

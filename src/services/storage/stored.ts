@@ -1,4 +1,4 @@
-import type { BattleSetup, CountryTech, EditionId, Settings } from '../../types';
+import type { CountryTech, EditionId, Entry, Settings } from '../../types';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -7,10 +7,21 @@ export interface KeyValueStorage {
 }
 
 /** Everything that the app stores, by key. */
-export type StoredValues = { settings: Settings } & Record<`setup:${EditionId}`, BattleSetup> &
+export type StoredValues = { settings: Settings } & Record<`setup:${EditionId}`, Entry> &
   Record<`techs:${EditionId}`, CountryTech[]>;
 
 export type StorageKey = keyof StoredValues;
+
+export type StoredValue = StoredValues[StorageKey];
+
+/** What can go wrong with a key, most urgent first. */
+export const FAULT_KINDS = ['unsaved', 'unread', 'repaired'] as const;
+export type FaultKind = (typeof FAULT_KINDS)[number];
+
+export interface Fault {
+  kind: FaultKind;
+  key: StorageKey;
+}
 
 /** A usable value made from whatever was stored, and whether any of that had to be replaced. */
 export interface Validated<T> {

@@ -1,0 +1,16 @@
+// Gives the browser the few habits of a phone that the app relies on.
+import { TextInput } from 'react-native';
+
+// A tap on a control leaves the keyboard up, as under `keyboardShouldPersistTaps`.
+document.addEventListener('mousedown', event => {
+  const isControl = event.target.closest('button, [role=radio], [role=switch]');
+  if (isControl && document.activeElement.matches('input')) {
+    event.preventDefault();
+  }
+});
+
+// React Native's names for two things that the web has under others.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+Object.assign(HTMLInputElement.prototype, {
+  setSelection: HTMLInputElement.prototype.setSelectionRange,
+});

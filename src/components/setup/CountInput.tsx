@@ -1,0 +1,94 @@
+import { useEffect, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import type { GestureResponderEvent, TextInputInstance } from 'react-native';
+import { TOUCH_TARGET, TYPE } from '../../helpers/theme';
+import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import { selectIsRefused, selectTypedText } from '../../reducers/offers';
+import { selectEditionId } from '../../reducers/settings';
+import { countTyped, typingFinished } from '../../reducers/setups';
+import type { CountField } from '../../types';
+import { useTapGuard } from '../tapGuard';
+import { useTheme } from '../themed';
+
+interface Props {
+  field: CountField;
+  label: string;
+  count: number;
+}
+
+export function CountInput({ field, label, count }: Props): ReactElement {
+  const theme = useTheme();
+  const dispatch = useAppDispatch();
+  const editionId = useAppSelector(selectEditionId);
+  const text = useAppSelector(state => selectTypedText(state, field)) ?? String(count);
+  const isRefused = useAppSelector(state => selectIsRefused(state, field));
+  const input = useRef<TextInputInstance>(null);
+  const [hasFocus, setFocus] = useState(false);
+  const guard = useTapGuard();
+  const wasTouchedByStray = useRef(false);
+
+  // A cleanup, because a field that goes away while it has the focus gets no blur.
+  useEffect(
+    () => () => {
+      if (hasFocus) {
+        dispatch(typingFinished());
+      }
+    },
+    [hasFocus, dispatch],
+  );
+
+  /** The platform gives a field the focus whatever the responder says, so it is undone below. */
+  function noteTouch(event: GestureResponderEvent): boolean {
+    wasTouchedByStray.current = guard.isStray(event);
+    return false;
+  }
+
+  function focus(): void {
+    if (wasTouchedByStray.current) {
+      wasTouchedByStray.current = false;
+      input.current?.blur();
+    } else {
+      setFocus(true);
+      // iOS skips `selectTextOnFocus` when its own focus comes first.
+      input.current?.setSelection(0, text.length);
+    }
+  }
+
+  const { band, tint, ink } = theme[field.role];
+  const resting = count > 0 ? [band, theme.onBand, band] : [tint, theme.muted, tint];
+  // The platform's caret and selection can't be seen on red or blue.
+  const [backgroundColor, color, border] = hasFocus ? [theme.ground, theme.ink, ink] : resting;
+  return (
+    <View style={styles.box} onStartShouldSetResponderCapture={noteTouch}>
+      <TextInput
+        ref={input}
+        aria-label={`${label} count`}
+        value={text}
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+        disableFullscreenUI
+        maxFontSizeMultiplier={2}
+        onFocus={focus}
+        onChangeText={typed => dispatch(countTyped({ editionId, field, text: typed }))}
+        onBlur={() => setFocus(false)}
+        style={[
+          styles.input,
+          { backgroundColor, color, borderColor: isRefused ? theme.signal : border },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexGrow: 1, width: TOUCH_TARGET },
+  input: {
+    ...TYPE.title,
+    minHeight: TOUCH_TARGET,
+    padding: 0,
+    borderWidth: 3,
+    textAlign: 'center',
+  },
+});

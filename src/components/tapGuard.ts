@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+/** A double tap's two halves end within this time and distance of each other. */
+const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_SLOP = 32;
+
+interface TapGuard {
+  /** Whether this is the second half of a double tap whose first half was on another control. */
+  isStray(event: GestureResponderEvent): boolean;
+  /** Notes a tap that has counted. */
+  note(event: GestureResponderEvent): void;
+}
+
+let lastTap: { control: TapGuard; x: number; y: number; time: number } | null = null;
+
+function createGuard(): TapGuard {
+  const control: TapGuard = {
+    // The event's own time, since drawing what the first tap revealed may hold up the second.
+    isStray: ({ nativeEvent: { pageX, pageY }, timeStamp }) =>
+      lastTap !== null &&
+      lastTap.control !== control &&
+      timeStamp - lastTap.time < DOUBLE_TAP_MS &&
+      Math.hypot(pageX - lastTap.x, pageY - lastTap.y) < DOUBLE_TAP_SLOP,
+    note({ nativeEvent: { pageX, pageY }, timeStamp }) {
+      // A press by a keyboard or screen reader has no place.
+      lastTap = pageX || pageY ? { control, x: pageX, y: pageY, time: timeStamp } : null;
+    },
+  };
+  return control;
+}
+
+/** Keeps the second half of a double tap off whatever the first half put under the finger. */
+export function useTapGuard(): TapGuard {
+  return useMemo(createGuard, []);
+}

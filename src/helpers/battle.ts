@@ -1,0 +1,36 @@
+import type { Battle, Role, Unit } from '../types';
+import { isAlwaysLast, isDefaultOrder } from './lossOrder';
+import { countGroundUnits, countUnits } from './roster';
+
+export function countryNameOf({ edition, setup }: Battle, role: Role): string {
+  const { countryId } = setup[role];
+  return edition.countries.find(({ id }) => id === countryId)?.name ?? countryId;
+}
+
+export function unitTotalOf({ rosters, setup }: Battle, role: Role): number {
+  return countUnits(rosters[role].combatants, setup[role].units);
+}
+
+/** The types that fight on one side, first lost first. */
+export function lossOrderOf({ rosters, setup }: Battle, role: Role): Unit[] {
+  return setup[role].lossOrder.flatMap(id =>
+    rosters[role].combatants.filter(unit => unit.id === id),
+  );
+}
+
+/** Those of them whose place the player may choose. */
+export function movableTypesOf(battle: Battle, role: Role): Unit[] {
+  return lossOrderOf(battle, role).filter(unit => !isAlwaysLast(unit));
+}
+
+export function hasCustomOrder({ edition, setup }: Battle, role: Role): boolean {
+  return !isDefaultOrder(edition, setup[role].lossOrder);
+}
+
+export function canCapture({ rosters, setup }: Battle): boolean {
+  return countGroundUnits(rosters.attacker, setup.attacker.units) > 0;
+}
+
+export function holdsBackGroundUnit(battle: Battle, role: Role): boolean {
+  return role === 'attacker' && battle.setup.mustTake && canCapture(battle);
+}

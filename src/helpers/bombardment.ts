@@ -1,0 +1,23 @@
+import type { Battle } from '../types';
+import { bombardingShips, countUnits } from './roster';
+
+const LANDING_LIMIT = 'ship fires for each unit landed from transports.';
+
+/** Why ships that were entered don't fire, or may not. Null if they all do. */
+export function bombardmentCaveat({ edition, rosters, setup }: Battle): string | null {
+  const { support } = rosters.attacker;
+  const { units } = setup.attacker;
+  const entered = countUnits(support, units);
+  const firing = countUnits(support, bombardingShips(edition, rosters.attacker, units));
+  if (entered === 0) {
+    return null;
+  }
+  if (firing === 0) {
+    return 'No ship fires: no ground unit lands.';
+  }
+  if (firing < entered) {
+    return `Only ${firing} of ${entered} can fire: one ${LANDING_LIMIT}`;
+  }
+  // The app can't tell which ground units came by sea.
+  return edition.rules.bombardmentLimitedByLanding ? `One ${LANDING_LIMIT}` : null;
+}

@@ -1,0 +1,113 @@
+import { decode, encode, FORMATS, STORAGE_KEYS } from './formats';
+import type { Fault, KeyValueStorage, StorageKey, StoredValues } from './stored';
+
+/** How long storage may take to answer before the player is told. */
+const PATIENCE_MS = 2000;
+
+/** What the keeper needs of the app. */
+export interface KeptApp {
+  values(): StoredValues;
+  /** Must put the player's changes on top of what was read before it returns. */
+  onRead(values: Partial<StoredValues>): void;
+  onFault(fault: Fault): void;
+  onMended(fault: Fault): void;
+}
+
+export interface Keeper {
+  /** Reads what hasn't been read, and writes what has changed. Never rejects or hangs. */
+  sync(): Promise<void>;
+}
+
+/** Waits until the work ends, fails or is overdue. Overdue work carries on. */
+function patiently(work: Promise<void>): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, PATIENCE_MS);
+    const finish = (): void => {
+      clearTimeout(timer);
+      resolve();
+    };
+    work.then(finish, finish);
+  });
+}
+
+/** Keeps one key in step with the app. It is never written before it has been read. */
+function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () => Promise<void> {
+  let isRead = false;
+  let wasReportedUnread = false;
+  /** The text that stands for what is stored, or null where that is not known to be good. */
+  let stored: string | null = null;
+  /** One write at a time, so that an older value can't land after a newer one. */
+  let writing: Promise<void> | null = null;
+  const wanted = (): string => encode(key, app.values()[key]);
+
+  async function read(): Promise<void> {
+    const text = await storage.getItem(key);
+    // An overdue read may answer after a later one, and after a write.
+    if (isRead) {
+      return;
+    }
+    const { value, isRepaired } = decode(key, text);
+    isRead = true;
+    stored = isRepaired ? null : encode(key, value);
+    app.onRead({ [key]: value } as Partial<StoredValues>);
+    app.onMended({ kind: 'unread', key });
+    if (isRepaired) {
+      app.onFault({ kind: 'repaired', key });
+    }
+    save();
+  }
+
+  async function writeUntilCurrent(): Promise<void> {
+    for (let text = wanted(), tried; text !== stored && text !== tried; text = wanted()) {
+      tried = text;
+      stored = null;
+      await storage.setItem(key, text).then(
+        () => (stored = text),
+        () => app.onFault({ kind: 'unsaved', key }),
+      );
+    }
+    if (stored !== null) {
+      app.onMended({ kind: 'unsaved', key });
+    }
+  }
+
+  async function save(): Promise<void> {
+    if (stored !== wanted()) {
+      writing ??= writeUntilCurrent().finally(() => (writing = null));
+      const awaited = writing;
+      await patiently(awaited);
+      if (writing === awaited) {
+        app.onFault({ kind: 'unsaved', key });
+      }
+    } else {
+      app.onMended({ kind: 'unsaved', key });
+    }
+  }
+
+  return async function sync(): Promise<void> {
+    if (isRead) {
+      return save();
+    }
+    await patiently(read());
+    if (isRead) {
+      return;
+    }
+    if (!wasReportedUnread) {
+      wasReportedUnread = true;
+      app.onFault({ kind: 'unread', key });
+    }
+    if (wanted() !== encode(key, FORMATS[key].fresh)) {
+      app.onFault({ kind: 'unsaved', key });
+    }
+  };
+}
+
+/** A fault affects only its own key. */
+export function createKeeper(storage: KeyValueStorage, app: KeptApp): Keeper {
+  const syncs = STORAGE_KEYS.map(key => keepKey(storage, key, app));
+  return {
+    async sync() {
+      await Promise.all(syncs.map(sync => sync()));
+    },
+  };
+}
