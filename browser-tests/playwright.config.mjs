@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { chromiumPath } from '../scripts/tools.mjs';
 
 const PORT = 4174;
 
@@ -15,7 +15,7 @@ export default defineConfig({
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    launchOptions: { executablePath: process.env.CHROMIUM ?? which.sync('chromium') },
+    launchOptions: { executablePath: chromiumPath() },
   },
   webServer: {
     command: `npm run preview -- --port ${PORT} --bypass-lock`,

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
+import which from 'which';
 
 /** Where the Hermes packages keep this system's programs. */
 export const HERMES_FOLDER = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[
@@ -25,4 +26,8 @@ export function bundle(entry, platform, output) {
     `--bundle-output=${output}`,
     `--assets-dest=${dirname(output)}`,
   );
+}
+
+export function chromiumPath() {
+  return process.env.CHROMIUM ?? which.sync('chromium');
 }

@@ -1,4 +1,8 @@
+import { battleOf } from '../src/helpers/entry';
+import { byRole } from '../src/helpers/roster';
+import { EDITIONS } from '../src/services/editions';
 import type {
+  Battle,
   BattleSetup,
   BattleType,
   CountryId,
@@ -51,4 +55,14 @@ export function inputOf(battle: BattleCase): [BattleSetup, CountryTech[]] {
       { editionId: battle.edition, countryId: 'ussr', techIds: battle.defender.techs ?? [] },
     ],
   ];
+}
+
+/** The case as the screens see it. */
+export function battleFrom(battle: BattleCase): Battle {
+  const [setup, research] = inputOf(battle);
+  const sides = byRole(role => {
+    const { countryId, units, lossOrder } = setup[role];
+    return { countryId, units, bombarding: units, lossOrders: { land: lossOrder, sea: lossOrder } };
+  });
+  return battleOf(EDITIONS[battle.edition], { ...setup, ...sides }, research);
 }

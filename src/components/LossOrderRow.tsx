@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { useTheme } from './themed';
+import { Silhouette } from './UnitName';
 
 const HOLD_MS = 200;
 
@@ -36,14 +37,17 @@ function Description({ role, unit, moves }: Props): ReactElement {
   );
   const value = useAppSelector(state => selectUnitValue(state, role, unit));
   return (
-    <View accessible style={styles.text}>
-      <Label variant="strong">
-        {unit.name} <Label>×{count}</Label>
-      </Label>
-      <Label variant="small" muted>
-        {moves ? `${VALUE_NAMES[role]} ${value} · ${unit.cost}\u00a0IPC` : 'Always lost last'}
-      </Label>
-    </View>
+    <>
+      <Silhouette isLarge role={role} unit={unit} />
+      <View accessible style={styles.text}>
+        <Label variant="strong">
+          {unit.name} <Label>×{count}</Label>
+        </Label>
+        <Label variant="small" muted>
+          {moves ? `${VALUE_NAMES[role]} ${value} · ${unit.cost}\u00a0IPC` : 'Always lost last'}
+        </Label>
+      </View>
+    </>
   );
 }
 
@@ -102,8 +106,8 @@ export function LossOrderRow(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: 52, marginHorizontal: SPACE.m, marginBottom: 2 },
-  fixed: { paddingLeft: TOUCH_TARGET },
+  fixed: { alignItems: 'center', paddingLeft: TOUCH_TARGET },
   grip: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  body: { flex: 1, flexDirection: 'row' },
-  text: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, paddingLeft: SPACE.s, paddingVertical: SPACE.xs },
 });

@@ -1,6 +1,9 @@
 import type { Decimals } from '../types';
 import { ACCURACY } from './limits';
 
+/** Sums that should be equal may differ by this much, which must not decide a rounding. */
+const NOISE = 1e-9;
+
 /** How many of the smallest shown steps make 100%. */
 function stepsInWhole(decimals: Decimals): number {
   return 100 * 10 ** decimals;
@@ -17,21 +20,24 @@ function formatSteps(steps: number, chance: number, decimals: Decimals): string 
 }
 
 export function formatPercent(chance: number, decimals: Decimals): string {
-  return formatSteps(Math.round(chance * stepsInWhole(decimals)), chance, decimals);
+  return formatSteps(Math.round((chance + NOISE) * stepsInWhole(decimals)), chance, decimals);
 }
 
-/** Formats chances that make up a whole, by largest remainder, so that the texts add up to 100. */
+/**
+ * Formats chances that make up a whole. Whole percents go by largest remainder, since rounding each
+ * by itself could miss 100 by a full point.
+ */
 export function formatShares(chances: number[], decimals: Decimals): string[] {
-  const whole = stepsInWhole(decimals);
-  const shares = chances.map((chance, index) => ({
-    chance,
-    index,
-    steps: Math.floor(chance * whole),
-    remainder: (chance * whole) % 1,
-  }));
-  const missing = whole - shares.reduce((total, { steps }) => total + steps, 0);
+  if (decimals > 0) {
+    return chances.map(chance => formatPercent(chance, decimals));
+  }
+  const shares = chances.map((chance, index) => {
+    const percent = (chance + NOISE) * 100;
+    return { chance, index, steps: Math.floor(percent), remainder: percent % 1 };
+  });
+  const missing = 100 - shares.reduce((total, { steps }) => total + steps, 0);
   [...shares]
-    .sort((a, b) => b.remainder - a.remainder || a.index - b.index)
+    .sort((a, b) => Math.round((b.remainder - a.remainder) / (100 * NOISE)) || a.index - b.index)
     .slice(0, missing)
     .forEach(share => share.steps++);
   return shares.map(({ steps, chance }) => formatSteps(steps, chance, decimals));

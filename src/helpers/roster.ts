@@ -45,6 +45,14 @@ export function rosterOf(
   };
 }
 
+export function isSubmarine(unit: UnitType): boolean {
+  return unit.special.includes('cannotHitAir');
+}
+
+export function isAaTarget(unit: UnitType): boolean {
+  return unit.domain === 'air' && !unit.special.includes('aaImmune');
+}
+
 /** Only land can be taken. */
 export function allowsMustTake(battleType: BattleType): boolean {
   return battleType === 'land';

@@ -10,6 +10,10 @@ export function techsOf(edition: Edition, researched: CountryTech[], countryId: 
   return edition.techs.filter(tech => entries.some(entry => entry.techIds.includes(tech.id)));
 }
 
+export function effectsOf(tech: Tech): TechEffect[] {
+  return [tech, ...(tech.also ?? [])];
+}
+
 const EFFECTS: Record<TechEffect['effect'], (unit: Unit, value: number) => Partial<Unit>> = {
   attackBonus: (unit, value) => ({ attack: unit.attack + value }),
   defenseBonus: (unit, value) => ({ defense: unit.defense + value }),
@@ -30,7 +34,7 @@ export function applyTechs(type: UnitType, techs: Tech[]): Unit {
     type,
   );
   techs
-    .flatMap((tech): TechEffect[] => [tech, ...(tech.also ?? [])])
+    .flatMap(effectsOf)
     .filter(({ targets }) => targets.includes(type.id))
     .forEach(({ effect, value }) => Object.assign(unit, EFFECTS[effect](unit, value)));
   return unit;

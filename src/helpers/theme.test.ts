@@ -7,12 +7,14 @@ test.each(Object.entries(THEMES))(
     const { attacker, defender } = theme;
     const grounds = [theme.ground, theme.panel, attacker.tint, defender.tint];
     const pairs = [
-      ...[theme.ink, theme.muted, theme.error, attacker.ink, defender.ink].flatMap(text =>
+      ...[theme.ink, theme.muted, attacker.ink, defender.ink].flatMap(text =>
         grounds.map(ground => [text, ground]),
       ),
       ...[theme.header, attacker.band, defender.band].map(ground => [theme.onBand, ground]),
       [theme.onSignal, theme.signal],
       [theme.ink, theme.signalTint],
+      [theme.muted, theme.signalTint],
+      [theme.ground, theme.ink],
     ];
     expect(pairs.filter(([text, ground]) => hex(text, ground) < 4.5)).toEqual([]);
   },

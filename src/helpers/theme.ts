@@ -6,15 +6,18 @@ export interface SideColors {
   /** Text and marks on the ground or the tint. */
   ink: string;
   tint: string;
+  /** The part of the odds bar that only leans this side's way. */
+  faded: string;
 }
 
 export interface Theme extends Record<Role, SideColors> {
   ground: string;
   panel: string;
   line: string;
+  /** The part of the odds bar that favours neither side. */
+  even: string;
   ink: string;
   muted: string;
-  error: string;
   header: string;
   onBand: string;
   signal: string;
@@ -32,26 +35,26 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
     ground: '#FFFFFF',
     panel: '#EDF1F7',
     line: '#C9D2DF',
+    even: '#9AA3B0',
     ink: NAVY,
     muted: '#4A5B75',
-    error: '#B80E2A',
     header: NAVY,
     signalTint: '#FFEE99',
-    attacker: { band: '#C8102E', ink: '#B80E2A', tint: '#FCE9EC' },
-    defender: { band: '#1450B4', ink: '#1450B4', tint: '#E5EEFC' },
+    attacker: { band: '#C8102E', ink: '#B80E2A', tint: '#FCE9EC', faded: '#EE7385' },
+    defender: { band: '#1450B4', ink: '#1450B4', tint: '#E5EEFC', faded: '#5C95F0' },
   },
   dark: {
     ...IN_BOTH,
     ground: '#081529',
     panel: '#152A4A',
     line: '#2E456A',
+    even: '#6B7482',
     ink: '#F2F6FC',
     muted: '#A9B8CF',
-    error: '#FF929C',
     header: '#152A4A',
-    signalTint: '#5C5016',
-    attacker: { band: '#C8102E', ink: '#FF929C', tint: '#3A1628' },
-    defender: { band: '#1F5FCC', ink: '#8FBBFF', tint: '#122C58' },
+    signalTint: '#463D12',
+    attacker: { band: '#C8102E', ink: '#FF929C', tint: '#3A1628', faded: '#EE7385' },
+    defender: { band: '#1F5FCC', ink: '#8FBBFF', tint: '#122C58', faded: '#6FA4F7' },
   },
 };
 
@@ -62,7 +65,8 @@ export const NOTICE_ROOM = 64;
 export const MAX_CONTENT_WIDTH = 640;
 
 export const TYPE = {
-  figure: { fontSize: 34, fontWeight: '900' },
+  headline: { fontSize: 52, fontWeight: '900' },
+  figure: { fontSize: 24, fontWeight: '900' },
   title: { fontSize: 20, fontWeight: '800' },
   strong: { fontSize: 16, fontWeight: '700' },
   body: { fontSize: 16, fontWeight: '400' },

@@ -6,6 +6,7 @@ import { BattleSummary } from '../components/results/BattleSummary';
 import { Busy } from '../components/results/Busy';
 import { ResultDetails } from '../components/results/ResultDetails';
 import { Screen, ScrollBody } from '../components/Screen';
+import { selectBattle } from '../reducers/battleSelectors';
 import { calculationDismissed, selectCalc, waitingContinued } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import type { ScreenProps } from './routes';
@@ -13,6 +14,7 @@ import type { ScreenProps } from './routes';
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElement {
   const dispatch = useAppDispatch();
   const { status, wait, result, failure } = useAppSelector(selectCalc);
+  const battle = useAppSelector(selectBattle);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(calculationDismissed())),
@@ -22,7 +24,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
   return (
     <Screen>
       <ScrollBody>
-        <BattleSummary />
+        <BattleSummary battle={battle} />
         {status === 'running' && wait !== 'brief' && (
           <Busy
             isOverdue={wait === 'overdue'}
@@ -41,7 +43,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
             />
           </>
         )}
-        {result && <ResultDetails result={result} />}
+        {result && <ResultDetails battle={battle} result={result} />}
       </ScrollBody>
     </Screen>
   );

@@ -15,7 +15,11 @@ export interface Result {
   pCapture: number;
   /** The part of `pDraw` in which the attacker has only transports. */
   pOnlyTransports: number;
-  /** The part of `pDraw` in which the attacker has nothing left to hit. */
+  /** The part of `pOnlyTransports` in which the defender has no unit left. */
+  pTransportsAlone: number;
+  /** The part of `pOnlyTransports` in which the defender can still fight, and keeps the zone. */
+  pEscortLost: number;
+  /** The part of `pDraw` in which what the defender has left is out of the attacker's reach. */
   pStalemate: number;
   /** Ordered by number of units, then by printed cost. */
   attackerOutcomes: Outcome[];

@@ -1,50 +1,37 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { formatForce } from '../../helpers/format';
-import { countsOf } from '../../helpers/roster';
-import {
-  selectBattle,
-  selectCountryName,
-  selectRoster,
-  selectTechs,
-} from '../../reducers/battleSelectors';
-import { useAppSelector } from '../../reducers/hooks';
-import { selectEdition } from '../../reducers/settings';
+import { StyleSheet, View } from 'react-native';
+import { countryNameOf } from '../../helpers/battle';
+import { describeSide } from '../../helpers/summary';
+import { SPACE } from '../../helpers/theme';
 import { ROLES } from '../../types';
-import type { Role } from '../../types';
+import type { Battle } from '../../types';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
 
-function SideSummary({ role }: { role: Role }): ReactElement {
-  const theme = useTheme();
-  const edition = useAppSelector(selectEdition);
-  const { setup } = useAppSelector(selectBattle);
-  const country = useAppSelector(state => selectCountryName(state, role));
-  const { combatants, support } = useAppSelector(state => selectRoster(state, role));
-  const techs = useAppSelector(state => selectTechs(state, role));
-  const isAttacker = role === 'attacker';
-  const force = formatForce(edition, countsOf([...combatants, ...support], setup[role].units));
-  const options = [
-    ...techs.map(({ name }) => name),
-    ...(isAttacker && setup.mustTake && setup.battleType === 'land' ? ['must take'] : []),
-  ];
-  return (
-    <Label variant="small">
-      <Label variant="label" color={theme[role].ink}>
-        {country}:
-      </Label>{' '}
-      {options.length > 0 ? `${force} (${options.join(', ')})` : force}
-    </Label>
-  );
-}
-
 /** What the odds are for, so that the table can check the entry. */
-export function BattleSummary(): ReactElement {
+export function BattleSummary({ battle }: { battle: Battle }): ReactElement {
+  const theme = useTheme();
   return (
-    <View>
-      {ROLES.map(role => (
-        <SideSummary key={role} role={role} />
-      ))}
+    <View testID="summary" style={styles.summary}>
+      {ROLES.map(role => {
+        const { force, conditions } = describeSide(battle, role);
+        return (
+          <View key={role} accessible style={[styles.side, { borderColor: theme[role].band }]}>
+            <Label variant="small">
+              <Label variant="label" color={theme[role].ink}>
+                {countryNameOf(battle, role)}:
+              </Label>{' '}
+              {force}
+            </Label>
+            {conditions ? <Label variant="caption">{conditions}</Label> : null}
+          </View>
+        );
+      })}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACE.xs },
+  side: { borderLeftWidth: 4, paddingLeft: SPACE.s },
+});

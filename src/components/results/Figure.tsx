@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../helpers/theme';
 import { Label } from '../Label';
@@ -6,14 +6,16 @@ import { Label } from '../Label';
 interface Props {
   label: string;
   value: string;
+  mark?: ReactNode;
   isMinor?: boolean;
 }
 
 /** A name and its number on one line. */
-export function Figure({ label, value, isMinor = false }: Props): ReactElement {
+export function Figure({ label, value, mark, isMinor = false }: Props): ReactElement {
   return (
     <View accessible style={styles.figure}>
-      <Label variant={isMinor ? 'small' : 'body'} muted={isMinor} style={styles.label}>
+      {mark}
+      <Label variant={isMinor ? 'small' : 'body'} style={styles.label}>
         {label}
       </Label>
       <Label variant={isMinor ? 'label' : 'strong'}>{value}</Label>
@@ -22,6 +24,6 @@ export function Figure({ label, value, isMinor = false }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.s },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   label: { flex: 1 },
 });

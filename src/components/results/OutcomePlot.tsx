@@ -1,133 +1,120 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { FlatListInstance } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatForce, ROLE_NAMES } from '../../helpers/format';
-import { formatPercent } from '../../helpers/percent';
-import { MAX_CONTENT_WIDTH, SPACE, TOUCH_TARGET } from '../../helpers/theme';
-import { useAppSelector } from '../../reducers/hooks';
-import { selectDecimals, selectEdition } from '../../reducers/settings';
-import type { Outcome, Role } from '../../types';
-import { IconButton } from '../IconButton';
+import { unitTotalOf } from '../../helpers/battle';
+import { formatQuantity, ROLE_NAMES } from '../../helpers/format';
+import { plotScaleOf } from '../../helpers/plotScale';
+import { columnsOf } from '../../helpers/survivors';
+import { MAX_CONTENT_WIDTH, SPACE } from '../../helpers/theme';
+import type { Outcome } from '../../types';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
-import { BarGroup } from './BarGroup';
-import type { Bars } from './BarGroup';
+import { Touchable } from '../Touchable';
+import { ColumnReadout } from './ColumnReadout';
+import { PlotAxis } from './PlotAxis';
+import { PlotColumn } from './PlotColumn';
+import type { SideProps } from './side';
 
-const MAX_BARS_IN_VIEW = 30;
+/** A finger that has gone this far sideways selects, and one that has gone up or down scrolls. */
+const DRAG_SLOP: [number, number] = [-8, 8];
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface Props {
-  role: Role;
+interface Props extends SideProps {
   outcomes: Outcome[];
-  /** The chance that fills the plot's height. */
-  highest: number;
+  /** The number of units whose column is selected at first. */
   openOn: number;
 }
 
-/** Worked out, not measured, so that the bars are drawn in the screen's first frame. */
-function usePlotWidth(): number {
+/** Worked out, not measured, so that the columns are right in their first frame. */
+function usePlotFrame(): { left: number; width: number } {
   const { left, right } = useSafeAreaInsets();
-  return Math.min(useWindowDimensions().width - left - right, MAX_CONTENT_WIDTH) - 2 * SPACE.m;
+  const window = useWindowDimensions().width;
+  const screen = Math.min(window, MAX_CONTENT_WIDTH);
+  return {
+    left: (window - screen) / 2 + left + SPACE.m,
+    width: screen - left - right - 2 * SPACE.m,
+  };
 }
 
-export function OutcomePlot({ role, outcomes, highest, openOn }: Props): ReactElement {
-  const edition = useAppSelector(selectEdition);
-  const decimals = useAppSelector(selectDecimals);
-  const colors = useTheme()[role];
-  const list = useRef<FlatListInstance>(null);
+export function OutcomePlot({ outcomes, openOn, ...side }: Props): ReactElement {
+  const { role, battle, format } = side;
+  const { ink } = useTheme()[role];
+  const total = unitTotalOf(battle, role);
+  const columns = useMemo(() => columnsOf(outcomes, total), [outcomes, total]);
+  const { highest, isBroken } = plotScaleOf(columns);
   const [selected, setSelected] = useState(openOn);
-  const plotWidth = usePlotWidth();
-  const scrolls = outcomes.length > MAX_BARS_IN_VIEW;
+  const frame = usePlotFrame();
+  const columnWidth = frame.width / columns.length;
 
-  const bars = useMemo((): Bars => {
-    const width = plotWidth / Math.min(outcomes.length, MAX_BARS_IN_VIEW);
-    return {
-      outcomes,
-      width,
-      perGroup: Math.ceil((TOUCH_TARGET - SPACE.xs) / width),
-      highest,
-      colors,
-      describe: ({ units, p }) => `${formatForce(edition, units)}: ${formatPercent(p, decimals)}`,
-      onSelect: setSelected,
-    };
-  }, [plotWidth, outcomes, highest, colors, edition, decimals]);
-  const { perGroup, width } = bars;
-  const groupStarts = useMemo(
-    () =>
-      Array.from({ length: Math.ceil(outcomes.length / perGroup) }, (_, group) => group * perGroup),
-    [outcomes, perGroup],
-  );
-  const firstBarInView = (centre: number): number =>
-    Math.max(0, Math.min(centre - MAX_BARS_IN_VIEW / 2, outcomes.length - MAX_BARS_IN_VIEW));
-
-  function stepTo(index: number): void {
-    setSelected(index);
-    list.current?.scrollToOffset({ offset: firstBarInView(index) * width, animated: false });
+  function select(size: number): void {
+    setSelected(Math.max(0, Math.min(total, size)));
   }
 
-  const name = ROLE_NAMES[role];
+  function selectAt(pageX: number): void {
+    // A press by a keyboard or screen reader has no place.
+    if (pageX) {
+      select(Math.floor((pageX - frame.left) / columnWidth));
+    }
+  }
+
+  const pan = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: DRAG_SLOP,
+    failOffsetY: DRAG_SLOP,
+    onUpdate: ({ absoluteX }) => selectAt(absoluteX),
+  });
+
   return (
     <View style={styles.plot}>
-      <View role="radiogroup" aria-label={`${name} outcomes`}>
-        <FlatList
-          ref={list}
-          horizontal
-          scrollEnabled={scrolls}
-          data={groupStarts}
-          extraData={selected}
-          keyExtractor={String}
-          getItemLayout={(_, index) => ({
-            index,
-            length: Math.min(perGroup, outcomes.length - index * perGroup) * width,
-            offset: index * perGroup * width,
-          })}
-          initialScrollIndex={Math.ceil(firstBarInView(openOn) / perGroup)}
-          initialNumToRender={Math.ceil(MAX_BARS_IN_VIEW / perGroup) + 1}
-          windowSize={3}
-          renderItem={({ item: start }) => (
-            <BarGroup
-              bars={bars}
-              start={start}
-              selected={selected >= start && selected < start + perGroup ? selected : null}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Touchable
+          role="slider"
+          label={`${ROLE_NAMES[role]} outcomes`}
+          aria-valuemin={0}
+          aria-valuemax={total}
+          aria-valuenow={selected}
+          aria-valuetext={`${formatQuantity(selected, 'unit')} left: ${format(
+            columns[selected].chance,
+          )}`}
+          accessibilityActions={STEP_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            select(selected + (nativeEvent.actionName === 'increment' ? 1 : -1))
+          }
+          onPress={({ nativeEvent }) => selectAt(nativeEvent.pageX)}
+          style={styles.columns}
+        >
+          {columns.map((column, size) => (
+            <PlotColumn
+              key={size}
+              column={column}
+              width={columnWidth}
+              highest={highest}
+              color={ink}
+              isSelected={size === selected}
             />
+          ))}
+          {isBroken && (
+            <Label
+              variant="label"
+              color={ink}
+              maxFontSizeMultiplier={1.3}
+              style={[styles.brokenLabel, { left: columnWidth + SPACE.s }]}
+            >
+              None left {format(columns[0].chance)}
+            </Label>
           )}
-        />
-      </View>
-      <Label variant="small" muted style={styles.centred}>
-        {scrolls ? `Units left. Swipe for all ${outcomes.length} outcomes.` : 'Units left'}
-      </Label>
-      <View style={[styles.readout, { backgroundColor: colors.tint }]}>
-        <IconButton
-          icon="left"
-          label={`Previous ${role} outcome`}
-          color={colors.ink}
-          disabled={selected === 0}
-          onPress={() => stepTo(selected - 1)}
-        />
-        <View accessible aria-live="polite" testID={`${role}-selected`} style={styles.selection}>
-          <Label variant="title" color={colors.ink} style={styles.centred}>
-            {formatPercent(outcomes[selected].p, decimals)}
-          </Label>
-          <Label variant="small" style={styles.centred}>
-            {formatForce(edition, outcomes[selected].units)}
-          </Label>
-        </View>
-        <IconButton
-          icon="right"
-          label={`Next ${role} outcome`}
-          color={colors.ink}
-          disabled={selected === outcomes.length - 1}
-          onPress={() => stepTo(selected + 1)}
-        />
-      </View>
+        </Touchable>
+      </GestureDetector>
+      <PlotAxis total={total} width={frame.width} />
+      <ColumnReadout {...side} columns={columns} size={selected} onSelect={select} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { gap: SPACE.xs },
-  readout: { flexDirection: 'row' },
-  selection: { flex: 1, paddingVertical: SPACE.s },
-  centred: { textAlign: 'center' },
+  plot: { marginTop: SPACE.xs },
+  columns: { flexDirection: 'row' },
+  brokenLabel: { position: 'absolute', top: SPACE.s, right: 0 },
 });

@@ -1,31 +1,36 @@
+import { memo, useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAmount, formatQuantity } from '../../helpers/format';
 import { describeOdds } from '../../helpers/odds';
-import { countUnits } from '../../helpers/roster';
+import { hasAaGun } from '../../helpers/relevantTechs';
 import { SPACE } from '../../helpers/theme';
-import { selectBattle, selectRoster } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';
 import { ROLES } from '../../types';
-import type { Result } from '../../types';
+import type { Battle, Result } from '../../types';
 import { Label } from '../Label';
 import { Figure } from './Figure';
+import { IpcRow } from './IpcRow';
 import { OddsPanel } from './OddsPanel';
 import { SideResult } from './SideResult';
 
-export function ResultDetails({ result }: { result: Result }): ReactElement {
-  const { setup } = useAppSelector(selectBattle);
-  const decimals = useAppSelector(selectDecimals);
-  const hasAaGun = useAppSelector(
-    state => countUnits(selectRoster(state, 'defender').support, setup.defender.units) > 0,
-  );
+interface Props {
+  battle: Battle;
+  result: Result;
+}
+
+export const ResultDetails = memo(function Details({ battle, result }: Props): ReactElement {
+  const odds = describeOdds(battle, result, useAppSelector(selectDecimals));
+  // The survivors lie below the answer and take longest to draw, so they come a frame after it.
+  const showsSides = useDeferredValue(true, false);
   return (
     <>
-      <OddsPanel odds={describeOdds(result, setup, decimals)} />
+      <OddsPanel odds={odds} />
+      <IpcRow result={result} />
       <View style={styles.figures}>
         <Figure label="Expected length" value={formatQuantity(result.expectedRounds, 'round')} />
-        {hasAaGun && (
+        {hasAaGun(battle) && (
           <View>
             <Figure
               label="Expected aircraft shot down"
@@ -37,11 +42,18 @@ export function ResultDetails({ result }: { result: Result }): ReactElement {
           </View>
         )}
       </View>
-      {ROLES.map(role => (
-        <SideResult key={role} role={role} result={result} />
-      ))}
+      {showsSides &&
+        ROLES.map(role => (
+          <SideResult
+            key={role}
+            role={role}
+            battle={battle}
+            result={result}
+            format={chance => odds.formatChance(chance, role)}
+          />
+        ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ figures: { gap: SPACE.s } });

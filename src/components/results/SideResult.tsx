@@ -1,51 +1,41 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatAmount, formatForce } from '../../helpers/format';
-import { likeliestSurvivorsIndex } from '../../helpers/outcomes';
-import { formatPercent } from '../../helpers/percent';
+import { countryNameOf } from '../../helpers/battle';
+import { formatForce } from '../../helpers/format';
+import { likeliestSurvivorsIndex, unitsLeft } from '../../helpers/outcomes';
 import { SPACE } from '../../helpers/theme';
-import { selectCountryName } from '../../reducers/battleSelectors';
-import { useAppSelector } from '../../reducers/hooks';
-import { selectDecimals, selectEdition } from '../../reducers/settings';
-import type { Outcome, Result, Role } from '../../types';
+import type { Outcome, Result } from '../../types';
 import { Label } from '../Label';
 import { SideBand } from '../SideBand';
 import { Figure } from './Figure';
 import { OutcomePlot } from './OutcomePlot';
+import type { SideProps } from './side';
+import { SurvivalTable } from './SurvivalTable';
 
-function Survivors({ title, outcome }: { title: string; outcome: Outcome }): ReactElement {
-  const edition = useAppSelector(selectEdition);
-  const decimals = useAppSelector(selectDecimals);
-  return (
-    <View>
-      <Label variant="small" muted>
-        {title}
-      </Label>
-      <Figure
-        label={formatForce(edition, outcome.units)}
-        value={formatPercent(outcome.p, decimals)}
-      />
-    </View>
-  );
-}
-
-export function SideResult({ role, result }: { role: Role; result: Result }): ReactElement {
-  const country = useAppSelector(state => selectCountryName(state, role));
+export function SideResult({ result, ...side }: SideProps & { result: Result }): ReactElement {
+  const { role, battle, format } = side;
   const outcomes = result[`${role}Outcomes`];
   const mostLikely = result.mostLikely[role];
-  const survivorsIndex = likeliestSurvivorsIndex(outcomes);
+  const likeliestSurvivors = outcomes[likeliestSurvivorsIndex(outcomes)];
+
+  function force(title: string, { units, p }: Outcome): ReactElement {
+    return (
+      <View>
+        <Label variant="small" muted>
+          {title}
+        </Label>
+        <Figure label={formatForce(battle.edition, units)} value={format(p)} />
+      </View>
+    );
+  }
+
   return (
     <View testID={`${role}-result`} style={styles.side}>
-      <SideBand role={role} detail={country} />
-      <Survivors title="Most likely survivors" outcome={mostLikely} />
-      {outcomes[survivorsIndex] !== mostLikely && (
-        <Survivors title="Most likely if any survive" outcome={outcomes[survivorsIndex]} />
-      )}
-      <Figure
-        label="Expected IPC lost"
-        value={formatAmount(role === 'attacker' ? result.ipcLossAttacker : result.ipcLossDefender)}
-      />
-      <OutcomePlot role={role} outcomes={outcomes} highest={mostLikely.p} openOn={survivorsIndex} />
+      <SideBand role={role} detail={`What ${countryNameOf(battle, role)} has left`} />
+      <SurvivalTable {...side} outcomes={outcomes} />
+      {force('Most likely survivors', mostLikely)}
+      {likeliestSurvivors !== mostLikely && force('Most likely if any survive', likeliestSurvivors)}
+      <OutcomePlot {...side} outcomes={outcomes} openOn={unitsLeft(likeliestSurvivors)} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ROLE_NAMES, VALUE_NAMES } from '../../helpers/format';
 import { SPACE } from '../../helpers/theme';
 import { selectUnitValue } from '../../reducers/battleSelectors';
@@ -8,7 +8,11 @@ import { useAppSelector } from '../../reducers/hooks';
 import type { CountField, Role, Unit } from '../../types';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
+import { UnitName } from '../UnitName';
 import { CountStepper } from './CountStepper';
+
+/** Under this width a row has room for its value, but not for the word before it. */
+const NARROW_WINDOW = 375;
 
 interface Props {
   role: Role;
@@ -18,15 +22,14 @@ interface Props {
 
 export const UnitRow = memo(function UnitRowView({ role, group, unit }: Props): ReactElement {
   const value = useAppSelector(state => selectUnitValue(state, role, unit));
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW;
   const colors = useTheme()[role];
   return (
     <View testID={`${role}-${unit.id}`}>
       <View style={styles.names}>
-        <Label variant="label" style={styles.shrinks}>
-          {unit.name}
-        </Label>
+        <UnitName role={role} unit={unit} />
         <Label variant="caption" muted style={styles.shrinks}>
-          {VALUE_NAMES[role]}{' '}
+          {isNarrow ? '' : `${VALUE_NAMES[role]} `}
           <Label variant="label" color={colors.ink}>
             {value}
           </Label>
@@ -44,8 +47,7 @@ const styles = StyleSheet.create({
   names: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
+    alignItems: 'center',
     columnGap: SPACE.xs,
     paddingBottom: 2,
   },

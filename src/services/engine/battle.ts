@@ -112,7 +112,9 @@ export function compileBattle(setup: BattleSetup, techs: CountryTech[]): Battle 
     endings: {
       defenderWins: 0,
       bothDestroyed: 0,
-      onlyTransports: 0,
+      transportsAlone: 0,
+      escortLost: 0,
+      transportsOnBothSides: 0,
       capture: 0,
       winWithoutCapture: 0,
       stalemate: 0,

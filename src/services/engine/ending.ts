@@ -11,7 +11,9 @@ import {
 export type Ending =
   | 'defenderWins'
   | 'bothDestroyed'
-  | 'onlyTransports'
+  | 'transportsAlone'
+  | 'escortLost'
+  | 'transportsOnBothSides'
   | 'capture'
   | 'winWithoutCapture'
   | 'stalemate'
@@ -37,7 +39,10 @@ export function endingOf(
     return defender.size === 0 ? 'bothDestroyed' : 'defenderWins';
   }
   if ((attacker.traits & CAN_ATTACK) === 0) {
-    return 'onlyTransports';
+    if (defender.size === 0) {
+      return 'transportsAlone';
+    }
+    return defender.reach === 0 ? 'transportsOnBothSides' : 'escortLost';
   }
   if (defender.size === 0) {
     return attacker.traits & HAS_GROUND_UNIT ? 'capture' : 'winWithoutCapture';

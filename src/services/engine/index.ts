@@ -26,13 +26,17 @@ export function* battleSteps(setup: BattleSetup, techs: CountryTech[]): Generato
   const total = Object.values(endings).reduce((sum, chance) => sum + chance);
   const attacker = yield* summarise(attackerSurvivors, total);
   const defender = yield* summarise(defenderSurvivors, total);
+  const onlyTransports =
+    endings.transportsAlone + endings.escortLost + endings.transportsOnBothSides;
   return {
     pAttacker: (endings.capture + endings.winWithoutCapture) / total,
     pDefender: (endings.defenderWins + endings.retreat) / total,
-    pDraw: (endings.bothDestroyed + endings.onlyTransports + endings.stalemate) / total,
+    pDraw: (endings.bothDestroyed + onlyTransports + endings.stalemate) / total,
     pRetreat: endings.retreat / total,
     pCapture: endings.capture / total,
-    pOnlyTransports: endings.onlyTransports / total,
+    pOnlyTransports: onlyTransports / total,
+    pTransportsAlone: endings.transportsAlone / total,
+    pEscortLost: endings.escortLost / total,
     pStalemate: endings.stalemate / total,
     attackerOutcomes: attacker.outcomes,
     defenderOutcomes: defender.outcomes,

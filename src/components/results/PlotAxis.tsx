@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ticksOf } from '../../helpers/plotScale';
+import { Label } from '../Label';
+import { themed } from '../themed';
+
+const TICK_WIDTH = 32;
+
+export function PlotAxis({ total, width }: { total: number; width: number }): ReactElement {
+  const styles = useStyles();
+  const columnWidth = width / (total + 1);
+  return (
+    <View aria-hidden testID="axis" style={styles.axis}>
+      {ticksOf(total, Math.floor(width / TICK_WIDTH)).map(size => (
+        <Label
+          key={size}
+          variant="caption"
+          muted
+          maxFontSizeMultiplier={1.3}
+          style={[styles.tick, { left: (size + 0.5) * columnWidth - TICK_WIDTH / 2 }]}
+        >
+          {size}
+        </Label>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed(theme =>
+  StyleSheet.create({
+    axis: { height: 24, borderTopWidth: 1, borderColor: theme.muted },
+    tick: { position: 'absolute', top: 2, width: TICK_WIDTH, textAlign: 'center' },
+  }),
+);

@@ -1,0 +1,54 @@
+import { battleFrom } from '../../test/battleCase';
+import { fought } from '../../test/examples';
+import { randomBattles } from '../../test/randomBattles';
+import { EDITIONS } from '../services/editions';
+import { solveBattle } from '../services/engine';
+import { relevantTechs } from './relevantTechs';
+import { describeBriefly, describeSide } from './summary';
+
+const techs = EDITIONS.anniv50.techs.map(({ id }) => id);
+const { battle } = fought(
+  'anniv50',
+  'land',
+  { units: { infantry: 1, bomber: 1, cruiser: 3 }, lossOrder: ['bomber'], techs },
+  { units: { infantry: 2, fighter: 1, aaGun: 1 }, techs },
+  { maxRounds: 2, mustTake: true },
+);
+
+test('a side’s summary says what was calculated', () => {
+  expect(describeSide(battle, 'attacker').conditions).toBe(
+    'Shore bombardment: 1\u00a0cruiser · Max 2 rounds · Must take · Custom order: bombers, infantry · Heavy Bombers',
+  );
+  expect(describeSide(battle, 'defender')).toEqual({
+    force: '2\u00a0infantry, 1\u00a0fighter, 1\u00a0AA\u00a0gun',
+    conditions: 'Radar',
+  });
+});
+
+test('the footer names what is in force', () => {
+  expect(describeBriefly(battle)).toBe(
+    '2 v 3 · Max 2 rounds · Must take · Custom order · Heavy Bombers · Radar',
+  );
+});
+
+test('a technology that is left out changes nothing', () => {
+  const resultOf = ({ setup, research }) => solveBattle(setup, research);
+  [...randomBattles(7, 150, 'land', 1, 5), ...randomBattles(8, 60, 'sea', 1, 4)].forEach(random => {
+    const whole = battleFrom(random);
+    const side = role => ({
+      ...random[role],
+      techs: relevantTechs(whole, role).map(({ id }) => id),
+    });
+    const listed = battleFrom({
+      ...random,
+      attacker: side('attacker'),
+      defender: side('defender'),
+    });
+    const { pAttacker, ipcLossAttacker, ipcLossDefender } = resultOf(whole);
+    expect(resultOf(listed)).toMatchObject({
+      pAttacker: expect.closeTo(pAttacker, 6),
+      ipcLossAttacker: expect.closeTo(ipcLossAttacker, 4),
+      ipcLossDefender: expect.closeTo(ipcLossDefender, 4),
+    });
+  });
+});

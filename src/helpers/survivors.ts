@@ -1,0 +1,56 @@
+import type { Outcome, UnitCounts, UnitType } from '../types';
+import { unitsLeft } from './outcomes';
+
+export interface TypeSurvival {
+  unit: UnitType;
+  count: number;
+  expected: number;
+  allSurvive: number;
+}
+
+export function survivalByType(
+  types: UnitType[],
+  counts: UnitCounts,
+  outcomes: Outcome[],
+): TypeSurvival[] {
+  return types
+    .filter(({ id }) => counts[id])
+    .map(unit => {
+      const count = counts[unit.id] ?? 0;
+      let expected = 0;
+      let allSurvive = 0;
+      outcomes.forEach(({ units, p }) => {
+        const left = units[unit.id] ?? 0;
+        expected += left * p;
+        allSurvive += left === count ? p : 0;
+      });
+      return { unit, count, expected, allSurvive };
+    });
+}
+
+/** All outcomes with one number of units left. */
+export interface Column {
+  chance: number;
+  /** The chance of this many units or more. */
+  atLeast: number;
+  outcomes: Outcome[];
+}
+
+/** One column for each number of units, from none to `total`. */
+export function columnsOf(outcomes: Outcome[], total: number): Column[] {
+  const columns = Array.from(
+    { length: total + 1 },
+    (): Column => ({ chance: 0, atLeast: 0, outcomes: [] }),
+  );
+  outcomes.forEach(outcome => {
+    const column = columns[unitsLeft(outcome)];
+    column.chance += outcome.p;
+    column.outcomes.push(outcome);
+  });
+  columns.reduceRight((more, column) => (column.atLeast = more + column.chance), 0);
+  return columns;
+}
+
+export function likeliestFirst(outcomes: Outcome[]): Outcome[] {
+  return [...outcomes].sort((a, b) => b.p - a.p);
+}

@@ -1,0 +1,20 @@
+import { solveBattle } from '../src/services/engine';
+import { battleFrom } from './battleCase';
+
+export const README_FORCES = [
+  { infantry: 6, artillery: 2, tank: 3, fighter: 2 },
+  { infantry: 8, tank: 1, fighter: 2 },
+];
+
+/** A battle and its result. A side is its counts, or a fixture's side. */
+export function fought(edition, type, attacker, defender, options = {}) {
+  const side = force => (force.units ? force : { units: force });
+  const battle = battleFrom({
+    edition,
+    type,
+    attacker: side(attacker),
+    defender: side(defender),
+    ...options,
+  });
+  return { battle, result: solveBattle(battle.setup, battle.research) };
+}
