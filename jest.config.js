@@ -1,6 +1,5 @@
-module.exports = {
+const shared = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
@@ -9,5 +8,20 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|standard-navigation))',
   ],
+};
+
+function project(platform, root) {
+  return {
+    ...shared,
+    displayName: platform,
+    roots: [`<rootDir>/${root}`],
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    globals: { TESTED_PLATFORM: platform },
+  };
+}
+
+module.exports = {
+  // Only the screens depend on the platform.
+  projects: [project('ios', 'src'), project('android', 'src/screens')],
   testTimeout: 60_000,
 };

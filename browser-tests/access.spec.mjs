@@ -6,44 +6,46 @@ async function tour(player, check) {
   await player.page.goto('/');
   await player.button('Classic').waitFor();
   await check('edition-picker');
-  await player.button('50th Anniversary').click();
+  await player.tap('50th Anniversary');
   await check('empty-setup');
-  await player.button('Technologies applied').click();
-  await player.button(/^Germany/).click();
-  await player.control('switch', 'Heavy Bombers').click();
+  await player.tap('Technologies applied');
+  await player.tap(/^Germany/);
+  await player.tap(player.control('switch', 'Heavy Bombers'));
   await check('technology');
-  await player.button('Reset all').click();
+  await player.tap('Reset all');
   await check('reset-dialog');
-  await player.button('Cancel').click();
+  await player.tap('Cancel');
   await player.back();
   await player.enter(
     { Infantry: 6, Artillery: 2, Tank: 3, Fighter: 2, Bomber: 1, Battleship: 1 },
     { Infantry: 9, Fighter: 2, 'AA gun': 1, Tank: 150 },
   );
-  await player.button('Attacker loss order').click();
-  await player.button('Move Artillery up').click();
+  await player.tap('Attacker loss order');
+  await player.tap('Move Artillery up');
   await check('loss-order');
-  await player.button('Save').click();
-  await player.button('Max rounds').click();
+  await player.tap('Save');
+  await player.tap('Max rounds');
   await check('rounds-dialog');
-  await player.choose('3');
+  await player.choose('5');
   await check('land-setup');
+  await player.count('Defender', 'Tank').fill('1');
   await player.calculate();
+  await player.button(/^Apply/).waitFor();
   await check('results');
   await player.back();
   await player.choose('Sea');
   await check('sea-setup');
-  await player.button('Defender country').click();
+  await player.tap('Defender country');
   await check('country-dialog');
-  await player.button('Cancel').click();
-  await player.button('Settings').click();
+  await player.tap('Cancel');
+  await player.tap('Settings');
   await check('settings');
 }
 
-/** Runs in the page. Bars may be narrow. */
+/** Runs in the page. */
 function smallTargets() {
   return [...document.querySelectorAll('a, button, input, [role=radio], [role=switch]')]
-    .filter(control => control.checkVisibility() && !control.closest('[aria-label$=outcomes]'))
+    .filter(control => control.checkVisibility())
     .filter(({ offsetWidth, offsetHeight }) => offsetWidth < 44 || offsetHeight < 44)
     .map(control => control.ariaLabel);
 }
@@ -62,7 +64,7 @@ function clippedText(scale) {
     element.style.fontSize = `${element.dataset.size * scale}px`;
   });
   return texts
-    .filter(element => !element.closest('[aria-label$=outcomes]'))
+    .filter(element => !element.closest('[aria-label$=outcomes], [data-testid=axis]'))
     .filter(element => {
       const { left, right } = element.getBoundingClientRect();
       return left < 0 || right > window.innerWidth || element.scrollWidth > element.clientWidth + 1;

@@ -1,14 +1,12 @@
-import { expect, test } from './player.mjs';
-
-const HINT = 'Enter a whole number from 0 to 99.';
+import { centreOf, expect, test } from './player.mjs';
 
 test.beforeEach(({ player }) => player.start());
 
 async function type(player, text) {
   const { page } = player;
   const field = player.count('Attacker', 'Tank');
-  await field.click();
-  // Focus selects the count a moment later, so that typing replaces it.
+  await player.tap(field);
+  // Focus selects the count, so that typing replaces it.
   await page.waitForFunction(
     () => document.activeElement.selectionEnd > document.activeElement.selectionStart,
   );
@@ -29,7 +27,7 @@ test('typed counts are tidied, or refused without changing the count', async ({ 
     await field.press('Enter');
     await expect(field).toHaveValue(count);
     await expect(player.text(`${count} units`).first()).toBeVisible();
-    await expect(player.text(HINT)).toHaveCount(isRefused ? 1 : 0);
+    await expect(player.page.getByText(/Kept 7\.$/)).toHaveCount(isRefused ? 1 : 0);
   }
 });
 
@@ -45,7 +43,7 @@ for (const press of ['tap', 'click']) {
     await type(player, '150');
     await player.button('Calculate')[press]();
     await expect(player.count('Attacker', 'Tank')).toHaveValue('1');
-    await expect(player.text(HINT)).toBeVisible();
+    await expect(player.text('150 is over 99. Kept 1.')).toBeVisible();
     expect(await player.calculate()).toEqual(['50.0%', '25.0%', '25.0%']);
   });
 }
@@ -55,22 +53,117 @@ test('the field being typed in stays in view when a keyboard takes half the wind
   page,
 }) => {
   const field = player.count('Defender', 'AA gun');
-  await field.click();
+  await player.tap(field);
   await page.setViewportSize({ width: 390, height: 380 });
   await expect(field).toBeInViewport({ ratio: 1 });
   await field.pressSequentially('x');
-  await expect(player.text(HINT)).toBeInViewport({ ratio: 1 });
+  const [notice, box] = [await page.getByTestId('notice').boundingBox(), await field.boundingBox()];
+  expect(notice.y).toBeGreaterThanOrEqual(box.y + box.height);
   await expect(player.button('Calculate')).toBeInViewport({ ratio: 1 });
 });
 
-test('ships left from a sea battle are named as bombardment', async ({ player }) => {
+test('a fleet stays at sea, and a ship that can’t bombard says why', async ({ player, page }) => {
   await player.choose('Sea');
   await player.enter({ Battleship: 2, Submarine: 3 });
   await player.choose('Land');
-  await player.enter({ Infantry: 1 }, { Infantry: 2 });
-  await expect(player.text('Shore bombardment: 2 battleships')).toBeVisible();
+  await expect(player.count('Attacker', 'Battleship')).toHaveValue('0');
+  await player.enter({ Battleship: 1, Fighter: 1 }, { Infantry: 2 });
+  await expect(player.text('No ship fires: no ground unit lands.')).toBeVisible();
+  await player.enter({ Infantry: 1 });
   await player.calculate();
-  await expect(player.text('Shore bombardment: 2 battleships')).toBeVisible();
+  await expect(page.getByTestId('summary')).toContainText('Shore bombardment: 1 battleship');
+});
+
+for (const width of [320, 390]) {
+  test(`no message or figure moves the form or the footer, ${width} wide`, async ({
+    player,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height: 844 });
+    const places = () =>
+      Promise.all(
+        ['attacker-fighter', 'defender-fighter', 'live-odds'].map(id =>
+          page.getByTestId(id).boundingBox(),
+        ),
+      );
+    const before = await places();
+    expect(before[0].y).toBe(before[1].y);
+    await player.enter({ Tank: 70, Bomber: 1 }, { Infantry: 99, Artillery: 1 });
+    await expect(page.getByTestId('live-net')).toBeVisible();
+    expect(await places()).toEqual(before);
+    await type(player, '122');
+    await expect(player.text('122 is over 99. Kept 70.')).toBeVisible();
+    expect(await places()).toEqual(before);
+    await player.tap('Clear');
+    await expect(player.button('Undo')).toBeVisible();
+    expect(await places()).toEqual(before);
+  });
+}
+
+async function doubleTap(player, control) {
+  const { x, y } = await centreOf(control);
+  await player.page.waitForTimeout(500);
+  // Stamped, so that a slow machine can't turn them into two separate taps.
+  const session = await player.page.context().newCDPSession(player.page);
+  const start = Date.now();
+  for (const ms of [0, 170]) {
+    const timestamp = (start + ms) / 1000;
+    await player.page.waitForTimeout(ms);
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x, y }],
+      timestamp,
+    });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+  }
+  await player.page.waitForTimeout(500);
+}
+
+test('a double tap counts twice on a stepper, and never on what it revealed', async ({
+  player,
+  page,
+}) => {
+  await doubleTap(player, player.button('More: Attacker Tank'));
+  await expect(player.count('Attacker', 'Tank')).toHaveValue('2');
+
+  await player.tap('Max rounds');
+  await doubleTap(player, player.button('Cancel'));
+  await expect(player.button('Clear')).toBeVisible();
+
+  const counts = () =>
+    page.getByRole('textbox').evaluateAll(fields => fields.map(({ value }) => value));
+  const before = await counts();
+  await player.tap('Settings');
+  await player.tap('Edition');
+  await doubleTap(player, player.button('Revised'));
+  expect(await counts()).toEqual(before);
+
+  await player.research('UK', 'Super Submarines');
+  await player.tap('Technologies applied');
+  await player.tap(/^UK/);
+  await doubleTap(player, player.button('Reset all'));
+  await expect(player.text('Reset all technologies?')).toBeVisible();
+});
+
+test('holding + repeats, and letting go adds no more', async ({ player, page }) => {
+  await player.touchDrag(await centreOf(player.button('More: Attacker Tank')), [0, 0], 1000);
+  const held = await player.count('Attacker', 'Tank').inputValue();
+  expect(Number(held)).toBeGreaterThan(3);
+  await page.waitForTimeout(400);
+  await expect(player.count('Attacker', 'Tank')).toHaveValue(held);
+});
+
+test('a technology chip is clear of the footer, and opens Technology', async ({ player, page }) => {
+  await player.research('USSR', 'Jet Fighters');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 2000);
+  await expect(player.button('USSR: Jet Fighters')).toBeInViewport({ ratio: 1 });
+  await player.tap('USSR: Jet Fighters');
+  await expect(player.button('Reset all')).toBeVisible();
 });
 
 test('the country picker leaves out the other side, and technologies follow the country', async ({
@@ -79,26 +172,26 @@ test('the country picker leaves out the other side, and technologies follow the 
 }) => {
   await player.research('USSR', 'Jet Fighters');
   await expect(page.getByTestId('defender-fighter')).toContainText('Defense 5');
-  await player.button('Attacker country').click();
+  await player.tap('Attacker country');
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([
     'Germany',
     'UK',
     'Japan',
     'USA',
   ]);
-  await player.button('Swap the two countries').click();
+  await player.tap('Swap the two countries');
   await expect(page.getByTestId('defender-fighter')).toContainText('Defense 4');
 });
 
 test('Reset all asks first', async ({ player }) => {
   await player.research('UK', 'Super Submarines');
-  await player.button('Technologies applied').click();
+  await player.tap('Technologies applied');
   for (const [answer, shown] of [
     ['Cancel', 'UK. Super Submarines'],
     ['Reset technologies', 'UK. No technologies'],
   ]) {
-    await player.button('Reset all').click();
-    await player.button(answer).click();
+    await player.tap('Reset all');
+    await player.tap(answer);
     await expect(player.button(shown)).toBeVisible();
   }
 });
@@ -110,7 +203,7 @@ test('each edition keeps its own battle, until Clear', async ({ player }) => {
   await expect(tanks).toHaveValue('0');
   await player.changeEdition('Revised');
   await expect(tanks).toHaveValue('5');
-  await player.button('Clear').click();
+  await player.tap('Clear');
   await expect(tanks).toHaveValue('0');
 });
 
@@ -118,7 +211,7 @@ test('damaged saved data is reset with a notice', async ({ player, page }) => {
   await expect.poll(() => player.storage('count')).toBeGreaterThan(0);
   await player.storage('put', '{"editionId":', 'setup:revised');
   await page.reload();
-  await expect(player.text('Damaged saved data was reset.')).toBeVisible();
-  await player.button('Dismiss notice').click();
+  await expect(player.text('Reset damaged data in the Revised battle.')).toBeVisible();
+  await player.tap('Dismiss notice');
   await expect(page.getByRole('alert')).toHaveCount(0);
 });

@@ -1,63 +1,75 @@
-import { expect, test } from './player.mjs';
+import { centreOf, expect, test } from './player.mjs';
 
 test.beforeEach(async ({ player }) => {
   await player.start('50th Anniversary');
   await player.choose('Sea');
   await player.enter({ Transport: 1, Submarine: 2, Destroyer: 1, Bomber: 1 });
-  await player.button('Attacker loss order').click();
+  await player.tap('Attacker loss order');
 });
 
 const rows = page => page.getByTestId(/^order-/);
 
-async function touchDrag(page, unitId, rowsDown) {
-  const grip = page.getByTestId(`grip-${unitId}`);
-  await grip.hover();
-  const { x, y, width, height } = await grip.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const at = share => ({ x: x + width / 2, y: y + height / 2 + share * rowsDown * height });
-  await page.waitForTimeout(300);
-  await touch('touchStart', at(0));
-  await page.waitForTimeout(300);
-  for (let step = 1; step <= 12; step++) {
-    await touch('touchMove', at(step / 12));
-    await page.waitForTimeout(40);
-  }
-  await page.waitForTimeout(200);
-  await touch('touchEnd');
+const ROW_HEIGHT = 54;
+
+async function drag(player, part, rowsDown) {
+  await player.touchDrag(
+    await centreOf(player.page.getByTestId(part)),
+    [0, rowsDown * ROW_HEIGHT],
+    300,
+  );
 }
 
+test('a row is dragged by its name too', async ({ player, page }) => {
+  await drag(player, 'drag-destroyer', -1);
+  await expect(rows(page)).toHaveText([/Destroyer/, /Submarine/, /Bomber/, /Transport/]);
+});
+
+test('a swipe that dragged nothing, and then a touch on a grip, moves nothing', async ({
+  player,
+  page,
+}) => {
+  // A mouse lets the list's pan win over scrolling, as a finger does on a short native list.
+  const { x, y } = await centreOf(page.getByText('The top type is lost first'));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y + 2 * ROW_HEIGHT, { steps: 8 });
+  await page.mouse.up();
+  await page.evaluate(() => document.getSelection().removeAllRanges());
+  await page.getByTestId('grip-submarine').click({ delay: 400 });
+  await player.tap('Save');
+  await expect(player.text('Submarine, Destroyer, Bomber, Transport')).toBeVisible();
+});
+
 test('a touch drag reorders, and the arrows go on from there', async ({ player, page }) => {
-  await touchDrag(page, 'submarine', 2);
+  await drag(player, 'grip-submarine', 2);
   await expect(rows(page)).toHaveText([
     /Destroyer/,
     /Bomber/,
     /Submarine/,
     /Transport.*Always lost last/,
   ]);
-  await player.button('Move Bomber up').click();
-  await player.button('Save').click();
+  await player.tap('Move Bomber up');
+  await player.tap('Save');
   await expect(player.text('Bomber, Destroyer, Submarine, Transport')).toBeVisible();
 });
 
-test('Save straight after a drop stores the new order', async ({ player, page }) => {
-  await touchDrag(page, 'bomber', -2.1);
+test('Save straight after a drop stores the new order', async ({ player }) => {
+  await drag(player, 'grip-bomber', -2.1);
   await player.button('Save').dispatchEvent('click');
   await expect(player.text('Bomber, Submarine, Destroyer, Transport')).toBeVisible();
 });
 
 test('new types join a saved order at the end, until Reset is saved', async ({ player }) => {
-  await player.button('Move Bomber up').click();
-  await player.button('Save').click();
+  await player.tap('Move Bomber up');
+  await player.tap('Save');
   await player.enter({ Fighter: 1 });
   for (const [exit, shown] of [
     ['Cancel', 'Attacker loss order, custom: Submarine, Bomber, Destroyer, Fighter, Transport'],
     ['Save', 'Attacker loss order: Submarine, Destroyer, Fighter, Bomber, Transport'],
   ]) {
-    await player.button('Attacker loss order').click();
-    await player.button('Reset').click();
-    await player.button(exit).click();
+    await player.tap('Attacker loss order');
+    await player.tap('Reset');
+    await player.tap(exit);
     await expect(player.button(shown)).toBeVisible();
   }
 });

@@ -1,9 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 
+/** The app drops a tap on a new control in the same place within 400 ms. */
+const DOUBLE_TAP_MS = 420;
+
 /** Drives the app by what is on screen, as a player would. */
 export class Player {
   constructor(page) {
     this.page = page;
+    this.lastTap = 0;
   }
 
   control(role, name) {
@@ -12,6 +16,30 @@ export class Player {
 
   button(name) {
     return this.control('button', name);
+  }
+
+  /** Taps as a player does, who sees a control before tapping it. */
+  async tap(target) {
+    const control = target.click ? target : this.button(target);
+    await this.page.waitForTimeout(Math.max(0, this.lastTap + DOUBLE_TAP_MS - Date.now()));
+    await control.click();
+    this.lastTap = Date.now();
+  }
+
+  /** Drags a finger from a point, by `[dx, dy]`, after holding it still. */
+  async touchDrag({ x, y }, [dx, dy], holdMs = 100) {
+    const session = await this.page.context().newCDPSession(this.page);
+    const touch = (type, ...touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await this.page.waitForTimeout(DOUBLE_TAP_MS);
+    await touch('touchStart', { x, y });
+    await this.page.waitForTimeout(holdMs);
+    for (let step = 1; step <= 12; step++) {
+      await touch('touchMove', { x: x + (dx * step) / 12, y: y + (dy * step) / 12 });
+      await this.page.waitForTimeout(40);
+    }
+    await this.page.waitForTimeout(200);
+    await touch('touchEnd');
   }
 
   text(text) {
@@ -24,7 +52,7 @@ export class Player {
 
   async start(edition = 'Revised') {
     await this.page.goto('/');
-    await this.button(edition).click();
+    await this.tap(edition);
   }
 
   async enter(attackers, defenders = {}) {
@@ -39,56 +67,68 @@ export class Player {
   }
 
   choose(name) {
-    return this.page.getByRole('radio', { name, exact: true }).click();
+    return this.tap(this.page.getByRole('radio', { name, exact: true }));
   }
 
   async pick(button, choice) {
-    await this.button(button).click();
+    await this.tap(button);
     await this.choose(choice);
   }
 
   back() {
-    return this.page.getByLabel(/back$/i).filter({ visible: true }).click();
+    return this.tap(this.page.getByLabel(/back$/i).filter({ visible: true }));
   }
 
   /** Taps Calculate, and returns the attacker, defender and draw percentages. */
   async calculate() {
-    await this.button('Calculate').click();
+    await this.tap('Calculate');
     await expect(this.page.getByTestId('percent-draw')).toBeVisible();
     return this.page.getByTestId(/^percent-/).allTextContents();
   }
 
-  bars(side) {
-    return this.page.getByRole('radiogroup', { name: `${side} outcomes` }).getByRole('radio');
+  plot(side) {
+    return this.control('slider', `${side} outcomes`);
   }
 
-  /** The force and percentage of each bar that is drawn. */
+  async tapColumn(side, size) {
+    await this.tap(this.plot(side).getByTestId('column').nth(size));
+  }
+
+  /** Every force in a side's plot, with its percentage. */
   async outcomes(side) {
-    const labels = await this.bars(side).evaluateAll(bars => bars.map(bar => bar.ariaLabel));
-    return labels
-      .map(label => label.split(': '))
-      .map(([force, percent]) => ({ force, percent: numberIn(percent) }));
+    const outcomes = [];
+    const last = Number(await this.plot(side).getAttribute('aria-valuemax'));
+    for (let size = 0; size <= last; size++) {
+      await this.plot(side).getByTestId('column').nth(size).click();
+      await expect(this.plot(side)).toHaveAttribute('aria-valuenow', String(size));
+      const forces = this.page.getByTestId(`${side.toLowerCase()}-selected`).getByTestId('force');
+      for (const text of await forces.allInnerTexts()) {
+        const [force, percent] = text.replaceAll('\u00a0', ' ').split('\n');
+        outcomes.push({ force, percent: numberIn(percent) });
+      }
+    }
+    return outcomes;
   }
 
   async research(country, tech) {
-    await this.button('Technologies applied').click();
-    await this.button(new RegExp(`^${country}`)).click();
-    await this.control('switch', tech).click();
+    await this.tap('Technologies applied');
+    await this.tap(new RegExp(`^${country}`));
+    await this.tap(this.control('switch', tech));
     await this.back();
   }
 
   async reorder(side, ...moves) {
-    await this.button(`${side} loss order`).click();
+    await this.tap(`${side} loss order`);
     for (const move of moves) {
-      await this.button(`Move ${move}`).click();
+      await this.tap(`Move ${move}`);
     }
-    await this.button('Save').click();
+    await this.tap('Save');
   }
 
   async changeEdition(edition) {
-    await this.button('Settings').click();
-    await this.button('Edition').click();
-    await this.button(edition).click();
+    await this.tap('Settings');
+    await this.tap('Edition');
+    await this.tap(edition);
   }
 
   /**
@@ -107,6 +147,12 @@ export class Player {
       [method, args],
     );
   }
+}
+
+export async function centreOf(control) {
+  await control.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await control.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
 }
 
 export function numberIn(percent) {

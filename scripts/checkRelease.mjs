@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
+import { checkCodegen, checkKsp } from './nativeModules.mjs';
 import { bundle, HERMES_FOLDER, reactNative } from './tools.mjs';
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMES_FOLDER}/hermesc`;
@@ -14,16 +15,22 @@ const NATIVE_MODULES = [
   'react-native-worklets',
 ];
 
-assert.doesNotMatch(
-  readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8'),
-  /uses-permission/,
-);
-assert.doesNotMatch(readFileSync('ios/BattleOdds/Info.plist', 'utf8'), /UsageDescription/);
+const read = path => readFileSync(path, 'utf8');
+const manifest = variant => read(`android/app/src/${variant}/AndroidManifest.xml`);
+
+assert.doesNotMatch(manifest('main'), /uses-permission/);
+assert.doesNotMatch(read('ios/BattleOdds/Info.plist'), /UsageDescription/);
+// Mirrored icons point the wrong way, and a landscape keyboard covers the form.
+assert.match(manifest('main'), /supportsRtl="false"/);
+assert.match(manifest('main'), /screenOrientation="portrait"/);
+['debug', 'debugOptimized'].forEach(variant => assert.match(manifest(variant), /INTERNET/));
 
 const { dependencies } = JSON.parse(reactNative('config'));
+checkKsp(dependencies);
 for (const platform of ['android', 'ios']) {
   const linked = Object.keys(dependencies).filter(name => dependencies[name].platforms[platform]);
   assert.deepEqual(linked.sort(), NATIVE_MODULES);
+  checkCodegen(dependencies, platform);
 
   const source = `build/release/${platform}.js`;
   const bytecode = `build/release/${platform}.hbc`;

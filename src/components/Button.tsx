@@ -43,7 +43,7 @@ export function Button({ variant = 'secondary', style, ...props }: Props): React
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: SPACE.l },
+  button: { paddingHorizontal: SPACE.m },
   tall: { minHeight: 48, paddingVertical: SPACE.xs },
   wide: { flexGrow: 1 },
   text: { textAlign: 'center' },

@@ -44,6 +44,11 @@ export function isDefaultOrder(edition: Edition, order: UnitId[]): boolean {
   return inLossOrder(edition, types, []).every(({ id }, index) => id === order[index]);
 }
 
+/** What to store for a ranking. One that is the default is no ranking at all. */
+export function orDefault(edition: Edition, ranking: UnitId[]): UnitId[] {
+  return isDefaultOrder(edition, ranking) ? [] : ranking;
+}
+
 /** The ranking with `chosen` in their new order. Types that are absent keep their places. */
 export function rearranged(ranking: UnitId[], chosen: UnitId[]): UnitId[] {
   let next = 0;

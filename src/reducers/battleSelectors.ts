@@ -4,6 +4,7 @@ import { battleOf } from '../helpers/entry';
 import { missingForces, rosterOf, supportCapacity } from '../helpers/roster';
 import { techsOf } from '../helpers/techs';
 import { formatUnitValue } from '../helpers/unitValue';
+import { whatIfsOf } from '../helpers/whatIfs';
 import type { Role, Unit } from '../types';
 import { selectEdition } from './settings';
 import { selectBattleType, selectCountryId, selectEntry } from './setups';
@@ -14,6 +15,8 @@ const selectRole = (_: RootState, role: Role): Role => role;
 
 /** The one place where what is stored becomes the battle that is fought. */
 export const selectBattle = createSelector([selectEdition, selectEntry, selectResearch], battleOf);
+
+export const selectWhatIfs = createSelector([selectBattle, selectEntry], whatIfsOf);
 
 export const selectTechs = createSelector(
   [selectEdition, selectResearch, selectCountryId],

@@ -1,25 +1,55 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import type { Result } from '../types';
+import type { SolvedWhatIf } from '../helpers/whatIfs';
+import type { Battle, Result } from '../types';
+import { appBackgrounded, appForegrounded, appStarted } from './appEvents';
 import type { RootState } from './store';
 
-export interface CalcState {
-  status: 'idle' | 'running' | 'done' | 'cancelled' | 'failed';
-  /**
-   * What the player sees while it runs: nothing yet, the busy indicator, or the offer to give up.
-   */
-  wait: 'brief' | 'busy' | 'overdue';
+/** How long a calculation runs before it waits for the player to tap Calculate. */
+const UNASKED_LIMIT_MS = 3000;
+const BUSY_AFTER_MS = 200;
+const OVERDUE_AFTER_MS = 30_000;
+
+/** The one calculation, which follows the battle in view. */
+export interface Calculation {
+  /** The key of its battle. */
+  key: string | null;
+  status: 'idle' | 'running' | 'paused' | 'done' | 'cancelled' | 'failed';
   result: Result | null;
-  elapsedMs: number;
   failure: string | null;
+  /** Those worth showing, or null until they are worked out. */
+  whatIfs: SolvedWhatIf[] | null;
+  /** Neither time counts the background. */
+  elapsedMs: number;
+  /** The time on Results, since it opened or the player chose to keep waiting. */
+  waitedMs: number;
+  isBusy: boolean;
 }
 
-const IDLE: CalcState = {
+export interface CalcState extends Calculation {
+  /** Whether Results is open. */
+  isRequested: boolean;
+  isInBackground: boolean;
+  /** The battle with a loss order that is still being edited. */
+  preview: Battle | null;
+}
+
+const NO_CALCULATION: Calculation = {
+  key: null,
   status: 'idle',
-  wait: 'brief',
   result: null,
-  elapsedMs: 0,
   failure: null,
+  whatIfs: null,
+  elapsedMs: 0,
+  waitedMs: 0,
+  isBusy: false,
+};
+
+const initialState: CalcState = {
+  ...NO_CALCULATION,
+  isRequested: false,
+  isInBackground: false,
+  preview: null,
 };
 
 /** Events of a calculation that is no longer running are ignored. */
@@ -29,33 +59,71 @@ function whileRunning(state: CalcState, change: Partial<CalcState>): CalcState {
 
 export const calcSlice = createSlice({
   name: 'calc',
-  initialState: IDLE,
+  initialState,
   reducers: {
-    calculationRequested: (): CalcState => ({ ...IDLE, status: 'running' }),
-    calculationDismissed: (state): CalcState => ({
-      ...IDLE,
-      status: state.status === 'running' ? 'cancelled' : 'idle',
+    battlePreviewed(state, { payload }: PayloadAction<Battle | null>) {
+      state.preview = payload;
+    },
+    battleChanged(state, { payload }: PayloadAction<{ key: string; isReady: boolean }>) {
+      const { key, isReady } = payload;
+      const result = state.whatIfs?.find(({ battle }) => battle.key === key)?.result ?? null;
+      const unsolved = isReady ? 'running' : 'idle';
+      Object.assign(state, NO_CALCULATION, { key, result, status: result ? 'done' : unsolved });
+    },
+    resultsOpened(state) {
+      Object.assign(state, { isRequested: true, waitedMs: 0, isBusy: false });
+      if (state.status === 'paused' || state.status === 'cancelled') {
+        state.status = 'running';
+      }
+    },
+    resultsClosed: state => ({
+      ...whileRunning(state, { status: 'cancelled' }),
+      isRequested: false,
     }),
-    calculationTookLong: state => whileRunning(state, { wait: 'busy' }),
-    calculationOverdue: state => whileRunning(state, { wait: 'overdue' }),
-    waitingContinued: state => whileRunning(state, { wait: 'busy' }),
-    calculationFinished: (
-      state,
-      { payload }: PayloadAction<{ result: Result; elapsedMs: number }>,
-    ) => whileRunning(state, { status: 'done', ...payload }),
-    calculationFailed: (state, { payload }: PayloadAction<string>) =>
-      whileRunning(state, { status: 'failed', failure: payload }),
+    timePassed(state, { payload: ms }: PayloadAction<number>) {
+      state.elapsedMs += ms;
+      if (state.isRequested) {
+        state.waitedMs += ms;
+        state.isBusy ||= state.waitedMs >= BUSY_AFTER_MS;
+      } else if (state.status === 'running' && state.elapsedMs >= UNASKED_LIMIT_MS) {
+        state.status = 'paused';
+      }
+    },
+    waitingContinued(state) {
+      state.waitedMs = 0;
+    },
+    calculationFinished: (state, { payload: result }: PayloadAction<Result>) =>
+      whileRunning(state, { status: 'done', result }),
+    calculationFailed: (state, { payload: failure }: PayloadAction<string>) =>
+      whileRunning(state, { status: 'failed', failure }),
+    whatIfsFinished(state, { payload }: PayloadAction<SolvedWhatIf[]>) {
+      state.whatIfs = payload;
+    },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(appStarted, state => ({ ...state, isInBackground: false }))
+      .addCase(appForegrounded, state => ({ ...state, isInBackground: false }))
+      .addCase(appBackgrounded, state => ({ ...state, isInBackground: true })),
 });
 
 export const {
-  calculationRequested,
-  calculationDismissed,
-  calculationTookLong,
-  calculationOverdue,
+  battlePreviewed,
+  battleChanged,
+  resultsOpened,
+  resultsClosed,
+  timePassed,
   waitingContinued,
   calculationFinished,
   calculationFailed,
+  whatIfsFinished,
 } = calcSlice.actions;
 
-export const selectCalc = (state: RootState): CalcState => state.calc;
+/** The only way in for a view, so that none can show the figures of another battle. */
+export function selectCalculation({ calc }: RootState, battle: Battle): Calculation {
+  return calc.key === battle.key ? calc : NO_CALCULATION;
+}
+
+export function isOverdue({ waitedMs }: Calculation): boolean {
+  return waitedMs >= OVERDUE_AFTER_MS;
+}

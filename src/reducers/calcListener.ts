@@ -1,65 +1,111 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-import { battleSteps } from '../services/engine';
+import type { ListenerEffectAPI } from '@reduxjs/toolkit';
+import { missingForces } from '../helpers/roster';
+import { isWorthShowing } from '../helpers/whatIfs';
+import type { SolvedWhatIf } from '../helpers/whatIfs';
+import { BattleTooLargeError, battleSteps } from '../services/engine';
 import { runInSlices } from '../services/runInSlices';
-import { selectBattle } from './battleSelectors';
+import type { Battle, Result } from '../types';
+import { selectBattle, selectWhatIfs } from './battleSelectors';
 import {
-  calculationDismissed,
+  battleChanged,
   calculationFailed,
   calculationFinished,
-  calculationOverdue,
-  calculationRequested,
-  calculationTookLong,
-  waitingContinued,
+  timePassed,
+  whatIfsFinished,
 } from './calc';
-import type { StartListening } from './store';
+import type { AppDispatch, RootState, StartListening } from './store';
 
-const BUSY_AFTER_MS = 200;
-const OVERDUE_AFTER_MS = 30_000;
+const TICK_MS = 100;
+
+type Api = ListenerEffectAPI<RootState, AppDispatch>;
+type Steps = ReturnType<typeof battleSteps>;
+
+function selectBattleInView(state: RootState): Battle {
+  return state.calc.preview ?? selectBattle(state);
+}
+
+/** What the engine should be doing. */
+function selectWork({ calc }: RootState): 'odds' | 'whatIfs' | null {
+  if (calc.isInBackground) {
+    return null;
+  }
+  if (calc.status === 'running') {
+    return 'odds';
+  }
+  return calc.result && calc.isRequested && !calc.whatIfs ? 'whatIfs' : null;
+}
+
+function stepsOf({ setup, research }: Battle): Steps {
+  return battleSteps(setup, research);
+}
+
+/** Throws once the listener is cancelled. */
+async function solve(steps: Steps, { pause, signal }: Api): Promise<Result> {
+  // Freezing the top spares the store a walk through what may be thousands of outcomes.
+  return Object.freeze((await pause(runInSlices(steps, signal))) as Result);
+}
+
+async function workOutOdds(steps: Steps, api: Api): Promise<void> {
+  // The fork ends with this effect, so its clock runs only while the engine does.
+  api.fork(async ({ delay }) => {
+    for (;;) {
+      const start = Date.now();
+      await delay(TICK_MS);
+      api.dispatch(timePassed(Date.now() - start));
+    }
+  });
+  try {
+    api.dispatch(calculationFinished(await solve(steps, api)));
+  } catch (error) {
+    if (!api.signal.aborted) {
+      api.dispatch(calculationFailed((error as Error).message));
+    }
+  }
+}
+
+async function workOutWhatIfs(asEntered: Result, api: Api): Promise<void> {
+  const solved: SolvedWhatIf[] = [];
+  for (const whatIf of selectWhatIfs(api.getState())) {
+    try {
+      solved.push({ ...whatIf, result: await solve(stepsOf(whatIf.battle), api) });
+    } catch (error) {
+      // Another loss order can make a battle too large, and is then no advice.
+      if (!(error instanceof BattleTooLargeError)) {
+        throw error;
+      }
+    }
+  }
+  api.dispatch(whatIfsFinished(solved.filter(whatIf => isWorthShowing(whatIf, asEntered))));
+}
 
 export function listenForCalculations(startListening: StartListening): void {
-  // A result belongs to the setup that it was asked for.
+  /** The unfinished work, kept through a pause so that Calculate carries on with it. */
+  let steps: Steps | null = null;
+
   startListening({
-    predicate: (_, state, before) =>
-      state.calc.status !== 'idle' && selectBattle(state).key !== selectBattle(before).key,
-    effect: (_, { dispatch }) => {
-      dispatch(calculationDismissed());
+    predicate: (_, state) =>
+      state.storage.isOpen && selectBattleInView(state).key !== state.calc.key,
+    effect: (_, { dispatch, getState }) => {
+      const { key, setup, rosters } = selectBattleInView(getState());
+      dispatch(battleChanged({ key, isReady: missingForces(setup, rosters) === null }));
     },
   });
 
   startListening({
-    matcher: isAnyOf(calculationRequested, calculationDismissed),
-    effect: async (action, { cancelActiveListeners, dispatch, fork, getState, signal, take }) => {
-      cancelActiveListeners();
-      if (!calculationRequested.match(action)) {
-        return;
+    predicate: (action, state, before) =>
+      battleChanged.match(action) || selectWork(state) !== selectWork(before),
+    effect: async (action, api) => {
+      api.cancelActiveListeners();
+      const state = api.getState();
+      const { status, result } = state.calc;
+      if (battleChanged.match(action) || !(status === 'running' || status === 'paused')) {
+        steps = null;
       }
-      // Forks end with this effect, so their timers never outlive the calculation.
-      fork(async ({ delay }) => {
-        await delay(BUSY_AFTER_MS);
-        dispatch(calculationTookLong());
-      });
-      fork(async ({ delay }) => {
-        for (;;) {
-          await delay(OVERDUE_AFTER_MS);
-          dispatch(calculationOverdue());
-          await take(waitingContinued.match);
-        }
-      });
-
-      const { setup, research } = selectBattle(getState());
-      const start = Date.now();
-      try {
-        const result = await runInSlices(battleSteps(setup, research), signal);
-        if (result && !signal.aborted) {
-          // Freezing the top spares the store a walk through what may be thousands of outcomes.
-          dispatch(
-            calculationFinished({ result: Object.freeze(result), elapsedMs: Date.now() - start }),
-          );
-        }
-      } catch (error) {
-        if (!signal.aborted) {
-          dispatch(calculationFailed((error as Error).message));
-        }
+      const work = selectWork(state);
+      if (work === 'odds') {
+        await workOutOdds((steps ??= stepsOf(selectBattleInView(state))), api);
+      } else if (work === 'whatIfs' && result) {
+        await workOutWhatIfs(result, api);
       }
     },
   });

@@ -1,9 +1,11 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 import { countIn, emptySide, isSameField, typesInBothBattles } from '../helpers/entry';
 import { isCount } from '../helpers/limits';
-import { idsOf, isDefaultOrder } from '../helpers/lossOrder';
+import { idsOf, orDefault } from '../helpers/lossOrder';
 import { parseCount } from '../helpers/parseCount';
 import { opponentOf } from '../helpers/roster';
+import { withTactic } from '../helpers/whatIfs';
+import type { Tactic } from '../helpers/whatIfs';
 import { EDITION_IDS, EDITIONS } from '../services/editions';
 import { defaultEntry } from '../services/storage';
 import { ROLES } from '../types';
@@ -33,11 +35,6 @@ function setCount(state: SetupsState, entry: Entry, field: CountField, count: nu
     counts[field.unitId] = count;
   }
   state.hasCarriedAircraft &&= !carriedIds(entry, field.role).includes(field.unitId);
-}
-
-function setRanking(entry: Entry, role: Role, battleType: BattleType, ranking: UnitId[]): void {
-  const isDefault = isDefaultOrder(EDITIONS[entry.editionId], ranking);
-  entry[role].lossOrders[battleType] = isDefault ? [] : ranking;
 }
 
 /** Call before the entry is changed. */
@@ -86,13 +83,19 @@ export const setupsSlice = createSlice({
       state.typing = null;
     },
     lossOrderSaved: edit<{ role: Role; battleType: BattleType; ranking: UnitId[] }>(
-      (entry, { role, battleType, ranking }) => setRanking(entry, role, battleType, ranking),
+      (entry, { role, battleType, ranking }) => {
+        entry[role].lossOrders[battleType] = orDefault(EDITIONS[entry.editionId], ranking);
+      },
     ),
     maxRoundsChosen: edit<{ maxRounds: number | null }>((entry, { maxRounds }) => {
       entry.maxRounds = maxRounds;
     }),
     mustTakeSwitched: edit<{ isOn: boolean }>((entry, { isOn }) => {
       entry.mustTake = isOn;
+    }),
+    tacticApplied: edit<{ tactic: Tactic }>((entry, { tactic }, { state }) => {
+      offerUndo(state, entry, `${tactic.label} applied.`);
+      Object.assign(entry, withTactic(current(entry), tactic));
     }),
     carriedAircraftRemoved: edit((entry, _, { state }) => {
       offerUndo(state, entry, 'Aircraft removed.');
@@ -134,6 +137,7 @@ export const {
   lossOrderSaved,
   maxRoundsChosen,
   mustTakeSwitched,
+  tacticApplied,
   carriedAircraftRemoved,
   carriedAircraftKept,
   setupCleared,

@@ -2,7 +2,7 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import type { Dispatch, Store, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../services/storage';
 import { storageRead } from './appEvents';
-import { calcSlice, calculationFinished } from './calc';
+import { calcSlice, calculationFinished, whatIfsFinished } from './calc';
 import { listenForCalculations } from './calcListener';
 import { journalSlice, replay, STORED_SLICES } from './journal';
 import { listenForPersistence } from './persistListener';
@@ -28,7 +28,10 @@ export function createStore(storage: KeyValueStorage): Store<RootState> {
     middleware: defaults =>
       defaults({
         immutableCheck: { ignoredPaths },
-        serializableCheck: { ignoredPaths, ignoredActions: [calculationFinished.type] },
+        serializableCheck: {
+          ignoredPaths,
+          ignoredActions: [calculationFinished.type, whatIfsFinished.type],
+        },
       }).prepend(listeners.middleware),
   });
   listenForCalculations(listeners.startListening);

@@ -1,8 +1,9 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Label } from '../components/Label';
+import { LiveOdds } from '../components/LiveOdds';
 import { LossOrderList } from '../components/LossOrderList';
 import type { Move } from '../components/LossOrderList';
 import { LossOrderRow } from '../components/LossOrderRow';
@@ -14,7 +15,9 @@ import { battleOf, withRanking } from '../helpers/entry';
 import { idsOf, isAlwaysLast, isDefaultOrder, rearranged } from '../helpers/lossOrder';
 import { moveItem } from '../helpers/moveItem';
 import { SPACE } from '../helpers/theme';
+import { weakestFirstRanking } from '../helpers/whatIfs';
 import { selectBattle } from '../reducers/battleSelectors';
+import { battlePreviewed } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { lossOrderSaved, selectEntry, selectRanking } from '../reducers/setups';
 import type { UnitId } from '../types';
@@ -35,6 +38,16 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
   const inForce = lossOrderOf(battle, role);
   const movable = movableTypesOf(battle, role);
 
+  useEffect(() => {
+    dispatch(battlePreviewed(battle));
+  }, [battle, dispatch]);
+  useEffect(
+    () => () => {
+      dispatch(battlePreviewed(null));
+    },
+    [dispatch],
+  );
+
   function rankingAfter({ from, to }: Move): UnitId[] {
     return rearranged(ranking, idsOf(moveItem(movable, from, to)));
   }
@@ -48,10 +61,17 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
   return (
     <Screen
       footer={
-        <ButtonRow>
-          <Button label="Reset" onPress={() => setRanking([])} />
-          <Button label="Save" variant="primary" onPress={save} />
-        </ButtonRow>
+        <>
+          <LiveOdds battle={battle} whenSlow="This battle takes longer. Save, and tap Calculate." />
+          <ButtonRow>
+            <Button label="Reset" onPress={() => setRanking([])} />
+            <Button
+              label="Weakest first"
+              onPress={() => setRanking(weakestFirstRanking(battle, role, ranking))}
+            />
+            <Button label="Save" variant="primary" onPress={save} />
+          </ButtonRow>
+        </>
       }
     >
       <LossOrderList

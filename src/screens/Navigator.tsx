@@ -60,6 +60,9 @@ export function Navigator(): ReactElement | null {
           headerTitleStyle: TYPE.title,
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',
+          // iOS 26 would put the white buttons on light glass.
+          headerRightBackgroundVisible: false,
+          headerLeftBackgroundVisible: false,
         }}
       >
         <Stack.Screen
@@ -89,7 +92,12 @@ export function Navigator(): ReactElement | null {
           })}
         />
         <Stack.Screen name="Technology" component={TechnologyScreen} />
-        <Stack.Screen name="Results" component={ResultsScreen} />
+        <Stack.Screen
+          name="Results"
+          component={ResultsScreen}
+          // On iOS 26 a swipe anywhere goes back, which would take over a drag along a plot.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

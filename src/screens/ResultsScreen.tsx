@@ -1,41 +1,46 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { Announcement } from '../components/Announcement';
 import { Button } from '../components/Button';
 import { Heading, Label } from '../components/Label';
+import { OfferBar } from '../components/OfferBar';
 import { BattleSummary } from '../components/results/BattleSummary';
 import { Busy } from '../components/results/Busy';
 import { ResultDetails } from '../components/results/ResultDetails';
 import { Screen, ScrollBody } from '../components/Screen';
 import { selectBattle } from '../reducers/battleSelectors';
-import { calculationDismissed, selectCalc, waitingContinued } from '../reducers/calc';
+import { resultsClosed, resultsOpened, selectCalculation } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
+import { selectUndoOffer } from '../reducers/offers';
 import type { ScreenProps } from './routes';
 
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { status, wait, result, failure } = useAppSelector(selectCalc);
   const battle = useAppSelector(selectBattle);
+  const shown = useAppSelector(state => {
+    const { status, isBusy, result, failure } = selectCalculation(state, battle);
+    return { isBusy: status === 'running' && isBusy, result, failure };
+  }, shallowEqual);
 
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => dispatch(calculationDismissed())),
-    [navigation, dispatch],
-  );
+  // Not `beforeRemove`, which never comes when Android destroys the activity.
+  useEffect(() => {
+    dispatch(resultsOpened());
+    return () => {
+      dispatch(resultsClosed());
+    };
+  }, [dispatch]);
 
   return (
-    <Screen>
+    <Screen notice={<OfferBar select={selectUndoOffer} />}>
       <ScrollBody>
         <BattleSummary battle={battle} />
-        {status === 'running' && wait !== 'brief' && (
-          <Busy
-            isOverdue={wait === 'overdue'}
-            onKeepWaiting={() => dispatch(waitingContinued())}
-            onCancel={() => navigation.goBack()}
-          />
-        )}
-        {failure !== null && (
+        {shown.isBusy && <Busy battle={battle} onCancel={() => navigation.goBack()} />}
+        {shown.failure !== null && (
           <>
+            <Announcement text={shown.failure} />
             <Heading variant="title">No result</Heading>
-            <Label role="alert">{failure}</Label>
+            <Label role="alert">{shown.failure}</Label>
             <Button
               label="Back to the setup"
               variant="primary"
@@ -43,7 +48,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
             />
           </>
         )}
-        {result && <ResultDetails battle={battle} result={result} />}
+        {shown.result && <ResultDetails key={battle.key} battle={battle} result={shown.result} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,10 +1,10 @@
-/**
- * Long enough not to waste the frame that each pause waits for, short enough for Cancel to answer.
- */
-const SLICE_MS = 25;
+/** Short enough that a tap which lands in a slice is still drawn at once. */
+const SLICE_MS = 8;
+/** The longest that a busy interface may keep the next slice waiting. */
+const IDLE_OPTIONS = { timeout: 100 };
 
 /** Runs steps until the slice's time is used or they are finished. */
-export function runSlice<T>(steps: Iterator<void, T>): IteratorResult<void, T> {
+export function runSlice<Step, T>(steps: Iterator<Step, T>): IteratorResult<Step, T> {
   const deadline = Date.now() + SLICE_MS;
   let step = steps.next();
   while (!step.done && Date.now() < deadline) {
@@ -14,19 +14,22 @@ export function runSlice<T>(steps: Iterator<void, T>): IteratorResult<void, T> {
 }
 
 /**
- * Runs steps to their result, letting touches and timers in between. Resolves to null if cancelled.
+ * Runs steps to their result, whenever touches and drawing leave time. Resolves to null if it is
+ * stopped, and the same steps can then be carried on with.
  */
-export async function runInSlices<T>(
-  steps: Iterator<void, T>,
+export async function runInSlices<Step, T>(
+  steps: Iterator<Step, T>,
   signal: { aborted: boolean },
 ): Promise<T | null> {
-  while (!signal.aborted) {
+  for (;;) {
+    // A promise alone would starve touches, and a timer would idle until the next frame.
+    await new Promise(resolve => requestIdleCallback(resolve, IDLE_OPTIONS));
+    if (signal.aborted) {
+      return null;
+    }
     const step = runSlice(steps);
     if (step.done) {
       return step.value;
     }
-    // A promise alone would be a microtask, and starve both.
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
   }
-  return null;
 }

@@ -1,30 +1,37 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { isOverdue, selectCalculation, waitingContinued } from '../../reducers/calc';
+import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import type { Battle } from '../../types';
+import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { Heading, Label } from '../Label';
 import { useTheme } from '../themed';
 
-interface Props {
-  isOverdue: boolean;
-  onKeepWaiting: () => void;
-  onCancel: () => void;
-}
+const BUSY = 'Calculating…';
+const OVERDUE = 'This is taking a long time. Keep waiting, or cancel and try fewer units.';
 
-export function Busy({ isOverdue, onKeepWaiting, onCancel }: Props): ReactElement {
+export function Busy({ battle, onCancel }: { battle: Battle; onCancel: () => void }): ReactElement {
   const theme = useTheme();
+  const dispatch = useAppDispatch();
+  const isLate = useAppSelector(state => isOverdue(selectCalculation(state, battle)));
   return (
     <>
-      <Heading variant="title">Calculating…</Heading>
+      <Announcement text={isLate ? OVERDUE : BUSY} />
+      <Heading variant="title">{BUSY}</Heading>
       <ActivityIndicator aria-label="Calculating" size="large" color={theme.ink} />
-      {isOverdue && (
+      <Button label="Cancel" onPress={onCancel} />
+      {/* Below Cancel, so that it doesn't move that from under a finger. */}
+      {isLate && (
         <>
-          <Label role="alert">
-            This is taking a long time. Keep waiting, or cancel and try fewer units.
-          </Label>
-          <Button label="Keep waiting" variant="primary" onPress={onKeepWaiting} />
+          <Label role="alert">{OVERDUE}</Label>
+          <Button
+            label="Keep waiting"
+            variant="primary"
+            onPress={() => dispatch(waitingContinued())}
+          />
         </>
       )}
-      <Button label="Cancel" onPress={onCancel} />
     </>
   );
 }

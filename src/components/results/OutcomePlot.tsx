@@ -116,5 +116,5 @@ export function OutcomePlot({ outcomes, openOn, ...side }: Props): ReactElement 
 const styles = StyleSheet.create({
   plot: { marginTop: SPACE.xs },
   columns: { flexDirection: 'row' },
-  brokenLabel: { position: 'absolute', top: SPACE.s, right: 0 },
+  brokenLabel: { position: 'absolute', top: SPACE.xs, right: 0 },
 });

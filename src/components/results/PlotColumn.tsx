@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layersOf } from '../../helpers/plotScale';
 import type { Column } from '../../helpers/survivors';
-import { themed } from '../themed';
+import { themed, useTheme } from '../themed';
 
 const PLOT_HEIGHT = 140;
 /** Outcomes lower than this can't be told apart, and share a layer. */
@@ -26,11 +26,12 @@ interface Props {
 export const PlotColumn = memo(function ColumnView(props: Props): ReactElement {
   const { column, width, highest, color, isSelected } = props;
   const styles = useStyles();
+  const { ink } = useTheme();
   const isBroken = column.chance > highest;
   const spaced = Math.min(MAX_WIDTH, width < MIN_SPACED_WIDTH ? width : width - 1);
   const look = {
     width: isBroken ? Math.max(MIN_BROKEN_WIDTH, spaced) : spaced,
-    backgroundColor: color,
+    backgroundColor: isSelected ? ink : color,
   };
   const layers = layersOf(column, (highest * MIN_LAYER_HEIGHT) / PLOT_HEIGHT);
   return (
@@ -55,7 +56,7 @@ export const PlotColumn = memo(function ColumnView(props: Props): ReactElement {
 const useStyles = themed(theme =>
   StyleSheet.create({
     column: { height: PLOT_HEIGHT + 12, flexDirection: 'column-reverse', alignItems: 'center' },
-    selected: { backgroundColor: theme.signalTint, zIndex: 1 },
+    selected: { zIndex: 1 },
     // Keeps the least likely columns visible.
     base: { minHeight: 1 },
     lighter: { opacity: 0.6 },

@@ -14,6 +14,7 @@ import { Figure } from './Figure';
 import { IpcRow } from './IpcRow';
 import { OddsPanel } from './OddsPanel';
 import { SideResult } from './SideResult';
+import { WhatIfs } from './WhatIfs';
 
 interface Props {
   battle: Battle;
@@ -28,6 +29,7 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
     <>
       <OddsPanel odds={odds} />
       <IpcRow result={result} />
+      <WhatIfs battle={battle} goal={odds.headline.label} />
       <View style={styles.figures}>
         <Figure label="Expected length" value={formatQuantity(result.expectedRounds, 'round')} />
         {hasAaGun(battle) && (

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { selectMissingForces } from '../../reducers/battleSelectors';
+import { selectBattle, selectMissingForces } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectIsTypingRefusedText } from '../../reducers/offers';
 import { Button } from '../Button';
+import { LiveOdds } from '../LiveOdds';
 import { ButtonRow } from '../Screen';
-import { SetupStatus } from './SetupStatus';
 
 interface Props {
   onClear: () => void;
   onCalculate: () => void;
+}
+
+function SetupOdds(): ReactElement {
+  const battle = useAppSelector(selectBattle);
+  return <LiveOdds battle={battle} whenSlow="This battle takes longer. Tap Calculate." />;
 }
 
 export function CalculateBar({ onClear, onCalculate }: Props): ReactElement {
@@ -17,7 +22,7 @@ export function CalculateBar({ onClear, onCalculate }: Props): ReactElement {
   const isTypingRefusedText = useAppSelector(selectIsTypingRefusedText);
   return (
     <>
-      <SetupStatus />
+      <SetupOdds />
       <ButtonRow>
         <Button label="Clear" onPress={onClear} />
         <Button

@@ -7,22 +7,34 @@ import { ROLES } from '../../types';
 import type { Role } from '../../types';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
+import { Touchable } from '../Touchable';
 
-function SideChips({ role }: { role: Role }): ReactElement[] {
+interface Props {
+  onPress: () => void;
+}
+
+function SideChips({ role, onPress }: Props & { role: Role }): ReactElement[] {
   const { ink, tint } = useTheme()[role];
   const country = useAppSelector(state => selectCountryName(state, role));
   return useAppSelector(state => selectTechs(state, role)).map(({ id, name }) => (
-    <Label key={id} variant="label" color={ink} style={[styles.chip, { backgroundColor: tint }]}>
-      {country}: {name}
-    </Label>
+    <Touchable
+      key={id}
+      label={`${country}: ${name}`}
+      onPress={onPress}
+      style={[styles.chip, { backgroundColor: tint }]}
+    >
+      <Label variant="label" color={ink}>
+        {country}: {name}
+      </Label>
+    </Touchable>
   ));
 }
 
-export function TechChips(): ReactElement {
+export function TechChips({ onPress }: Props): ReactElement {
   return (
     <View style={styles.chips}>
       {ROLES.map(role => (
-        <SideChips key={role} role={role} />
+        <SideChips key={role} role={role} onPress={onPress} />
       ))}
     </View>
   );
@@ -30,5 +42,5 @@ export function TechChips(): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
-  chip: { flexShrink: 1, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
+  chip: { flexShrink: 1, paddingHorizontal: SPACE.s },
 });

@@ -4,6 +4,5 @@ export class InvalidSetupError extends Error {
 
 export class BattleTooLargeError extends Error {
   name: string = 'BattleTooLargeError';
-  message: string =
-    'This battle has too many possible outcomes to fit in memory. Try it with fewer units, starting with aircraft and submarines.';
+  message: string = 'Too large to calculate. Enter fewer aircraft or submarines.';
 }

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { describeOdds } from '../../helpers/odds';
+import { SPACE } from '../../helpers/theme';
+import type { SolvedWhatIf } from '../../helpers/whatIfs';
+import { selectWhatIfs } from '../../reducers/battleSelectors';
+import { selectCalculation } from '../../reducers/calc';
+import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import { selectDecimals } from '../../reducers/settings';
+import { tacticApplied } from '../../reducers/setups';
+import type { Battle } from '../../types';
+import { Heading, Label } from '../Label';
+import { useTheme } from '../themed';
+import { Touchable } from '../Touchable';
+
+/** Fits three cards side by side, each with a name of two lines, on the narrowest phone. */
+const HEIGHT = 80;
+const MAX_FONT_SCALE = 1.3;
+const CAPPED = { maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+function Card({ tactic, battle, result }: SolvedWhatIf): ReactElement {
+  const dispatch = useAppDispatch();
+  const { ink, tint } = useTheme()[tactic.role];
+  const { headline, netIpc } = describeOdds(battle, result, useAppSelector(selectDecimals));
+  return (
+    <Touchable
+      label={`Apply ${tactic.label}: ${headline.label} ${headline.percent}, net ${netIpc} IPC`}
+      onPress={() => dispatch(tacticApplied({ editionId: battle.edition.id, tactic }))}
+      style={[styles.card, { backgroundColor: tint, borderColor: ink }]}
+    >
+      <Label {...CAPPED} variant="caption" color={ink}>
+        {tactic.label}
+      </Label>
+      <Label {...CAPPED} variant="title">
+        {headline.percent}
+      </Label>
+      <Label {...CAPPED} variant="caption">
+        Net {netIpc}
+      </Label>
+    </Touchable>
+  );
+}
+
+/** Their room is kept from the first frame, so that nothing moves when they arrive. */
+export function WhatIfs({ battle, goal }: { battle: Battle; goal: string }): ReactElement | null {
+  const { panel } = useTheme();
+  const minHeight = HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const hasAny = useAppSelector(state => selectWhatIfs(state).length > 0);
+  const whatIfs = useAppSelector(state => selectCalculation(state, battle).whatIfs);
+  if (!hasAny) {
+    return null;
+  }
+  return (
+    <View testID="what-ifs" style={styles.section}>
+      <Heading variant="label">
+        What if?{' '}
+        <Label variant="small" muted>
+          {goal}. Tap to apply.
+        </Label>
+      </Heading>
+      <View style={[styles.cards, { minHeight }]}>
+        {whatIfs?.map(whatIf => (
+          <Card key={whatIf.battle.key} {...whatIf} />
+        ))}
+        {!whatIfs?.length && (
+          <View style={[styles.empty, { backgroundColor: panel }]}>
+            <Label {...CAPPED} variant="small" muted>
+              {whatIfs
+                ? 'Neither side gains a point from must-take or from losing its weakest first.'
+                : 'Trying other ways to take casualties…'}
+            </Label>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.xs },
+  cards: { flexDirection: 'row', gap: SPACE.xs },
+  card: { flex: 1, paddingHorizontal: 6, borderWidth: 2 },
+  empty: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.m },
+});
