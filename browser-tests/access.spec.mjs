@@ -61,7 +61,11 @@ function clippedText(scale) {
   const sizes = texts.map(element => parseFloat(getComputedStyle(element).fontSize));
   texts.forEach((element, index) => {
     element.dataset.size ??= sizes[index];
-    element.style.fontSize = `${element.dataset.size * scale}px`;
+    // A browser ignores the limit that a phone puts on `tight` text.
+    const isTight = element.closest(
+      '[data-testid=live-odds], [data-testid=notice], [data-testid=axis], [aria-label$=outcomes], [aria-label^=Apply]',
+    );
+    element.style.fontSize = `${element.dataset.size * (isTight ? Math.min(scale, 1.3) : scale)}px`;
   });
   return texts
     .filter(element => !element.closest('[aria-label$=outcomes], [data-testid=axis]'))

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 import type { TextProps } from 'react-native';
-import { TYPE } from '../helpers/theme';
+import { TIGHT_FONT_SCALE, TYPE } from '../helpers/theme';
 import { useTheme } from './themed';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   color?: string;
   muted?: boolean;
+  /** For text in a fixed room, which follows the system's size only part of the way. */
+  tight?: boolean;
 }
 
 const variants = StyleSheet.create(TYPE);
@@ -17,12 +19,14 @@ export function Label({
   variant = 'body',
   color,
   muted = false,
+  tight = false,
   style,
   ...props
 }: Props): ReactElement {
   const theme = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={tight ? TIGHT_FONT_SCALE : undefined}
       style={[variants[variant], { color: color ?? (muted ? theme.muted : theme.ink) }, style]}
       {...props}
     />
@@ -31,4 +35,9 @@ export function Label({
 
 export function Heading(props: Props): ReactElement {
   return <Label role="heading" aria-level={2} variant="strong" {...props} />;
+}
+
+/** The room that `tight` text needs, given what it needs at the usual size. */
+export function useTightRoom(points: number): number {
+  return points * Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE);
 }

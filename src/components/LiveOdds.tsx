@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GOAL_LABELS, goalOf } from '../helpers/headline';
 import { describeOdds } from '../helpers/odds';
 import { missingForces } from '../helpers/roster';
@@ -10,16 +10,13 @@ import { useAppSelector } from '../reducers/hooks';
 import { selectDecimals } from '../reducers/settings';
 import type { Battle } from '../types';
 import { Announcement } from './Announcement';
-import { Label } from './Label';
+import { Label, useTightRoom } from './Label';
 import { OddsBar } from './OddsBar';
 import { useTheme } from './themed';
 
 /** Room for the figures or two lines of a message, and for two lines of conditions. */
-const ODDS_HEIGHT = 36;
-const CONDITIONS_HEIGHT = 30;
-/** A footer that grew further would leave no room for the form. Results has the figures in full. */
-const MAX_FONT_SCALE = 1.3;
-const CAPPED = { maxFontSizeMultiplier: MAX_FONT_SCALE };
+const ODDS_HEIGHT = 38;
+const CONDITIONS_HEIGHT = 33;
 
 function Figures({ battle }: { battle: Battle }): ReactElement {
   const { ink } = useTheme().attacker;
@@ -31,17 +28,19 @@ function Figures({ battle }: { battle: Battle }): ReactElement {
     <>
       {odds && <Announcement text={`${label} ${odds.headline.percent}`} />}
       <View accessible style={styles.figures}>
-        <Label {...CAPPED} variant="label" color={ink} style={styles.shrinks}>
+        <Label tight variant="label" color={ink} style={styles.name}>
           {label}
         </Label>
-        <Label {...CAPPED} testID="live-percent" variant="figure" color={ink} style={styles.grows}>
+        <Label tight testID="live-percent" variant="figure" color={ink}>
           {odds?.headline.percent ?? '…'}
         </Label>
-        {odds && (
-          <Label {...CAPPED} testID="live-net" variant="label">
-            {odds.netIpc} IPC
-          </Label>
-        )}
+        <View style={styles.net}>
+          {odds && (
+            <Label tight testID="live-net" variant="label">
+              {odds.netIpc} IPC
+            </Label>
+          )}
+        </View>
       </View>
       <OddsBar bar={odds?.bar ?? []} height={4} />
     </>
@@ -56,7 +55,8 @@ interface Props {
 
 /** The odds of the battle being edited. Its height stays the same whatever it shows. */
 export function LiveOdds({ battle, whenSlow }: Props): ReactElement {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const oddsHeight = useTightRoom(ODDS_HEIGHT);
+  const conditionsHeight = useTightRoom(CONDITIONS_HEIGHT);
   const status = useAppSelector(state => selectCalculation(state, battle).status);
   const failure = useAppSelector(state => selectCalculation(state, battle).failure);
   const isStopped = status === 'paused' || status === 'cancelled';
@@ -64,24 +64,24 @@ export function LiveOdds({ battle, whenSlow }: Props): ReactElement {
     missingForces(battle.setup, battle.rosters) ?? failure ?? (isStopped ? whenSlow : null);
   return (
     <View testID="live-odds">
-      <View style={[styles.odds, { minHeight: ODDS_HEIGHT * scale }]}>
+      <View style={[styles.odds, { minHeight: oddsHeight }]}>
         {message === null ? (
           <Figures battle={battle} />
         ) : (
           <>
             <Announcement text={message} />
-            <Label {...CAPPED} variant="label">
+            <Label tight variant="label">
               {message}
             </Label>
           </>
         )}
       </View>
       <Label
-        {...CAPPED}
+        tight
         variant="caption"
         muted
         numberOfLines={2}
-        style={[styles.conditions, { minHeight: CONDITIONS_HEIGHT * scale }]}
+        style={{ minHeight: conditionsHeight }}
       >
         {describeBriefly(battle)}
       </Label>
@@ -91,8 +91,7 @@ export function LiveOdds({ battle, whenSlow }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   odds: { justifyContent: 'center', marginBottom: SPACE.xs },
-  figures: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
-  shrinks: { flexShrink: 1 },
-  grows: { flexGrow: 1 },
-  conditions: { lineHeight: CONDITIONS_HEIGHT / 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  net: { minWidth: 72, alignItems: 'flex-end' },
 });

@@ -24,13 +24,13 @@ export function NoticeBar({ text, action, onDismiss, isFault = false }: Props): 
     // A new text makes new controls, which the rest of a double tap can't reach.
     <View key={text} testID="notice" style={[styles.bar, { backgroundColor }]}>
       <Announcement text={text} />
-      <Label role="alert" variant="label" color={color} style={styles.text}>
+      <Label tight role="alert" variant="label" color={color} style={styles.text}>
         {text}
       </Label>
       <View style={styles.controls}>
         {action && (
           <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-            <Label variant="strong" color={color} style={styles.actionText}>
+            <Label tight variant="strong" color={color} style={styles.actionText}>
               {action.label}
             </Label>
           </Touchable>

@@ -99,7 +99,7 @@ export function OutcomePlot({ outcomes, openOn, ...side }: Props): ReactElement 
             <Label
               variant="label"
               color={ink}
-              maxFontSizeMultiplier={1.3}
+              tight
               style={[styles.brokenLabel, { left: columnWidth + SPACE.s }]}
             >
               None left {format(columns[0].chance)}

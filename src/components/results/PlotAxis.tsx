@@ -16,7 +16,7 @@ export function PlotAxis({ total, width }: { total: number; width: number }): Re
           key={size}
           variant="caption"
           muted
-          maxFontSizeMultiplier={1.3}
+          tight
           style={[styles.tick, { left: (size + 0.5) * columnWidth - TICK_WIDTH / 2 }]}
         >
           {size}

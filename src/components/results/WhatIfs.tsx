@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeOdds } from '../../helpers/odds';
 import { SPACE } from '../../helpers/theme';
 import type { SolvedWhatIf } from '../../helpers/whatIfs';
@@ -9,14 +9,12 @@ import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';
 import { tacticApplied } from '../../reducers/setups';
 import type { Battle } from '../../types';
-import { Heading, Label } from '../Label';
+import { Heading, Label, useTightRoom } from '../Label';
 import { useTheme } from '../themed';
 import { Touchable } from '../Touchable';
 
 /** Fits three cards side by side, each with a name of two lines, on the narrowest phone. */
 const HEIGHT = 80;
-const MAX_FONT_SCALE = 1.3;
-const CAPPED = { maxFontSizeMultiplier: MAX_FONT_SCALE };
 
 function Card({ tactic, battle, result }: SolvedWhatIf): ReactElement {
   const dispatch = useAppDispatch();
@@ -28,13 +26,13 @@ function Card({ tactic, battle, result }: SolvedWhatIf): ReactElement {
       onPress={() => dispatch(tacticApplied({ editionId: battle.edition.id, tactic }))}
       style={[styles.card, { backgroundColor: tint, borderColor: ink }]}
     >
-      <Label {...CAPPED} variant="caption" color={ink}>
+      <Label tight variant="caption" color={ink}>
         {tactic.label}
       </Label>
-      <Label {...CAPPED} variant="title">
+      <Label tight variant="title">
         {headline.percent}
       </Label>
-      <Label {...CAPPED} variant="caption">
+      <Label tight variant="caption">
         Net {netIpc}
       </Label>
     </Touchable>
@@ -44,7 +42,7 @@ function Card({ tactic, battle, result }: SolvedWhatIf): ReactElement {
 /** Their room is kept from the first frame, so that nothing moves when they arrive. */
 export function WhatIfs({ battle, goal }: { battle: Battle; goal: string }): ReactElement | null {
   const { panel } = useTheme();
-  const minHeight = HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minHeight = useTightRoom(HEIGHT);
   const hasAny = useAppSelector(state => selectWhatIfs(state).length > 0);
   const whatIfs = useAppSelector(state => selectCalculation(state, battle).whatIfs);
   if (!hasAny) {
@@ -64,7 +62,7 @@ export function WhatIfs({ battle, goal }: { battle: Battle; goal: string }): Rea
         ))}
         {!whatIfs?.length && (
           <View style={[styles.empty, { backgroundColor: panel }]}>
-            <Label {...CAPPED} variant="small" muted>
+            <Label tight variant="small" muted>
               {whatIfs
                 ? 'Neither side gains a point from must-take or from losing its weakest first.'
                 : 'Trying other ways to take casualties…'}

@@ -21,7 +21,10 @@ import { Touchable } from '../Touchable';
 
 function UnitTotal({ role }: { role: Role }): ReactElement {
   const total = useAppSelector(state => unitTotalOf(selectBattle(state), role));
-  return <SideBand role={role} detail={formatQuantity(total, 'unit')} />;
+  // Three digits and the noun would wrap on a narrow phone, and push this column down.
+  return (
+    <SideBand role={role} detail={total < 100 ? formatQuantity(total, 'unit') : String(total)} />
+  );
 }
 
 function CountryPicker({ role, onClose }: { role: Role; onClose: () => void }): ReactElement {
