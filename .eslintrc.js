@@ -9,8 +9,11 @@ const BARRED_PACKAGES = {
 };
 const TESTS = ['*.test.ts', '*.test.tsx'];
 
-const layerRules = LAYERS.slice(0, -1).map((layer, index) => ({
-  files: [`src/${layer}/**`],
+/** And so may each folder of the engine. */
+const ENGINE_LAYERS = ['rules', 'chance', 'budget', 'state', 'solve'];
+
+const barring = (folder, group) => ({
+  files: [`src/${folder}/**`],
   excludedFiles: TESTS,
   rules: {
     'no-restricted-imports': [
@@ -18,17 +21,28 @@ const layerRules = LAYERS.slice(0, -1).map((layer, index) => ({
       {
         patterns: [
           {
-            group: [
-              ...LAYERS.slice(index + 1).map(later => `**/${later}`),
-              ...(BARRED_PACKAGES[layer] ?? []),
-            ],
-            message: `src/${layer} may not depend on this. See docs/architecture.md.`,
+            group,
+            message: `src/${folder} may not depend on this. See docs/architecture.md.`,
           },
         ],
       },
     ],
   },
-}));
+});
+
+const after = (layers, layer) =>
+  layers.slice(layers.indexOf(layer) + 1).map(later => `**/${later}`);
+const barredFrom = layer => [...after(LAYERS, layer), ...(BARRED_PACKAGES[layer] ?? [])];
+
+const layerRules = [
+  ...LAYERS.slice(0, -1).map(layer => barring(layer, barredFrom(layer))),
+  ...ENGINE_LAYERS.map(layer =>
+    barring(`services/engine/${layer}`, [
+      ...barredFrom('services'),
+      ...after(ENGINE_LAYERS, layer),
+    ]),
+  ),
+];
 
 module.exports = {
   root: true,

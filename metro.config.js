@@ -6,7 +6,7 @@ const ENGINE = path.join(__dirname, 'src/services/engine');
 
 // Inline requires would put a call in front of every imported name in the engine's inner loops.
 const blockList = Object.fromEntries(
-  readdirSync(ENGINE).map(file => [path.join(ENGINE, file), true]),
+  readdirSync(ENGINE, { recursive: true }).map(file => [path.join(ENGINE, file), true]),
 );
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {

@@ -76,7 +76,11 @@ test('a slow battle is warned of, shows that it is busy, and can be cancelled', 
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
   await player.tap('Calculate');
-  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Calculating' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Progress' })).not.toHaveAttribute(
+    'aria-valuenow',
+    '0',
+  );
   await player.tap('Cancel');
   await session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
   await expect(player.count('Attacker', 'Tank')).toHaveValue('99');

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { dirname, resolve } from 'node:path';
+import { runnerImport } from 'vite';
 import which from 'which';
 
 /** Where the Hermes packages keep this system's programs. */
@@ -30,4 +31,9 @@ export function bundle(entry, platform, output) {
 
 export function chromiumPath() {
   return process.env.CHROMIUM ?? which.sync('chromium');
+}
+
+/** Imports a TypeScript module of the project's on Node. */
+export async function load(path) {
+  return (await runnerImport(resolve(path))).module;
 }

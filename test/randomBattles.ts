@@ -3,10 +3,10 @@ import { EDITION_IDS, EDITIONS } from '../src/services/editions';
 import type { BattleType, Edition, Role, UnitCounts } from '../src/types';
 import type { BattleCase, CaseSide } from './battleCase';
 
-type Random = () => number;
+export type Random = () => number;
 
 /** Park and Miller's generator, which gives the same battles on Node and Hermes. */
-function seeded(seed: number): Random {
+export function seeded(seed: number): Random {
   const modulus = 2 ** 31 - 1;
   let state = (seed * 7919 + 104729) % modulus;
   return () => (state = (state * 48271) % modulus) / modulus;

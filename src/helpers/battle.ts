@@ -1,5 +1,5 @@
 import type { Battle, Role, Unit } from '../types';
-import { isAlwaysLast, isDefaultOrder } from './lossOrder';
+import { isAlwaysLast, isDefaultOrder, unitsInOrder } from './lossOrder';
 import { countGroundUnits, countUnits } from './roster';
 
 export function countryNameOf({ edition, setup }: Battle, role: Role): string {
@@ -13,9 +13,7 @@ export function unitTotalOf({ rosters, setup }: Battle, role: Role): number {
 
 /** The types that fight on one side, first lost first. */
 export function lossOrderOf({ rosters, setup }: Battle, role: Role): Unit[] {
-  return setup[role].lossOrder.flatMap(id =>
-    rosters[role].combatants.filter(unit => unit.id === id),
-  );
+  return unitsInOrder(rosters[role].combatants, setup[role].lossOrder);
 }
 
 /** Those of them whose place the player may choose. */

@@ -11,6 +11,10 @@ export function idsOf(types: UnitType[]): UnitId[] {
   return types.map(({ id }) => id);
 }
 
+export function unitsInOrder(units: Unit[], order: UnitId[]): Unit[] {
+  return order.flatMap(id => units.filter(unit => unit.id === id));
+}
+
 /** The ranked types first, and then the rest, cheapest first. */
 function inLossOrder(edition: Edition, types: UnitType[], ranking: UnitId[]): UnitType[] {
   const place = (unit: UnitType): number => {

@@ -7,11 +7,10 @@ import type {
   Role,
   Roster,
   Tech,
-  Unit,
   UnitCounts,
   UnitType,
 } from '../types';
-import { applyTechs, techsOf } from './techs';
+import { applyEffects, effectsOf, techsOf } from './techs';
 
 export function opponentOf(role: Role): Role {
   return role === 'attacker' ? 'defender' : 'attacker';
@@ -37,12 +36,18 @@ export function rosterOf(
   battleType: BattleType,
   role: Role,
 ): Roster {
-  const units = edition.unitTypes.map(type => applyTechs(type, techs));
+  const effects = techs.flatMap(effectsOf);
   const supportTrait = role === 'attacker' ? 'bombard' : 'aa';
-  return {
-    combatants: units.filter(unit => isCombatant(unit, battleType, role)),
-    support: units.filter(unit => battleType === 'land' && unit.special.includes(supportTrait)),
-  };
+  const roster: Roster = { combatants: [], support: [] };
+  edition.unitTypes.forEach(type => {
+    const mayLendSupport = type.domain === (role === 'attacker' ? 'sea' : 'land');
+    if (isCombatant(type, battleType, role)) {
+      roster.combatants.push(applyEffects(type, effects));
+    } else if (battleType === 'land' && mayLendSupport) {
+      roster.support.push(applyEffects(type, effects));
+    }
+  });
+  return { ...roster, support: roster.support.filter(unit => unit.special.includes(supportTrait)) };
 }
 
 export function isSubmarine(unit: UnitType): boolean {
@@ -74,11 +79,6 @@ export function combatValue(unit: UnitType, role: Role): number {
 
 export function countUnits(types: UnitType[], counts: UnitCounts): number {
   return types.reduce((total, { id }) => total + (counts[id] ?? 0), 0);
-}
-
-/** How many `supportable` units the attacker's artillery can raise. */
-export function supportCapacity(units: Unit[], counts: UnitCounts): number {
-  return units.reduce((total, { id, supports }) => total + supports * (counts[id] ?? 0), 0);
 }
 
 /** Why the battle can't be fought yet, or null if it can. */

@@ -24,18 +24,29 @@ const EFFECTS: Record<TechEffect['effect'], (unit: Unit, value: number) => Parti
   bombard: unit => ({ special: [...unit.special, 'bombard'] }),
 };
 
-export function applyTechs(type: UnitType, techs: Tech[]): Unit {
-  const unit: Unit = Object.assign(
-    {
-      printedCost: type.cost,
-      attackDice: 1,
-      supports: type.special.includes('artillerySupport') ? 1 : 0,
-    },
-    type,
-  );
-  techs
-    .flatMap(effectsOf)
-    .filter(({ targets }) => targets.includes(type.id))
-    .forEach(({ effect, value }) => Object.assign(unit, EFFECTS[effect](unit, value)));
+export function applyEffects(type: UnitType, effects: TechEffect[]): Unit {
+  // Field by field, since copying with `Object.assign` shows in a small battle's time.
+  const { id, name, pluralName, domain, attack, defense, cost, hitsToKill, canAttack, special } =
+    type;
+  const unit: Unit = {
+    id,
+    name,
+    pluralName,
+    domain,
+    attack,
+    defense,
+    cost,
+    hitsToKill,
+    canAttack,
+    special,
+    printedCost: cost,
+    attackDice: 1,
+    supports: special.includes('artillerySupport') ? 1 : 0,
+  };
+  for (const { effect, targets, value } of effects) {
+    if (targets.includes(type.id)) {
+      Object.assign(unit, EFFECTS[effect](unit, value));
+    }
+  }
   return unit;
 }

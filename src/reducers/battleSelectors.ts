@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { countryNameOf } from '../helpers/battle';
 import { battleOf } from '../helpers/entry';
-import { missingForces, rosterOf, supportCapacity } from '../helpers/roster';
+import { missingForces, rosterOf } from '../helpers/roster';
 import { techsOf } from '../helpers/techs';
 import { formatUnitValue } from '../helpers/unitValue';
 import { whatIfsOf } from '../helpers/whatIfs';
+import { hitValuesOf } from '../services/engine';
 import type { Role, Unit } from '../types';
 import { selectEdition } from './settings';
 import { selectBattleType, selectCountryId, selectEntry } from './setups';
@@ -35,9 +36,8 @@ export function selectCountryName(state: RootState, role: Role): string {
 
 export function selectUnitValue(state: RootState, role: Role, unit: Unit): string {
   const { setup, rosters } = selectBattle(state);
-  const { units } = setup[role];
-  const capacity = supportCapacity(rosters[role].combatants, units);
-  return formatUnitValue(unit, role, units[unit.id] ?? 0, capacity);
+  const values = hitValuesOf(unit, rosters[role].combatants, setup[role].units, role);
+  return formatUnitValue(unit, role, values);
 }
 
 export function selectMissingForces(state: RootState): string | null {

@@ -19,6 +19,8 @@ export interface Calculation {
   failure: string | null;
   /** Those worth showing, or null until they are worked out. */
   whatIfs: SolvedWhatIf[] | null;
+  /** From 0 to 1. */
+  progress: number;
   /** Neither time counts the background. */
   elapsedMs: number;
   /** The time on Results, since it opened or the player chose to keep waiting. */
@@ -40,6 +42,7 @@ const NO_CALCULATION: Calculation = {
   result: null,
   failure: null,
   whatIfs: null,
+  progress: 0,
   elapsedMs: 0,
   waitedMs: 0,
   isBusy: false,
@@ -77,10 +80,12 @@ export const calcSlice = createSlice({
       }
     },
     resultsClosed: state => ({
-      ...whileRunning(state, { status: 'cancelled' }),
+      ...whileRunning(state, { status: 'cancelled', progress: 0, elapsedMs: 0 }),
       isRequested: false,
     }),
-    timePassed(state, { payload: ms }: PayloadAction<number>) {
+    timePassed(state, { payload }: PayloadAction<{ ms: number; progress: number }>) {
+      const { ms, progress } = payload;
+      state.progress = Math.max(state.progress, progress);
       state.elapsedMs += ms;
       if (state.isRequested) {
         state.waitedMs += ms;

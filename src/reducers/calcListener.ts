@@ -40,22 +40,27 @@ function stepsOf({ setup, research }: Battle): Steps {
 }
 
 /** Throws once the listener is cancelled. */
-async function solve(steps: Steps, { pause, signal }: Api): Promise<Result> {
+async function solve(
+  steps: Steps,
+  { pause, signal }: Api,
+  onPause?: (progress: number) => void,
+): Promise<Result> {
   // Freezing the top spares the store a walk through what may be thousands of outcomes.
-  return Object.freeze((await pause(runInSlices(steps, signal))) as Result);
+  return Object.freeze((await pause(runInSlices(steps, signal, onPause))) as Result);
 }
 
 async function workOutOdds(steps: Steps, api: Api): Promise<void> {
+  let progress = 0;
   // The fork ends with this effect, so its clock runs only while the engine does.
   api.fork(async ({ delay }) => {
     for (;;) {
       const start = Date.now();
       await delay(TICK_MS);
-      api.dispatch(timePassed(Date.now() - start));
+      api.dispatch(timePassed({ ms: Date.now() - start, progress }));
     }
   });
   try {
-    api.dispatch(calculationFinished(await solve(steps, api)));
+    api.dispatch(calculationFinished(await solve(steps, api, share => (progress = share))));
   } catch (error) {
     if (!api.signal.aborted) {
       api.dispatch(calculationFailed((error as Error).message));

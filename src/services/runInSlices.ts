@@ -20,6 +20,7 @@ export function runSlice<Step, T>(steps: Iterator<Step, T>): IteratorResult<Step
 export async function runInSlices<Step, T>(
   steps: Iterator<Step, T>,
   signal: { aborted: boolean },
+  onPause?: (step: Step) => void,
 ): Promise<T | null> {
   for (;;) {
     // A promise alone would starve touches, and a timer would idle until the next frame.
@@ -31,5 +32,6 @@ export async function runInSlices<Step, T>(
     if (step.done) {
       return step.value;
     }
+    onPause?.(step.value);
   }
 }

@@ -7,6 +7,7 @@ import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { Heading, Label } from '../Label';
 import { useTheme } from '../themed';
+import { ProgressBar } from './ProgressBar';
 
 const BUSY = 'Calculating…';
 const OVERDUE = 'This is taking a long time. Keep waiting, or cancel and try fewer units.';
@@ -15,11 +16,15 @@ export function Busy({ battle, onCancel }: { battle: Battle; onCancel: () => voi
   const theme = useTheme();
   const dispatch = useAppDispatch();
   const isLate = useAppSelector(state => isOverdue(selectCalculation(state, battle)));
+  const percent = useAppSelector(state =>
+    Math.round(100 * selectCalculation(state, battle).progress),
+  );
   return (
     <>
       <Announcement text={isLate ? OVERDUE : BUSY} />
       <Heading variant="title">{BUSY}</Heading>
       <ActivityIndicator aria-label="Calculating" size="large" color={theme.ink} />
+      <ProgressBar percent={percent} />
       <Button label="Cancel" onPress={onCancel} />
       {/* Below Cancel, so that it doesn't move that from under a finger. */}
       {isLate && (

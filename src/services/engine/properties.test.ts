@@ -1,7 +1,7 @@
 import { inputOf } from '../../../test/battleCase';
 import { randomBattles } from '../../../test/randomBattles';
 import { unitsLeft } from '../../helpers/outcomes';
-import { runInSlices } from '../runInSlices';
+import { runSlice } from '../runInSlices';
 import { battleSteps, solveBattle } from '.';
 
 const small = [...randomBattles(1, 90, 'land', 1, 14), ...randomBattles(2, 150, 'sea', 1, 12)];
@@ -39,16 +39,20 @@ test.each(larger.slice(0, 6))(
   },
 );
 
-test('sliced runs, taking turns with each other, agree with unsliced ones', async () => {
+test('sliced runs, taking turns with each other, agree with unsliced ones', () => {
   const expected = larger.map(battle => solveBattle(...inputOf(battle)));
   // A racing clock ends the slice after every step.
   let now = 0;
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 1000));
-  const results = await Promise.all(
-    larger.map(battle => runInSlices(battleSteps(...inputOf(battle)), { aborted: false })),
-  );
-  const slices = clock.mock.calls.length / 2;
-  clock.mockRestore();
+  const { now: realNow } = Date;
+  Date.now = () => (now += 1000);
+  const runs = larger.map(battle => ({ steps: battleSteps(...inputOf(battle)) }));
+  let slices = 0;
+  while (runs.some(({ step }) => !step?.done)) {
+    runs.filter(({ step }) => !step?.done).forEach(run => (run.step = runSlice(run.steps)));
+    slices++;
+  }
+  Date.now = realNow;
+  const results = runs.map(({ step }) => step.value);
   expect(results).toEqual(expected);
   expect(slices).toBeGreaterThan(5 * larger.length);
 });

@@ -1,8 +1,9 @@
 import { emptySide } from '../../helpers/entry';
-import { isCount, isRoundLimit } from '../../helpers/limits';
+import { isCount } from '../../helpers/limits';
+import { setupProblem } from '../../helpers/validity';
 import { BATTLE_TYPES } from '../../types';
 import type { Edition, EditionId, Entry, SideEntry, UnitCounts, UnitId } from '../../types';
-import { fieldsOf, isDistinct, isIdOf, isOneOf, isRecord } from './stored';
+import { fieldsOf, isDistinct, isIdOf, isRecord } from './stored';
 import type { Validated } from './stored';
 
 export const SETUP_VERSION = 2;
@@ -30,35 +31,25 @@ export function isRanking({ unitTypes }: Edition, stored: unknown): stored is Un
   return Array.isArray(stored) && stored.every(id => isIdOf(unitTypes, id)) && isDistinct(stored);
 }
 
-function validSide(edition: Edition, stored: unknown): SideEntry | null {
-  const { countryId, units, bombarding, lossOrders } = fieldsOf(stored);
-  const { land, sea } = fieldsOf(lossOrders);
-  return isIdOf(edition.countries, countryId) &&
-    isCounts(edition, units) &&
-    isCounts(edition, bombarding) &&
-    isRanking(edition, land) &&
-    isRanking(edition, sea)
-    ? { countryId, units, bombarding, lossOrders: { land, sea } }
-    : null;
+function isSide(edition: Edition, stored: unknown): stored is SideEntry {
+  const { units, bombarding, lossOrders } = fieldsOf(stored);
+  return (
+    [units, bombarding].every(counts => isCounts(edition, counts)) &&
+    BATTLE_TYPES.every(type => isRanking(edition, fieldsOf(lossOrders)[type]))
+  );
 }
 
 export function validateSetup(edition: Edition, stored: unknown): Validated<Entry> {
-  const fields = fieldsOf(stored);
-  const { version, editionId, battleType, maxRounds, mustTake, updatedAt } = fields;
-  const attacker = validSide(edition, fields.attacker);
-  const defender = validSide(edition, fields.defender);
-  return version === SETUP_VERSION &&
+  const { version, editionId, battleType, attacker, defender, maxRounds, mustTake, updatedAt } =
+    fieldsOf(stored);
+  const isValid =
+    version === SETUP_VERSION &&
     editionId === edition.id &&
-    isOneOf(BATTLE_TYPES, battleType) &&
-    attacker &&
-    defender &&
-    attacker.countryId !== defender.countryId &&
-    isRoundLimit(maxRounds) &&
+    isSide(edition, attacker) &&
+    isSide(edition, defender) &&
     typeof mustTake === 'boolean' &&
-    typeof updatedAt === 'string'
-    ? {
-        value: { editionId, battleType, attacker, defender, maxRounds, mustTake, updatedAt },
-        isRepaired: false,
-      }
-    : { value: defaultEntry(edition.id), isRepaired: true };
+    typeof updatedAt === 'string' &&
+    setupProblem(edition, { battleType, attacker, defender, maxRounds }) === null;
+  const entry = { editionId, battleType, attacker, defender, maxRounds, mustTake, updatedAt };
+  return { value: isValid ? (entry as Entry) : defaultEntry(edition.id), isRepaired: !isValid };
 }

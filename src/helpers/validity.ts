@@ -1,0 +1,41 @@
+import { BATTLE_TYPES, ROLES } from '../types';
+import type { Edition, Role } from '../types';
+import { isCount, isRoundLimit, MAX_COUNT, MAX_ROUNDS } from './limits';
+
+interface UncheckedSide {
+  countryId?: unknown;
+  units: object;
+}
+
+interface UncheckedSetup extends Record<Role, UncheckedSide> {
+  battleType?: unknown;
+  maxRounds?: unknown;
+}
+
+function sideProblem(
+  edition: Edition,
+  role: Role,
+  { countryId, units }: UncheckedSide,
+): string | null {
+  if (!edition.countries.some(({ id }) => id === countryId)) {
+    return `The ${role}'s country "${countryId}" is not in this edition.`;
+  }
+  const [id, count] = Object.entries(units).find(entry => !isCount(entry[1])) ?? [];
+  return id
+    ? `The ${role}'s ${id} count must be a whole number from 0 to ${MAX_COUNT}, not ${count}.`
+    : null;
+}
+
+/** Why a setup could never have been entered, or null if it could. */
+export function setupProblem(edition: Edition, setup: UncheckedSetup): string | null {
+  if (!BATTLE_TYPES.some(type => type === setup.battleType)) {
+    return `Unknown battle type "${setup.battleType}".`;
+  }
+  if (!isRoundLimit(setup.maxRounds)) {
+    return `The round limit must be a whole number from 1 to ${MAX_ROUNDS}, or null for all rounds.`;
+  }
+  if (setup.attacker.countryId === setup.defender.countryId) {
+    return 'The same country can’t be on both sides.';
+  }
+  return ROLES.map(role => sideProblem(edition, role, setup[role])).find(Boolean) ?? null;
+}

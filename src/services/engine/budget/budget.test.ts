@@ -1,0 +1,135 @@
+import { inputOf } from '../../../../test/battleCase';
+import benchmark from '../../../../test/fixtures/benchmark.json';
+import { BattleTooLargeError, battleSteps, solveBattle } from '..';
+import { engagementOf } from '../rules/engagement';
+import * as endings from '../rules/endings';
+import { createSolver, solve } from '../solve';
+import { forecastBytes } from '../solve/forecast';
+import * as scans from '../solve/scan';
+import { createAccuracy, drop } from './accuracy';
+import { createMemory, MAX_BYTES, reserve } from './memory';
+
+const named = name => benchmark.find(battle => battle.name === name);
+
+function runOf(steps) {
+  const progress = [];
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) {
+      return { progress, value: step.value };
+    }
+    progress.push(step.value);
+  }
+}
+
+function solved(battle) {
+  const solver = runOf(createSolver(engagementOf(...inputOf(battle)))).value;
+  runOf(solve(solver));
+  return solver;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('accuracy', () => {
+  test('no number of drops uses the allowance up', () => {
+    const accuracy = createAccuracy(0);
+    let dropped = 0;
+    for (let step = 0; step < 100_000; step++) {
+      dropped += 500 * accuracy.cutoff;
+      drop(accuracy, 500 * accuracy.cutoff);
+    }
+    expect(dropped).toBeLessThan(1e-7);
+    expect(accuracy.cutoff).toBeGreaterThan(0);
+  });
+
+  test.each([1 + 1e-6, 1 - 1e-6, NaN])('chances that add up to %d are refused', factor => {
+    const { settle } = scans;
+    jest
+      .spyOn(scans, 'settle')
+      .mockImplementation((scan, defender, ending, chance) =>
+        settle(scan, defender, ending, chance * factor),
+      );
+    expect(() => solveBattle(...inputOf(named('land 12 v 10')))).toThrow(/add up to/);
+  });
+
+  test('nothing is lost where a volley is too large ever to miss', () => {
+    const attacker = { units: { bomber: 60, destroyer: 1 }, techs: ['heavyBombers'] };
+    const defender = { units: { submarine: 2, battleship: 70 } };
+    const { tally } = solved({ edition: 'revised', type: 'sea', attacker, defender });
+    expect(tally.defenders.reduce((sum, chance) => sum + chance)).toBeCloseTo(1, 6);
+  });
+});
+
+test.each(['land 12 v 10', 'sea 12 v 14'])(
+  'in %s, an ending may depend on the defender’s size',
+  name => {
+    const { endingOf } = endings;
+    jest
+      .spyOn(endings, 'endingOf')
+      .mockImplementation((attacker, defender, ...rest) =>
+        defender.size <= 4 ? 'capture' : endingOf(attacker, defender, ...rest),
+      );
+    const { tally, defenders } = solved(named(name));
+    const endedAt = size =>
+      defenders.reduce(
+        (sum, { id, force }) => sum + (force.size === size ? tally.defenders[id] : 0),
+        0,
+      );
+    expect(endedAt(4)).toBeGreaterThan(0.05);
+    expect(endedAt(0) + endedAt(1) + endedAt(2) + endedAt(3) + endedAt(4)).toBeCloseTo(
+      tally.endings.capture,
+      9,
+    );
+  },
+);
+
+describe('memory', () => {
+  test('the battles that AA fire leaves are held one at a time', () => {
+    const [alone, underAa] = ['land 60 v 60', 'land 60 v 60, AA gun'].map(
+      name => solved(named(name)).memory.peak,
+    );
+    expect(underAa).toBeLessThan(3 * alone);
+  });
+
+  test.each([undefined, 6])('a sea battle of %s rounds stays within its forecast', maxRounds => {
+    const { memory, attackers, defenders } = solved({ ...named('sea 30 v 32'), maxRounds });
+    expect(memory.peak).toBeLessThan(
+      forecastBytes(attackers.nodes.length, defenders.length, maxRounds ?? null),
+    );
+  });
+
+  test('too many forces are refused before any round is played', () => {
+    const side = { units: { submarine: 99, fighter: 99, bomber: 99, battleship: 99 } };
+    const rows = jest.spyOn(scans, 'startScan');
+    for (const edition of ['classic', 'revised', 'anniv50']) {
+      expect(() =>
+        solveBattle(...inputOf({ edition, type: 'sea', attacker: side, defender: side })),
+      ).toThrow(BattleTooLargeError);
+    }
+    expect(rows).not.toHaveBeenCalled();
+  });
+
+  test('the count is a backstop', () => {
+    const memory = createMemory();
+    reserve(memory, MAX_BYTES);
+    expect(() => reserve(memory, 1)).toThrow(BattleTooLargeError);
+  });
+});
+
+test.each(['land 60 v 60, AA gun', 'land 60 v 60, 3 rounds', 'sea 12 v 14'])(
+  'the progress of %s only moves forward',
+  name => {
+    // A racing clock makes every step the last before a pause.
+    let now = 0;
+    const { now: realNow } = Date;
+    Date.now = () => (now += 1000);
+    const { progress } = runOf(battleSteps(...inputOf(named(name))));
+    Date.now = realNow;
+    expect(
+      progress.filter(
+        (share, index) => share < progress[index - 1] - 1e-12 || !(share <= 1 + 1e-12),
+      ),
+    ).toEqual([]);
+    expect(progress[progress.length >> 1]).toBeGreaterThan(0.2);
+    expect(progress[progress.length >> 1]).toBeLessThan(0.95);
+  },
+);

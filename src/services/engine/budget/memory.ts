@@ -1,0 +1,41 @@
+import { BattleTooLargeError } from '../errors';
+
+/** A count of the bytes that a calculation holds. */
+export interface Memory {
+  bytes: number;
+  peak: number;
+}
+
+/** Leaves room under 256 MB for garbage and for the app around the engine. */
+export const MAX_BYTES = 128 * 2 ** 20;
+
+export const FORCE_BYTES = 700;
+export const OUTCOME_BYTES = 200;
+
+/** The memory that a `Float64Array` of this length takes, with its objects. */
+export function arrayBytes(length: number): number {
+  return 8 * length + 200;
+}
+
+export function createMemory(): Memory {
+  return { bytes: 0, peak: 0 };
+}
+
+export function checkFits(bytes: number): void {
+  if (bytes > MAX_BYTES) {
+    throw new BattleTooLargeError();
+  }
+}
+
+/** The backstop for a battle that the forecast lets through. */
+export function reserve(memory: Memory, bytes: number): void {
+  memory.bytes += bytes;
+  if (memory.bytes > memory.peak) {
+    memory.peak = memory.bytes;
+    checkFits(memory.bytes);
+  }
+}
+
+export function release(memory: Memory, bytes: number): void {
+  memory.bytes -= bytes;
+}

@@ -1,0 +1,101 @@
+// Dice rolled into a spread where a table says which position a hit leads to. Each function returns
+// the chance that it dropped.
+import type { Spread } from './spread';
+import type { Volley } from './volley';
+
+/** Skipping a whole volley saves more than one term, so it is worth this many cutoffs. */
+export const CUTOFFS_PER_VOLLEY = 4;
+
+/** For each position, a higher one, or itself where a hit changes nothing. */
+export type Successors = number[];
+
+/** Adds what a volley makes of `weight` at one position. */
+export function addFire(
+  spread: Spread,
+  position: number,
+  weight: number,
+  volley: Volley,
+  successors: Successors,
+  cutoff: number,
+): number {
+  const { p: into } = spread;
+  const { p, atLeast } = volley;
+  const share = +weight;
+  const least = cutoff / share;
+  let at = position;
+  let tail = 0;
+  into[at] += share * p[0];
+  if (at < spread.lo) {
+    spread.lo = at;
+  }
+  for (let hits = 1; (tail = +atLeast[hits]) >= least; hits++) {
+    const next = successors[at];
+    if (next === at) {
+      into[at] += share * tail;
+      tail = 0;
+      break;
+    }
+    into[(at = next)] += share * p[hits];
+  }
+  if (at >= spread.hi) {
+    spread.hi = at + 1;
+  }
+  return share * tail;
+}
+
+export function rollVolley(
+  spread: Spread,
+  volley: Volley,
+  successors: Successors,
+  cutoff: number,
+): number {
+  const { p, lo } = spread;
+  const least = CUTOFFS_PER_VOLLEY * cutoff;
+  let dropped = 0;
+  let position = spread.hi - 1;
+  spread.lo = p.length;
+  spread.hi = 0;
+  // From the top, so that nothing is hit twice.
+  for (; position >= lo; position--) {
+    const chance = +p[position];
+    if (chance !== 0) {
+      p[position] = 0;
+      dropped +=
+        chance < least ? chance : addFire(spread, position, chance, volley, successors, cutoff);
+    }
+  }
+  return dropped;
+}
+
+export function rollDie(
+  spread: Spread,
+  hit: number,
+  successors: Successors,
+  cutoff: number,
+): number {
+  const { p, lo } = spread;
+  let dropped = 0;
+  let lowest = p.length;
+  let highest = -1;
+  for (let position = spread.hi - 1; position >= lo; position--) {
+    const chance = +p[position];
+    if (chance !== 0) {
+      if (chance < cutoff) {
+        dropped += chance;
+        p[position] = 0;
+      } else {
+        const moved = chance * hit;
+        const next = successors[position];
+        p[position] = chance - moved;
+        p[next] += moved;
+        lowest = position;
+        if (next > highest) {
+          highest = next;
+        }
+      }
+    }
+  }
+  spread.lo = lowest;
+  spread.hi = highest + 1;
+  return dropped;
+}

@@ -1,0 +1,55 @@
+import { lossOrderInForce, unitsInOrder, idsOf } from '../../../helpers/lossOrder';
+import { byRole, missingForces, rostersOf } from '../../../helpers/roster';
+import { setupProblem } from '../../../helpers/validity';
+import type { BattleSetup, CountryTech, EditionRules, Role } from '../../../types';
+import { EDITION_IDS, EDITIONS } from '../../editions';
+import { InvalidSetupError } from '../errors';
+import { checkLine, checkUnit } from './assumptions';
+import { holdingBackGroundUnit, lineUp } from './line';
+import type { Line } from './line';
+import { aaFireOf, bombardmentOf } from './openingFire';
+import type { AaFire, Bombardment } from './openingFire';
+
+/** A setup with its technologies applied and its sides lined up. */
+export interface Engagement extends Record<Role, Line> {
+  rules: EditionRules;
+  maxRounds: number | null;
+  aaFire: AaFire[];
+  bombardment: Bombardment;
+}
+
+function refuseIf(problem: string | null): void {
+  if (problem !== null) {
+    throw new InvalidSetupError(problem);
+  }
+}
+
+export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engagement {
+  const { editionId, battleType, maxRounds, mustTake } = setup;
+  refuseIf(EDITION_IDS.includes(editionId) ? null : `Unknown edition "${editionId}".`);
+  const edition = EDITIONS[editionId];
+  refuseIf(setupProblem(edition, setup));
+  const rosters = rostersOf(edition, research, setup);
+  refuseIf(missingForces(setup, rosters));
+
+  const lines = byRole(role => {
+    const { combatants, support } = rosters[role];
+    const order = unitsInOrder(
+      combatants,
+      idsOf(lossOrderInForce(edition, battleType, role, setup[role])),
+    );
+    const line = lineUp(order, setup[role].units, role);
+    order.concat(support).forEach(checkUnit);
+    checkLine(line);
+    return line;
+  });
+  const attacker = mustTake ? holdingBackGroundUnit(lines.attacker) : lines.attacker;
+  return {
+    rules: edition.rules,
+    maxRounds,
+    attacker,
+    defender: lines.defender,
+    aaFire: aaFireOf(edition, rosters.defender, setup.defender.units, attacker),
+    bombardment: bombardmentOf(edition, rosters.attacker, setup.attacker.units),
+  };
+}

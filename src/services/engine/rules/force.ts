@@ -1,0 +1,81 @@
+import type { Counts, Line } from './line';
+import { CAN_TAKE, NOTHING } from './targeting';
+import type { Classes, HitKind } from './targeting';
+
+/** What is left of a side, with all that the rules ask about it. Never changed once made. */
+export interface Force {
+  counts: Counts;
+  /** The hits that it can still take, spare ones included. */
+  size: number;
+  /** The classes that it has, and those that its dice can take. */
+  holds: Classes;
+  canHit: Classes;
+  /** Its own classes, by the kind of hit that they score. */
+  scoring: Record<HitKind, Classes>;
+  canAttack: boolean;
+  hasDestroyer: boolean;
+  hasDefenseless: boolean;
+  hasGroundUnit: boolean;
+  hasFirstStrike: boolean;
+}
+
+export function forceOf(line: Line, counts: Counts): Force {
+  const end = line.length;
+  let hasDestroyer = false;
+  for (let index = 0; index < end; index++) {
+    hasDestroyer ||= line[index].isDestroyer && counts[index] > 0;
+  }
+  const scoring = { submarine: NOTHING, blind: NOTHING, plain: NOTHING };
+  let size = 0;
+  let holds = NOTHING;
+  let canAttack = false;
+  let hasDefenseless = false;
+  let hasGroundUnit = false;
+  let hasFirstStrike = false;
+  for (let index = 0; index < end; index++) {
+    const count = counts[index];
+    if (count > 0) {
+      const segment = line[index];
+      size += count;
+      holds |= segment.unitClass;
+      canAttack ||= segment.unit.canAttack;
+      hasDefenseless ||= segment.isDefenseless;
+      hasGroundUnit ||= segment.isGroundUnit;
+      hasFirstStrike ||= segment.hasFirstStrike;
+      const armed = segment.value > 0 ? segment.unitClass : NOTHING;
+      const kind = hasDestroyer ? segment.hitKindWithDestroyer : segment.hitKindAlone;
+      if (kind === 'plain') {
+        scoring.plain |= armed;
+      } else {
+        scoring[kind] |= armed;
+      }
+    }
+  }
+  const canHit =
+    (scoring.submarine && CAN_TAKE.submarine) |
+    (scoring.blind && CAN_TAKE.blind) |
+    (scoring.plain && CAN_TAKE.plain);
+  return {
+    counts,
+    size,
+    holds,
+    canHit,
+    scoring,
+    canAttack,
+    hasDestroyer,
+    hasDefenseless,
+    hasGroundUnit,
+    hasFirstStrike,
+  };
+}
+
+const { submarine: SUBMARINE_TARGETS, blind: BLIND_TARGETS, plain: PLAIN_TARGETS } = CAN_TAKE;
+
+/** The shooter's classes whose hits can take something of the target. */
+export function classesThatCanHit({ scoring }: Force, { holds }: Force): Classes {
+  return (
+    (holds & SUBMARINE_TARGETS && scoring.submarine) |
+    (holds & BLIND_TARGETS && scoring.blind) |
+    (holds & PLAIN_TARGETS && scoring.plain)
+  );
+}

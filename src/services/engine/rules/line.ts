@@ -1,0 +1,71 @@
+import { combatValue } from '../../../helpers/roster';
+import type { Role, Unit, UnitCounts } from '../../../types';
+import { classOf, hitKindOf } from './targeting';
+import type { Classes, HitKind } from './targeting';
+
+/** A run of like units in a line. It repeats what forces ask of its unit, to answer quickly. */
+export interface Segment {
+  unit: Unit;
+  count: number;
+  /** The extra hits of two-hit ships, which are not units and roll no dice. */
+  isSpareHit: boolean;
+  unitClass: Classes;
+  /** What each die hits on, and how many dice each unit rolls. */
+  value: number;
+  dice: number;
+  hitKindAlone: HitKind;
+  hitKindWithDestroyer: HitKind;
+  /** How many units each one supports. */
+  supports: number;
+  isSupportable: boolean;
+  isDestroyer: boolean;
+  isDefenseless: boolean;
+  isGroundUnit: boolean;
+  hasFirstStrike: boolean;
+}
+
+/** A side's units in the order that they take hits. */
+export type Line = Segment[];
+
+/** How many units are left in each segment of a line. */
+export type Counts = number[];
+
+function segmentOf(unit: Unit, count: number, role: Role, isSpareHit: boolean): Segment {
+  const { special } = unit;
+  const attacks = role === 'attacker';
+  return {
+    unit,
+    count,
+    isSpareHit,
+    unitClass: classOf(unit),
+    value: isSpareHit ? 0 : combatValue(unit, role),
+    dice: attacks ? unit.attackDice : 1,
+    hitKindAlone: hitKindOf(unit, false),
+    hitKindWithDestroyer: hitKindOf(unit, true),
+    supports: attacks ? unit.supports : 0,
+    isSupportable: special.includes('supportable'),
+    isDestroyer: special.includes('antiSubmarine'),
+    isDefenseless: special.includes('defenseless'),
+    isGroundUnit: unit.domain === 'land',
+    hasFirstStrike: special.includes('firstStrike'),
+  };
+}
+
+/** Spare hits come first, and then `order`, which holds the side's types with the first lost first. */
+export function lineUp(order: Unit[], counts: UnitCounts, role: Role): Line {
+  const segments = (units: Unit[], isSpareHit: boolean): Line =>
+    units.map(unit => segmentOf(unit, counts[unit.id] ?? 0, role, isSpareHit));
+  const twoHitShips = order.filter(unit => unit.hitsToKill > 1);
+  return segments(twoHitShips, true).concat(segments(order, false));
+}
+
+/** Must-take: the last ground unit moves to the very end. At sea there is none, and nothing moves. */
+export function holdingBackGroundUnit(line: Line): Line {
+  const last = line.filter(({ isGroundUnit }) => isGroundUnit).pop();
+  return last
+    ? [
+        ...line.map(segment => (segment === last ? { ...last, count: last.count - 1 } : segment)),
+        { ...last, count: 1 },
+      ]
+    : line;
+}

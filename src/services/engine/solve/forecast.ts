@@ -1,0 +1,42 @@
+import { arrayBytes, FORCE_BYTES } from '../budget/memory';
+import type { Engagement } from '../rules/engagement';
+
+/** A force in a census also holds links, volleys and at worst an outcome. */
+const CENSUS_BYTES = 4 * FORCE_BYTES;
+/**
+ * The most vectors that are alive at once, for each attacking force. A round limit also holds the
+ * next round's rows. `npm run bench:search` tries to beat these.
+ */
+const VECTORS_PER_FORCE = { toTheEnd: 1.5, limited: 3 };
+
+/** The most memory that a battle with this many forces on each side comes to need. */
+export function forecastBytes(
+  attackers: number,
+  defenders: number,
+  maxRounds: number | null,
+): number {
+  const vectors = attackers * VECTORS_PER_FORCE[maxRounds === null ? 'toTheEnd' : 'limited'];
+  return (attackers + defenders) * CENSUS_BYTES + vectors * arrayBytes(defenders);
+}
+
+/** Cutoffs dropped for each pair of forces in a close battle, and the rounds of a limit that add to it. */
+const DROPS_PER_PAIR = { plain: 0.25, submarines: 0.6 };
+const BUSY_ROUNDS = 5;
+
+/** `attackers` is known where a census was taken. Elsewhere each start is a battle of its own. */
+export function forecastDrops(
+  { attacker, aaFire, maxRounds }: Engagement,
+  attackers: number | undefined,
+  defenders: number,
+): number {
+  const size = attacker.reduce((total, { count }) => total + count, 0);
+  // Hits more than about six standard deviations from the mean are too rare to start a battle.
+  const starts = aaFire.reduce(
+    (total, { dice }) => total * Math.min(dice + 1, 6 * Math.sqrt(dice + 1)),
+    1,
+  );
+  const dropsPerDefender = attackers
+    ? attackers * DROPS_PER_PAIR.submarines
+    : starts * size * DROPS_PER_PAIR.plain;
+  return dropsPerDefender * defenders * Math.min(maxRounds ?? 1, BUSY_ROUNDS);
+}

@@ -1,0 +1,106 @@
+import { createAccuracy } from '../budget/accuracy';
+import type { Accuracy } from '../budget/accuracy';
+import { checkFits, createMemory } from '../budget/memory';
+import type { Memory } from '../budget/memory';
+import { createPacer } from '../budget/pacing';
+import type { IsDue, Steps } from '../budget/pacing';
+import type { Successors } from '../chance/rollThrough';
+import type { Ending } from '../rules/endings';
+import type { Engagement } from '../rules/engagement';
+import { SUBMARINES } from '../rules/targeting';
+import type { HitKind } from '../rules/targeting';
+import { createArmy } from '../state/army';
+import type { Army, Node } from '../state/army';
+import { takeCensus } from '../state/census';
+import type { Census } from '../state/census';
+import { createTable } from '../state/table';
+import type { Table } from '../state/table';
+import { createVectors } from '../state/vectors';
+import { forecastBytes, forecastDrops } from './forecast';
+
+/** What a battle adds up as it is played. */
+export interface Tally {
+  endings: Partial<Record<Ending, number>>;
+  /** The chance of ending with each defending force. */
+  defenders: Float64Array;
+  expectedRounds: number;
+}
+
+/** One battle's calculation. */
+export interface Solver {
+  engagement: Engagement;
+  attacker: Army;
+  defender: Army;
+  /** Every defending force, by id. The last is the empty one. */
+  defenders: Node[];
+  successors: Record<HitKind, Successors>;
+  /**
+   * Every attacking force, by id, in a battle with submarines. Without any, every hit is plain, and
+   * attacking forces are made as they are reached.
+   */
+  attackers: Census | null;
+  table: Table;
+  tally: Tally;
+  accuracy: Accuracy;
+  memory: Memory;
+  isDue: IsDue;
+}
+
+/** Most submarines first, and then largest, which keeps the forces that a round leaves close together. */
+function defenderRank({ line }: Army): (node: Node) => number {
+  const sizes = line.reduce((total, { count }) => total + count, 1);
+  const submarines = line.flatMap(({ unitClass }, index) =>
+    unitClass === SUBMARINES ? index : [],
+  );
+  return ({ force: { counts, size } }) =>
+    submarines.reduce((rank, index) => rank + sizes * counts[index], size);
+}
+
+/** Counts the forces, and refuses a battle with too many. */
+export function* createSolver(engagement: Engagement): Steps<Solver> {
+  const memory = createMemory();
+  const isDue = createPacer();
+  const attacker = createArmy(engagement.attacker, memory);
+  const defender = createArmy(engagement.defender, memory);
+  const hasSubmarines = [...attacker.line, ...defender.line].some(
+    ({ unitClass }) => unitClass === SUBMARINES,
+  );
+  const kindsFrom = ({ line }: Army): Record<HitKind, boolean> => ({
+    plain: true,
+    submarine: line.some(({ hitKindAlone }) => hitKindAlone === 'submarine'),
+    blind: hasSubmarines && line.some(({ hitKindAlone }) => hitKindAlone === 'blind'),
+  });
+  const check = (attackers: number, defenders: number): void =>
+    checkFits(forecastBytes(attackers, defenders, engagement.maxRounds));
+
+  const { nodes: defenders, successors } = yield* takeCensus(
+    defender,
+    { kinds: kindsFrom(attacker), rankOf: defenderRank(defender), check: count => check(0, count) },
+    isDue,
+  );
+  const attackers = hasSubmarines
+    ? yield* takeCensus(
+        attacker,
+        {
+          kinds: kindsFrom(defender),
+          rankOf: ({ key }) => key,
+          check: count => check(count, defenders.length),
+        },
+        isDue,
+      )
+    : null;
+
+  return {
+    engagement,
+    attacker,
+    defender,
+    defenders,
+    successors,
+    attackers,
+    table: createTable(createVectors(defenders.length, memory)),
+    tally: { endings: {}, defenders: new Float64Array(defenders.length), expectedRounds: 0 },
+    accuracy: createAccuracy(forecastDrops(engagement, attackers?.nodes.length, defenders.length)),
+    memory,
+    isDue,
+  };
+}

@@ -1,0 +1,153 @@
+import { drop } from '../../budget/accuracy';
+import { addFire, CUTOFFS_PER_VOLLEY } from '../../chance/rollThrough';
+import { add } from '../../chance/spread';
+import type { Spread } from '../../chance/spread';
+import { NO_VOLLEY, timesTaken } from '../../chance/volley';
+import type { Volley } from '../../chance/volley';
+import { endingOf } from '../../rules/endings';
+import { firstStrikeOf } from '../../rules/firstStrike';
+import { classesThatCanHit } from '../../rules/force';
+import { ALL_BUT_SUBMARINES, SUBMARINES } from '../../rules/targeting';
+import type { Node } from '../../state/army';
+import { vectorOf } from '../../state/table';
+import { volleyOf } from '../../state/volleys';
+import type { Advance } from '../pass';
+import { settle } from '../scan';
+import type { Scan } from '../scan';
+import { afterSubmarineHits } from './accounts';
+import type { Account } from './accounts';
+import { addRestrictedFire, scoringOf } from './attack';
+import type { Attack } from './attack';
+import { weightsOf } from './fights';
+import type { Fights, Submarines } from './fights';
+
+const PAIRS_PER_STEP = 16;
+/** Skipping a pair saves many volleys. */
+const CUTOFFS_PER_PAIR = 80;
+
+/** Plays a row's pairs, and leaves in `fights` the main fire that still has to be booked. */
+export function playPairs(scan: Scan, attack: Attack, account: Account, fights: Fights[]): Advance {
+  const { solver, rounds, ready, owing, unhit } = scan;
+  const { attacker: attackers, defender: defenders, accuracy, tally, table, successors } = solver;
+  const { rules, maxRounds } = solver.engagement;
+  const attacker = account.node;
+  const { force } = attacker;
+  const scoring = scoringOf(solver, attacker);
+  const submarineVolley = volleyOf(attackers, attacker, scoring.submarine);
+  const blindVolley = volleyOf(attackers, attacker, scoring.blind);
+  const plainVolley = volleyOf(attackers, attacker, scoring.plain);
+  const firesBothKinds = submarineVolley !== NO_VOLLEY && blindVolley !== NO_VOLLEY;
+  const roundsRepeat = scan.nextRounds === rounds;
+  /** Where a first strike leads, by the hits that the attacker takes in it. */
+  const struckRows: Spread[] = [vectorOf(table, attacker, rounds, 'struck')];
+  let next = Math.min(ready.lo, owing.lo, struckRows[0].lo);
+
+  /** The hits of an `answered` strike stay with this row, whose dice they don't take away. */
+  function strike(
+    id: number,
+    weight: number,
+    offense: Volley,
+    defense: Volley,
+    answered: Submarines | null,
+  ): number {
+    const { cutoff } = accuracy;
+    const { p, atLeast } = defense;
+    let dropped = 0;
+    let sunk = 0;
+    for (; weight * atLeast[sunk] >= cutoff; sunk++) {
+      const into =
+        answered && sunk > 0
+          ? weightsOf(fights, table.vectors, sunk, answered, true)
+          : (struckRows[sunk] ??= vectorOf(
+              table,
+              afterSubmarineHits(account, sunk).node,
+              rounds,
+              'struck',
+            ));
+      dropped += addFire(into, id, weight * p[sunk], offense, successors.submarine, cutoff);
+    }
+    return dropped + weight * atLeast[sunk];
+  }
+
+  /** A round starts with this pair with one chance, and a first strike leaves it with the other. */
+  function playPair(defender: Node, chance: number, struck: number, least: number): number {
+    const { id, force: enemy, volleys } = defender;
+    const { byAttacker, byDefender, isAnswered } = firstStrikeOf(rules, force, enemy);
+    const hasDefenderStruck = byDefender || (isAnswered && byAttacker);
+    const attacking = classesThatCanHit(force, enemy);
+    const defending = classesThatCanHit(enemy, force);
+    const mainAttack = byAttacker ? attacking & ALL_BUT_SUBMARINES : attacking;
+    const mainDefense = hasDefenderStruck ? defending & ALL_BUT_SUBMARINES : defending;
+    const attackMisses = (attacker.volleys[mainAttack] ?? volleyOf(attackers, attacker, mainAttack))
+      .misses;
+    const defenseMisses = (volleys[mainDefense] ?? volleyOf(defenders, defender, mainDefense))
+      .misses;
+    const repeats = roundsRepeat ? attackMisses * defenseMisses : 0;
+    const together = firesBothKinds && !attack.takesHitsInTurn[id] ? 'jointly' : 'inTurn';
+    const submarines = byAttacker ? 'alreadyStruck' : together;
+
+    const starts = chance + struck * repeats;
+    const ending = endingOf(force, enemy, rounds, maxRounds);
+    let mainFires = struck;
+    let dropped = 0;
+    if (ending === null) {
+      const offense = byAttacker && attacking & SUBMARINES ? submarineVolley : NO_VOLLEY;
+      const defense = hasDefenderStruck
+        ? volleyOf(defenders, defender, defending & SUBMARINES)
+        : NO_VOLLEY;
+      const strikeMisses = offense.misses * defense.misses;
+      const times = timesTaken(starts, strikeMisses * repeats);
+      tally.expectedRounds += times;
+      mainFires += times * strikeMisses;
+      if (strikeMisses < 1) {
+        dropped = strike(id, times, offense, defense, isAnswered ? submarines : null);
+      }
+    } else {
+      settle(scan, defender, ending, starts);
+    }
+    if (mainFires < least) {
+      return dropped + mainFires;
+    }
+    add(weightsOf(fights, table.vectors, 0, submarines, hasDefenderStruck), id, mainFires);
+    const unharmed = mainFires * defenseMisses;
+    const submarine = byAttacker ? NO_VOLLEY : submarineVolley;
+    return (
+      dropped +
+      (unharmed < CUTOFFS_PER_VOLLEY * accuracy.cutoff
+        ? unharmed
+        : addRestrictedFire(attack, unhit, defender, unharmed, submarine, blindVolley))
+    );
+  }
+
+  return () => {
+    const { cutoff } = accuracy;
+    const least = CUTOFFS_PER_PAIR * cutoff;
+    const { misses } = plainVolley;
+    const readyChances = ready.p;
+    const owingChances = owing.p;
+    const struckChances = struckRows[0].p;
+    const last = solver.defenders.length - 1;
+    let dropped = 0;
+    let id = next;
+    for (let pairs = 0; id <= last && pairs < PAIRS_PER_STEP; id++) {
+      const owed = owingChances[id];
+      const chance = readyChances[id] + (id === last ? owed : owed * misses);
+      const struck = struckChances[id];
+      if (chance + struck + owed > 0) {
+        pairs++;
+        dropped +=
+          chance + struck < least
+            ? chance + struck
+            : playPair(solver.defenders[id], chance, struck, least);
+        const weight = owingChances[id];
+        dropped +=
+          weight < CUTOFFS_PER_VOLLEY * cutoff
+            ? weight
+            : addFire(ready, id, weight, plainVolley, successors.plain, cutoff);
+      }
+    }
+    drop(accuracy, dropped);
+    next = id;
+    return id > last;
+  };
+}

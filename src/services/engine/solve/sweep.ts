@@ -1,0 +1,97 @@
+import type { Steps } from '../budget/pacing';
+import { forget } from '../state/army';
+import type { Node } from '../state/army';
+import { discardRow } from '../state/table';
+import type { Standing } from '../state/table';
+import { enterStarts } from './opening';
+import type { Advance, Pass } from './pass';
+import { plainPasses } from './plain';
+import { shareOfRun } from './progress';
+import { takeRun } from './runs';
+import { startScan } from './scan';
+import type { Solver } from './solver';
+import { submarinePasses } from './submarines';
+import { recordSurvivor } from './survivors';
+import type { Survivors } from './survivors';
+
+/** A pass over a run that can pause between any two steps. */
+interface Cursor {
+  pass: Pass;
+  run: Node[];
+  rounds: number;
+  nextRounds: number;
+  /** The next force of the run, and the row in play. */
+  index: number;
+  row: { standing: Standing; advance: Advance } | null;
+}
+
+/** Works until it is time to pause, and returns whether the pass is over. */
+function advancePass(solver: Solver, cursor: Cursor): boolean {
+  const { table, isDue } = solver;
+  const { pass, run, rounds, nextRounds } = cursor;
+  do {
+    if (cursor.row === null && cursor.index < run.length) {
+      const node = run[cursor.index++];
+      pass.collect(node);
+      const standing = table.standings.get(node);
+      if (standing?.rows[rounds]) {
+        cursor.row = {
+          standing,
+          advance: pass.playRow(startScan(solver, standing, rounds, nextRounds)),
+        };
+      }
+    }
+    if (cursor.row?.advance()) {
+      discardRow(table, cursor.row.standing, rounds);
+      cursor.row = null;
+    } else if (cursor.row === null && cursor.index === run.length && pass.close()) {
+      return true;
+    }
+  } while (!isDue());
+  return false;
+}
+
+function retire({ table, attacker }: Solver, node: Node, survivors: Survivors): void {
+  recordSurvivor(survivors, node, table.standings.get(node)?.finalChance ?? 0);
+  table.standings.delete(node);
+  forget(attacker, node);
+}
+
+/**
+ * Plays the table out. Forces only shrink, so with the largest attacking force first each row is
+ * complete when its turn comes, and is freed straight after.
+ */
+export function* sweep(solver: Solver, survivors: Survivors): Steps<void> {
+  const { table, attackers, isDue } = solver;
+  const { maxRounds } = solver.engagement;
+  const lastRounds = maxRounds ?? 1;
+  const shares = yield* enterStarts(solver);
+  const startPass = attackers ? submarinePasses(solver, attackers) : plainPasses(solver);
+  const waiting: Node[] = [];
+  let done = 0;
+  while (table.standings.size > 0) {
+    const run = takeRun(solver, waiting);
+    const share = run.reduce((sum, node) => sum + (shares.get(node) ?? 0), 0);
+    for (let rounds = 0; rounds <= lastRounds; rounds++) {
+      if (run.some(node => table.standings.get(node)?.rows[rounds])) {
+        const nextRounds = Math.min(rounds + 1, lastRounds);
+        const cursor = {
+          pass: startPass(rounds, nextRounds),
+          run,
+          rounds,
+          nextRounds,
+          index: 0,
+          row: null,
+        };
+        while (!advancePass(solver, cursor)) {
+          yield done + share * shareOfRun(rounds, maxRounds, cursor.index / run.length);
+        }
+      }
+    }
+    run.forEach(node => retire(solver, node, survivors));
+    done += share;
+    if (isDue()) {
+      yield done;
+    }
+  }
+}
