@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ticksOf } from '../../helpers/plotScale';
+import { SPACE } from '../../helpers/theme';
 import { Label } from '../Label';
 import { themed } from '../themed';
 
@@ -8,7 +9,9 @@ const TICK_WIDTH = 32;
 
 export function PlotAxis({ total, width }: { total: number; width: number }): ReactElement {
   const styles = useStyles();
-  const columnWidth = width / (total + 1);
+  // The last label may use the screen's margin, but no more.
+  const centreOf = (size: number): number =>
+    Math.min(((size + 0.5) * width) / (total + 1), width + SPACE.m - TICK_WIDTH / 2);
   return (
     <View aria-hidden testID="axis" style={styles.axis}>
       {ticksOf(total, Math.floor(width / TICK_WIDTH)).map(size => (
@@ -17,7 +20,7 @@ export function PlotAxis({ total, width }: { total: number; width: number }): Re
           variant="caption"
           muted
           tight
-          style={[styles.tick, { left: (size + 0.5) * columnWidth - TICK_WIDTH / 2 }]}
+          style={[styles.tick, { left: centreOf(size) - TICK_WIDTH / 2 }]}
         >
           {size}
         </Label>

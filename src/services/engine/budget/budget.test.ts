@@ -6,6 +6,7 @@ import * as endings from '../rules/endings';
 import { createSolver, solve } from '../solve';
 import { forecastBytes } from '../solve/forecast';
 import * as scans from '../solve/scan';
+import { fullNode } from '../state/army';
 import { createAccuracy, drop } from './accuracy';
 import { createMemory, MAX_BYTES, reserve } from './memory';
 
@@ -88,6 +89,13 @@ describe('memory', () => {
       name => solved(named(name)).memory.peak,
     );
     expect(underAa).toBeLessThan(3 * alone);
+  });
+
+  test('a force that has been played lets go of those that it led to', () => {
+    const solver = runOf(createSolver(engagementOf(...inputOf(named('land 12 v 10'))))).value;
+    const start = fullNode(solver.attacker);
+    runOf(solve(solver));
+    expect([start.next, start.volleys, solver.attacker.nodes.size]).toEqual([null, [], 0]);
   });
 
   test.each([undefined, 6])('a sea battle of %s rounds stays within its forecast', maxRounds => {

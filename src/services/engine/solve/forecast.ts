@@ -7,7 +7,7 @@ const CENSUS_BYTES = 4 * FORCE_BYTES;
  * The most vectors that are alive at once, for each attacking force. A round limit also holds the
  * next round's rows. `npm run bench:search` tries to beat these.
  */
-const VECTORS_PER_FORCE = { toTheEnd: 1.5, limited: 3 };
+const VECTORS_PER_FORCE = { toTheEnd: 2, limited: 4 };
 
 /** The most memory that a battle with this many forces on each side comes to need. */
 export function forecastBytes(

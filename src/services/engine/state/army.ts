@@ -112,4 +112,7 @@ export function afterRestrictedHits(
 export function forget(army: Army, node: Node): void {
   army.nodes.delete(node.key);
   release(army.memory, node.bytes);
+  // Or whatever still points at this node would hold on to all that it leads to.
+  node.next = node.afterRestricted = null;
+  node.volleys = [];
 }
