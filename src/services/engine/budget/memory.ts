@@ -21,18 +21,14 @@ export function createMemory(): Memory {
   return { bytes: 0, peak: 0 };
 }
 
-export function checkFits(bytes: number): void {
-  if (bytes > MAX_BYTES) {
-    throw new BattleTooLargeError();
-  }
-}
-
 /** The backstop for a battle that the forecast lets through. */
 export function reserve(memory: Memory, bytes: number): void {
   memory.bytes += bytes;
   if (memory.bytes > memory.peak) {
     memory.peak = memory.bytes;
-    checkFits(memory.bytes);
+    if (memory.peak > MAX_BYTES) {
+      throw new BattleTooLargeError();
+    }
   }
 }
 

@@ -20,10 +20,10 @@ function fireAtBlock(
   const f = +from[start + 5];
   const g = +from[start + 6];
   const h = +from[start + 7];
-  let total = 0;
-  for (let position = start; position < start + PADDING; position++) {
-    const chance = +from[position];
-    total += chance < 0 ? -chance : chance;
+  // Chances are negative only where a die was divided out.
+  let total = a + b + c + d + e + f + g + h;
+  if (a < 0 || b < 0 || c < 0 || d < 0 || e < 0 || f < 0 || g < 0 || h < 0) {
+    total = [a, b, c, d, e, f, g, h].reduce((sum, chance) => sum + Math.abs(chance), 0);
   }
   if (total < cutoff) {
     return total;

@@ -23,24 +23,28 @@ export function addFire(
   const share = +weight;
   const least = cutoff / share;
   let at = position;
-  let tail = 0;
   into[at] += share * p[0];
   if (at < spread.lo) {
     spread.lo = at;
   }
-  for (let hits = 1; (tail = +atLeast[hits]) >= least; hits++) {
-    const next = successors[at];
-    if (next === at) {
-      into[at] += share * tail;
-      tail = 0;
+  let dropped = 0;
+  for (let hits = 1; ; hits++) {
+    const chance = +p[hits];
+    if (chance < least && atLeast[hits] < least) {
+      dropped = atLeast[hits];
       break;
     }
-    into[(at = next)] += share * p[hits];
+    const next = successors[at];
+    if (next === at) {
+      into[at] += share * atLeast[hits];
+      break;
+    }
+    into[(at = next)] += share * chance;
   }
   if (at >= spread.hi) {
     spread.hi = at + 1;
   }
-  return share * tail;
+  return share * dropped;
 }
 
 export function rollVolley(
@@ -73,7 +77,8 @@ export function rollDie(
   successors: Successors,
   cutoff: number,
 ): number {
-  const { p, lo } = spread;
+  const { p } = spread;
+  const lo = +spread.lo;
   let dropped = 0;
   let lowest = p.length;
   let highest = -1;

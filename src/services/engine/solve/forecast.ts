@@ -1,6 +1,9 @@
-import { arrayBytes, FORCE_BYTES } from '../budget/memory';
+import { arrayBytes, FORCE_BYTES, MAX_BYTES } from '../budget/memory';
+import { BattleTooLargeError } from '../errors';
 import type { Engagement } from '../rules/engagement';
 
+/** Putting more forces than this in order would hold up the interface. */
+const MOST_FORCES = 16_000;
 /** A force in a census also holds links, volleys and at worst an outcome. */
 const CENSUS_BYTES = 4 * FORCE_BYTES;
 /**
@@ -17,6 +20,16 @@ export function forecastBytes(
 ): number {
   const vectors = attackers * VECTORS_PER_FORCE[maxRounds === null ? 'toTheEnd' : 'limited'];
   return (attackers + defenders) * CENSUS_BYTES + vectors * arrayBytes(defenders);
+}
+
+/** Refuses a battle by its numbers of forces, while they are still being counted. */
+export function checkForces(attackers: number, defenders: number, maxRounds: number | null): void {
+  if (
+    Math.max(attackers, defenders) > MOST_FORCES ||
+    forecastBytes(attackers, defenders, maxRounds) > MAX_BYTES
+  ) {
+    throw new BattleTooLargeError();
+  }
 }
 
 /** Cutoffs dropped for each pair of forces in a close battle, and the rounds of a limit that add to it. */

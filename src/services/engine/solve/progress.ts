@@ -1,19 +1,22 @@
 // Rules of thumb for where a calculation's time goes. They move the progress bar and nothing else.
+import type { Node } from '../state/army';
 
-/** Rounds 3 to 5 have the most pairs of forces. Later ones thin out. */
-const EARLY_ROUND_EFFORTS = [0.01, 0.25, 0.8, 1, 0.9];
-const LATE_ROUND_DECAY = 0.7;
+/** Round 1 has few pairs of forces. Round 2 has the most, and each later one thins them out. */
+const FIRST_ROUND_EFFORT = 0.01;
+const ROUND_DECAY = 0.5;
 
 /** A start's battle widens with the number of orders of magnitude that it lies above the cutoff. */
 export function effortOfStart(chance: number, cutoff: number): number {
   return Math.log(1 + chance / cutoff) ** 2;
 }
 
+/** A row's time grows with its force's dice, and with the losses that it can take. */
+export function effortOfForce({ force: { size } }: Node): number {
+  return 1 + size * size;
+}
+
 function effortOfRound(rounds: number): number {
-  const late = rounds - EARLY_ROUND_EFFORTS.length + 1;
-  return late > 0
-    ? EARLY_ROUND_EFFORTS[rounds - late] * LATE_ROUND_DECAY ** late
-    : EARLY_ROUND_EFFORTS[rounds];
+  return rounds === 0 ? FIRST_ROUND_EFFORT : ROUND_DECAY ** (rounds - 1);
 }
 
 /** How much of a run is done, part of the way through the pass after `rounds` rounds. */

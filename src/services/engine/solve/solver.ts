@@ -1,6 +1,6 @@
 import { createAccuracy } from '../budget/accuracy';
 import type { Accuracy } from '../budget/accuracy';
-import { checkFits, createMemory } from '../budget/memory';
+import { createMemory } from '../budget/memory';
 import type { Memory } from '../budget/memory';
 import { createPacer } from '../budget/pacing';
 import type { IsDue, Steps } from '../budget/pacing';
@@ -16,7 +16,7 @@ import type { Census } from '../state/census';
 import { createTable } from '../state/table';
 import type { Table } from '../state/table';
 import { createVectors } from '../state/vectors';
-import { forecastBytes, forecastDrops } from './forecast';
+import { checkForces, forecastDrops } from './forecast';
 
 /** What a battle adds up as it is played. */
 export interface Tally {
@@ -70,12 +70,15 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
     submarine: line.some(({ hitKindAlone }) => hitKindAlone === 'submarine'),
     blind: hasSubmarines && line.some(({ hitKindAlone }) => hitKindAlone === 'blind'),
   });
-  const check = (attackers: number, defenders: number): void =>
-    checkFits(forecastBytes(attackers, defenders, engagement.maxRounds));
+  const { maxRounds } = engagement;
 
   const { nodes: defenders, successors } = yield* takeCensus(
     defender,
-    { kinds: kindsFrom(attacker), rankOf: defenderRank(defender), check: count => check(0, count) },
+    {
+      kinds: kindsFrom(attacker),
+      rankOf: defenderRank(defender),
+      check: count => checkForces(0, count, maxRounds),
+    },
     isDue,
   );
   const attackers = hasSubmarines
@@ -84,7 +87,7 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
         {
           kinds: kindsFrom(defender),
           rankOf: ({ key }) => key,
-          check: count => check(count, defenders.length),
+          check: count => checkForces(count, defenders.length, maxRounds),
         },
         isDue,
       )

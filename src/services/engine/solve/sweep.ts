@@ -6,7 +6,7 @@ import type { Standing } from '../state/table';
 import { enterStarts } from './opening';
 import type { Advance, Pass } from './pass';
 import { plainPasses } from './plain';
-import { shareOfRun } from './progress';
+import { effortOfForce, shareOfRun } from './progress';
 import { takeRun } from './runs';
 import { startScan } from './scan';
 import type { Solver } from './solver';
@@ -22,6 +22,7 @@ interface Cursor {
   nextRounds: number;
   /** The next force of the run, and the row in play. */
   index: number;
+  effortSpent: number;
   row: { standing: Standing; advance: Advance } | null;
 }
 
@@ -32,6 +33,7 @@ function advancePass(solver: Solver, cursor: Cursor): boolean {
   do {
     if (cursor.row === null && cursor.index < run.length) {
       const node = run[cursor.index++];
+      cursor.effortSpent += effortOfForce(node);
       pass.collect(node);
       const standing = table.standings.get(node);
       if (standing?.rows[rounds]) {
@@ -72,6 +74,7 @@ export function* sweep(solver: Solver, survivors: Survivors): Steps<void> {
   while (table.standings.size > 0) {
     const run = takeRun(solver, waiting);
     const share = run.reduce((sum, node) => sum + (shares.get(node) ?? 0), 0);
+    const effort = run.reduce((sum, node) => sum + effortOfForce(node), 0);
     for (let rounds = 0; rounds <= lastRounds; rounds++) {
       if (run.some(node => table.standings.get(node)?.rows[rounds])) {
         const nextRounds = Math.min(rounds + 1, lastRounds);
@@ -81,10 +84,11 @@ export function* sweep(solver: Solver, survivors: Survivors): Steps<void> {
           rounds,
           nextRounds,
           index: 0,
+          effortSpent: 0,
           row: null,
         };
         while (!advancePass(solver, cursor)) {
-          yield done + share * shareOfRun(rounds, maxRounds, cursor.index / run.length);
+          yield done + share * shareOfRun(rounds, maxRounds, cursor.effortSpent / effort);
         }
       }
     }

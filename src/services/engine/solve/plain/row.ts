@@ -41,8 +41,9 @@ export function playPlainRow(
   let { lo, hi } = fought;
   let roundsFought = 0;
   let dropped = 0;
-  for (let id = Math.min(ready.lo, scan.owing.lo); id <= last; id++) {
-    const chance = +readyChances[id] + owingChances[id] * (id === last ? 1 : attackMisses);
+  for (let id = +Math.min(ready.lo, scan.owing.lo); id <= last; id++) {
+    const owed = +owingChances[id];
+    const chance = +readyChances[id] + (id === last ? owed : owed * attackMisses);
     if (chance >= least) {
       const ending = endingOf(attacker, defenders[id].force, rounds, maxRounds);
       if (ending === null) {

@@ -22,7 +22,8 @@ export interface Account extends Debtor {
 /** One account for each attacking force, by id. */
 export function openAccounts({ nodes, successors }: Census): Account[] {
   const { plain, submarine, blind } = successors;
-  const accounts = new Array<Account>(nodes.length);
+  // Hermes copies an array each time that it grows at the front.
+  const accounts: Account[] = new Array(nodes.length).fill(undefined);
   for (let id = nodes.length - 1; id >= 0; id--) {
     const next: Account | undefined = accounts[plain[id]];
     const account: Account = (accounts[id] = {

@@ -8,6 +8,7 @@ import { intersection, NOTHING, union } from '../../rules/targeting';
 import type { Classes, HitKind } from '../../rules/targeting';
 import { afterRestrictedHits, firstLostOf, nextOf } from '../../state/army';
 import type { Node } from '../../state/army';
+import type { Census } from '../../state/census';
 import { noDice, prepend, prependAll } from '../../state/owedDice';
 import type { OwedDice } from '../../state/owedDice';
 import { extraDiceOf } from '../../state/volleys';
@@ -23,12 +24,12 @@ export interface Attack {
   takesHitsInTurn: boolean[];
 }
 
-export function createAttack(solver: Solver): Attack {
+export function createAttack(solver: Solver, attackers: Census): Attack {
   const { defender, defenders } = solver;
   return {
     solver,
     noDice: noDice(),
-    dice: [],
+    dice: attackers.nodes.map(() => []),
     takesHitsInTurn: defenders.map(({ force }) => takesHitsInTurn(defender.line, force.counts)),
   };
 }
@@ -49,7 +50,7 @@ export function plainDiceOf(attack: Attack, node: Node, classes: Classes): OwedD
     return attack.noDice;
   }
   const { attacker, successors } = attack.solver;
-  const known = (attack.dice[node.id] ??= []);
+  const known = attack.dice[node.id];
   return (known[held] ??= (
     firstLostOf(attacker, node) & held ? extraDiceOf(attacker, node) : []
   ).reduce(

@@ -120,6 +120,10 @@ export function bookFire(booking: Booking, shooter: Node, position: number, weig
 
   let dropped = 0;
   const volley = shooter.volleys[plain] ?? volleyOf(defender, shooter, plain);
+  if (submarine === NO_VOLLEY && blind === NO_VOLLEY) {
+    drop(accuracy, bookPlainHits(booking, victim, position, weight, volley, cutoff));
+    return;
+  }
   const least = CUTOFFS_PER_VOLLEY * cutoff;
   let afterBlind = victim;
   for (let blindHits = 0; blindHits < blind.hi; blindHits++, afterBlind = afterBlind.afterBlind) {

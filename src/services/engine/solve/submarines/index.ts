@@ -21,13 +21,13 @@ import { focusOn, withdraw } from './ledger';
 import type { Ledger } from './ledger';
 import { playPairs } from './row';
 
-const PAIRS_PER_STEP = 8;
+const PAIRS_PER_STEP = 16;
 
 export function submarinePasses(solver: Solver, attackers: Census): StartPass {
   const { table, defenders } = solver;
   const { vectors } = table;
   const accounts = openAccounts(attackers);
-  const attack = createAttack(solver);
+  const attack = createAttack(solver, attackers);
   const ledger: Ledger = { solver, focus: [attack.noDice] };
 
   /** The slow way: the attacker's restricted hits are placed now, and only its plain dice are owed. */

@@ -93,7 +93,7 @@ export function playPairs(scan: Scan, attack: Attack, account: Account, fights: 
     if (ending === null) {
       const offense = byAttacker && attacking & SUBMARINES ? submarineVolley : NO_VOLLEY;
       const defense = hasDefenderStruck
-        ? volleyOf(defenders, defender, defending & SUBMARINES)
+        ? volleys[defending & SUBMARINES] ?? volleyOf(defenders, defender, defending & SUBMARINES)
         : NO_VOLLEY;
       const strikeMisses = offense.misses * defense.misses;
       const times = timesTaken(starts, strikeMisses * repeats);
