@@ -33,7 +33,7 @@ export function checkForces(attackers: number, defenders: number, maxRounds: num
 }
 
 /** Cutoffs dropped for each pair of forces in a close battle, and the rounds of a limit that add to it. */
-const DROPS_PER_PAIR = { plain: 0.25, submarines: 0.6 };
+const DROPS_PER_PAIR = { plain: 0.2, submarines: 0.6 };
 const BUSY_ROUNDS = 5;
 
 /** `attackers` is known where a census was taken. Elsewhere each start is a battle of its own. */

@@ -44,6 +44,9 @@ export function playPlainRow(
   for (let id = +Math.min(ready.lo, scan.owing.lo); id <= last; id++) {
     const owed = +owingChances[id];
     const chance = +readyChances[id] + (id === last ? owed : owed * attackMisses);
+    if (chance === 0 && owed === 0) {
+      continue;
+    }
     if (chance >= least) {
       const ending = endingOf(attacker, defenders[id].force, rounds, maxRounds);
       if (ending === null) {

@@ -51,14 +51,11 @@ function bookPlainHits(
   const { size } = from;
   const end = hi <= size ? hi : size + 1;
   const least = cutoff / weight;
-  let hits = from === booking.unhit ? 1 : 0;
+  const isUnhit = from === booking.unhit;
+  let account = isUnhit ? from.afterPlain : from;
   let dropped = 0;
-  for (
-    let account = hits === 0 ? from : from.afterPlain;
-    hits < end;
-    hits++, account = account.afterPlain
-  ) {
-    const chance = +(hits === size ? atLeast[hits] : p[hits]);
+  for (let hits = isUnhit ? 1 : 0; hits < end; hits++, account = account.afterPlain) {
+    const chance = +(hits === size ? atLeast : p)[hits];
     if (chance >= least) {
       const spread =
         account.openFor === booking ? (account.open as Spread) : open(booking, account);
@@ -98,8 +95,16 @@ function restrictedVolley(
   return NO_VOLLEY;
 }
 
-/** Books the fire of `shooter`, in rounds of this weight that leave the defending force `position`. */
-export function bookFire(booking: Booking, shooter: Node, position: number, weight: number): void {
+/**
+ * Books the fire of `shooter`, in rounds of this weight that leave the defending force `position`.
+ * Returns the chance that it dropped.
+ */
+export function bookFire(
+  booking: Booking,
+  shooter: Node,
+  position: number,
+  weight: number,
+): number {
   const { victim, accounts } = booking;
   const { solver } = booking.ledger;
   const { attacker, defender, accuracy } = solver;
@@ -121,8 +126,7 @@ export function bookFire(booking: Booking, shooter: Node, position: number, weig
   let dropped = 0;
   const volley = shooter.volleys[plain] ?? volleyOf(defender, shooter, plain);
   if (submarine === NO_VOLLEY && blind === NO_VOLLEY) {
-    drop(accuracy, bookPlainHits(booking, victim, position, weight, volley, cutoff));
-    return;
+    return bookPlainHits(booking, victim, position, weight, volley, cutoff);
   }
   const least = CUTOFFS_PER_VOLLEY * cutoff;
   let afterBlind = victim;
@@ -147,5 +151,5 @@ export function bookFire(booking: Booking, shooter: Node, position: number, weig
       }
     }
   }
-  drop(accuracy, dropped);
+  return dropped;
 }

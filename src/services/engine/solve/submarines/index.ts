@@ -39,7 +39,7 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
     drop(solver.accuracy, addRestrictedFire(attack, left, defender, weight, submarine, blind));
     for (let id = left.lo; id < left.hi; id++) {
       if (left.p[id] > 0) {
-        bookFire(booking, defender, id, left.p[id]);
+        drop(solver.accuracy, bookFire(booking, defender, id, left.p[id]));
       }
     }
     returnVector(vectors, left);
@@ -70,6 +70,7 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
       const { p, hi } = weights;
       const pairsPerStep = submarines === 'jointly' ? 1 : PAIRS_PER_STEP;
       let id = weights.lo;
+      let dropped = 0;
       for (let pairs = 0; id < hi && pairs < pairsPerStep; id++) {
         const weight = p[id];
         if (weight > 0) {
@@ -78,10 +79,11 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
           if (submarines === 'jointly') {
             bookJointly(booking, shooter, defenders[id], weight);
           } else {
-            bookFire(booking, defenders[id], id, weight);
+            dropped += bookFire(booking, defenders[id], id, weight);
           }
         }
       }
+      drop(solver.accuracy, dropped);
       weights.lo = id;
       if (id >= hi) {
         returnVector(vectors, weights);

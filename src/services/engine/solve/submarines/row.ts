@@ -23,7 +23,7 @@ import type { Fights, Submarines } from './fights';
 
 const PAIRS_PER_STEP = 16;
 /** Skipping a pair saves many volleys. */
-const CUTOFFS_PER_PAIR = 80;
+const CUTOFFS_PER_PAIR = 120;
 
 /** Plays a row's pairs, and leaves in `fights` the main fire that still has to be booked. */
 export function playPairs(scan: Scan, attack: Attack, account: Account, fights: Fights[]): Advance {
@@ -130,10 +130,11 @@ export function playPairs(scan: Scan, attack: Attack, account: Account, fights: 
     let dropped = 0;
     let id = next;
     for (let pairs = 0; id <= last && pairs < PAIRS_PER_STEP; id++) {
-      const owed = owingChances[id];
-      const chance = readyChances[id] + (id === last ? owed : owed * misses);
-      const struck = struckChances[id];
-      if (chance + struck + owed > 0) {
+      const owed = +owingChances[id];
+      const arrived = +readyChances[id];
+      const struck = +struckChances[id];
+      if (owed + arrived + struck > 0) {
+        const chance = arrived + (id === last ? owed : owed * misses);
         pairs++;
         dropped +=
           chance + struck < least
