@@ -4,6 +4,8 @@ import type { Scan } from './scan';
 /** Does a little more of a job, and returns whether that was all. */
 export type Advance = () => boolean;
 
+export const isFinished: Advance = () => true;
+
 /**
  * One round for a run of attacking forces, largest first. The defender's hits are booked at once
  * against the forces that they leave, but the attacker's dice are only owed. By Horner's rule, a die
@@ -13,7 +15,7 @@ export interface Pass {
   /** Moves what has been booked against a force to its row. Comes before that row is played. */
   collect(node: Node): void;
   playRow(scan: Scan): Advance;
-  /** Collects for any forces beyond the run. */
+  /** Passes on what is booked against forces beyond the run. */
   close: Advance;
 }
 

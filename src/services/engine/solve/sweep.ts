@@ -1,9 +1,10 @@
 import type { Steps } from '../budget/pacing';
 import { forget } from '../state/army';
 import type { Node } from '../state/army';
-import { discardRow } from '../state/table';
+import { discardRow, hasChances } from '../state/table';
 import type { Standing } from '../state/table';
 import { enterStarts } from './opening';
+import { isFinished } from './pass';
 import type { Advance, Pass } from './pass';
 import { plainPasses } from './plain';
 import { effortOfForce, shareOfRun } from './progress';
@@ -36,11 +37,12 @@ function advancePass(solver: Solver, cursor: Cursor): boolean {
       cursor.effortSpent += effortOfForce(node);
       pass.collect(node);
       const standing = table.standings.get(node);
-      if (standing?.rows[rounds]) {
-        cursor.row = {
-          standing,
-          advance: pass.playRow(startScan(solver, standing, rounds, nextRounds)),
-        };
+      const row = standing?.rows[rounds];
+      if (standing && row) {
+        const advance = hasChances(row)
+          ? pass.playRow(startScan(solver, standing, rounds, nextRounds))
+          : isFinished;
+        cursor.row = { standing, advance };
       }
     }
     if (cursor.row?.advance()) {

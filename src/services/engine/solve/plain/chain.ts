@@ -1,19 +1,25 @@
 import { drop } from '../../budget/accuracy';
 import { addFourTerms, addTerm } from '../../chance/rollInLine';
 import type { Term } from '../../chance/rollInLine';
-import { trim } from '../../chance/spread';
+import { addSpread, trim } from '../../chance/spread';
 import type { Dice, Spread } from '../../chance/spread';
+import type { Handover } from '../../state/table';
 import { returnVector } from '../../state/vectors';
 import type { Solver } from '../solver';
 import type { Defense } from './defense';
 
-/** An attacking force that has been played. Its dice are those that the next one lacks. */
-interface Link extends Term {
+/** What an attacking force passes on to smaller ones. */
+export interface Legacy {
   size: number;
-  /** How many links in a row, up to this one, have one die each. */
-  singleDice: number;
   /** How often it fought each defending force. The window shrinks to those that still matter. */
   fought: Spread | null;
+  handover: Handover | null;
+}
+
+/** An attacking force that has been played. Its dice are those that the next one lacks. */
+interface Link extends Term, Legacy {
+  /** How many links in a row, up to this one, can be summed in one loop. */
+  plainLinks: number;
 }
 
 /** The played forces whose rounds may still leave a smaller one, each one plain hit from the last. */
@@ -24,26 +30,18 @@ export interface Chain {
 }
 
 export function addLink(
-  { links, defense }: Chain,
-  size: number,
+  { links, defense: { zeros } }: Chain,
+  { size, fought, handover }: Legacy,
   dice: Dice,
-  fought: Spread | null,
 ): void {
-  const { zeros } = defense;
-  const singleDice = dice.length === 1 ? 1 + (links[links.length - 1]?.singleDice ?? 0) : 0;
-  links[links.length] = {
-    weights: fought ? fought.p : zeros,
-    factors: zeros,
-    dice,
-    size,
-    singleDice,
-    fought,
-  };
+  const before = handover ? 0 : links[links.length - 1]?.plainLinks ?? 0;
+  const plainLinks = dice.length === 1 ? before + 1 : 0;
+  const weights = fought ? fought.p : zeros;
+  links[links.length] = { weights, factors: zeros, dice, size, fought, handover, plainLinks };
 }
 
 /** Sets each link for the hits that leave `size` of it, and lets go of what can't score that many. */
-export function aimAt(chain: Chain, size: number): void {
-  const { solver, defense, links } = chain;
+function aimAt({ solver, defense, links }: Chain, size: number): void {
   const { exactly, atLeast, zeros } = defense;
   const { cutoff } = solver.accuracy;
   const factors = size === 0 ? atLeast : exactly;
@@ -73,7 +71,7 @@ export function aimAt(chain: Chain, size: number): void {
         link.weights = zeros;
       }
     }
-    if (spent === index && link.fought === null) {
+    if (spent === index && link.fought === null && !link.handover?.size) {
       spent++;
     }
   }
@@ -83,14 +81,33 @@ export function aimAt(chain: Chain, size: number): void {
   drop(solver.accuracy, dropped);
 }
 
-/** Horner's rule down the chain. What it leaves in `sum` owes the dice of the force aimed at. */
-export function sumLinks({ solver, links }: Chain, sum: Spread): void {
+/** Moves the part of a handover that is bound for a force of `size` into the sum. */
+export function takeOver({ table }: Solver, handover: Handover, size: number, sum: Spread): void {
+  const spread = handover.get(size);
+  if (spread) {
+    addSpread(sum, spread);
+    handover.delete(size);
+    returnVector(table.vectors, spread);
+  }
+}
+
+/**
+ * Adds up by Horner's rule all that the chain has for a force of `size`. The sum still owes the dice of
+ * the force after the last link. Sizes must be asked for in falling order.
+ */
+export function sumLinks(chain: Chain, size: number, sum: Spread): void {
+  aimAt(chain, size);
+  const { solver, links } = chain;
   const { cutoff } = solver.accuracy;
   const count = links.length;
   const last = solver.defenders.length - 1;
   let dropped = 0;
   for (let first = 0, end; first < count; first = end) {
-    const takesFour = (count - first) % 4 === 0 && links[first + 3].singleDice >= 4;
+    const { handover } = links[first];
+    if (handover !== null) {
+      takeOver(solver, handover, size, sum);
+    }
+    const takesFour = (count - first) % 4 === 0 && links[first + 3].plainLinks >= 4;
     end = first + (takesFour ? 4 : 1);
     let { lo, hi } = sum;
     for (let index = first; index < end; index++) {
@@ -112,11 +129,4 @@ export function sumLinks({ solver, links }: Chain, sum: Spread): void {
     }
   }
   drop(solver.accuracy, dropped);
-}
-
-/** `unlinked` are the fights of a last force, which can lose no more. */
-export function clearChain({ solver, links }: Chain, unlinked: Spread | null): void {
-  [unlinked, ...links.splice(0).map(({ fought }) => fought)].forEach(
-    fought => fought && returnVector(solver.table.vectors, fought),
-  );
 }

@@ -2,7 +2,6 @@
 // forces follow one another, and a whole row can be worked on at once.
 import { drop } from '../../budget/accuracy';
 import { convolve } from '../../chance/convolve';
-import type { Spread } from '../../chance/spread';
 import { NO_VOLLEY, withDice } from '../../chance/volley';
 import { EVERYTHING } from '../../rules/targeting';
 import { nextOf } from '../../state/army';
@@ -10,15 +9,14 @@ import type { Node } from '../../state/army';
 import { rowOf } from '../../state/table';
 import { returnVector, takeVector } from '../../state/vectors';
 import { diceOf, extraDiceOf, volleyOf } from '../../state/volleys';
+import { isFinished } from '../pass';
 import type { Pass, StartPass } from '../pass';
 import type { Solver } from '../solver';
-import { addLink, aimAt, clearChain, sumLinks } from './chain';
-import type { Chain } from './chain';
+import { addLink, sumLinks, takeOver } from './chain';
+import type { Chain, Legacy } from './chain';
 import { tabulateDefense } from './defense';
 import type { Defense } from './defense';
 import { playPlainRow } from './row';
-
-const isFinished = (): boolean => true;
 
 function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds: number): Pass {
   const { attacker, table, accuracy } = solver;
@@ -27,16 +25,29 @@ function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds:
   const ships = rounds === 0 ? diceOf(solver.engagement.bombardment.inRound1) : [];
   const bombardment = withDice(NO_VOLLEY, ships);
   const chain: Chain = { solver, defense, links: [] };
-  /** The force before this one, and its fights if it had a row. */
-  let previous: Node | null = null;
-  let fought: Spread | null = null;
+  /** The force that was collected for last, and what it passes on. */
+  let latest: (Legacy & { node: Node }) | null = null;
+  /** The next size to hand over, once the run has ended. */
+  let sizeToHand = -1;
+
+  function linkLatest(): void {
+    if (latest && (latest.fought || latest.handover?.size || chain.links.length > 0)) {
+      addLink(chain, latest, extraDiceOf(attacker, latest.node));
+    }
+  }
 
   function collect(node: Node): void {
-    if (previous && (fought || chain.links.length > 0)) {
-      addLink(chain, previous.force.size, extraDiceOf(attacker, previous), fought);
-      aimAt(chain, node.force.size);
+    const { size } = node.force;
+    const handover = table.standings.get(node)?.rows[rounds]?.handover ?? null;
+    linkLatest();
+    latest = { node, size, fought: null, handover };
+    sizeToHand = size - 1;
+    if (handover || chain.links.length > 0) {
       const sum = takeVector(vectors);
-      sumLinks(chain, sum);
+      sumLinks(chain, size, sum);
+      if (handover) {
+        takeOver(solver, handover, size, sum);
+      }
       if (sum.lo < sum.hi) {
         const ready = (rowOf(table, node, nextRounds).ready ??= takeVector(vectors));
         const volley = withDice(volleyOf(attacker, node, EVERYTHING), ships);
@@ -44,23 +55,42 @@ function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds:
       }
       returnVector(vectors, sum);
     }
-    previous = node;
-    fought = null;
+  }
+
+  /** Other runs lead to the next force too, and its dice are rolled once for them all. */
+  function handOver(from: Node, size: number): void {
+    const sum = takeVector(vectors);
+    sumLinks(chain, size, sum);
+    if (sum.lo < sum.hi) {
+      const handover = (rowOf(table, nextOf(attacker, from), rounds).handover ??= new Map());
+      takeOver(solver, handover, size, sum);
+      handover.set(size, sum);
+    } else {
+      returnVector(vectors, sum);
+    }
   }
 
   return {
     collect,
     playRow(scan) {
-      fought = takeVector(vectors);
+      const fought = takeVector(vectors);
       playPlainRow(scan, defense, bombardment, fought);
+      if (latest && fought.lo < fought.hi) {
+        latest.fought = fought;
+      } else {
+        returnVector(vectors, fought);
+      }
       return isFinished;
     },
     close() {
-      if (previous && previous.force.size > 0 && (fought || chain.links.length > 0)) {
-        collect(nextOf(attacker, previous));
+      if (latest && sizeToHand === latest.size - 1) {
+        linkLatest();
+      }
+      if (latest && sizeToHand >= 0 && chain.links.length > 0) {
+        handOver(latest.node, sizeToHand--);
         return false;
       }
-      clearChain(chain, fought);
+      chain.links.forEach(({ fought }) => fought && returnVector(vectors, fought));
       return true;
     },
   };

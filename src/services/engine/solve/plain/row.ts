@@ -74,6 +74,7 @@ export function playPlainRow(
   fought.lo = lo;
   fought.hi = hi;
   unhit.lo = Math.min(unhit.lo, lo);
+  unhit.hi = Math.max(unhit.hi, hi);
   solver.tally.expectedRounds += roundsFought;
   drop(accuracy, dropped);
 }

@@ -5,9 +5,10 @@ import type { Node } from '../../state/army';
 import type { Census } from '../../state/census';
 import type { OwedDice } from '../../state/owedDice';
 import { rowOf } from '../../state/table';
-import type { Row } from '../../state/table';
+import type { RowPart } from '../../state/table';
 import { returnVector, takeVector } from '../../state/vectors';
 import { volleyOf } from '../../state/volleys';
+import { isFinished } from '../pass';
 import type { Advance, StartPass } from '../pass';
 import type { Scan } from '../scan';
 import type { Solver } from '../solver';
@@ -112,7 +113,7 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
     };
   }
 
-  function collect(account: Account, dice: OwedDice, rounds: number, part: keyof Row): void {
+  function collect(account: Account, dice: OwedDice, rounds: number, part: RowPart): void {
     const spread = withdraw(ledger, account, dice);
     if (spread) {
       const row = rowOf(table, account.node, rounds);
@@ -139,6 +140,6 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
       }
     },
     playRow,
-    close: () => true,
+    close: isFinished,
   });
 }
