@@ -100,8 +100,7 @@ for (const width of [320, 390]) {
   });
 }
 
-async function doubleTap(player, control) {
-  const { x, y } = await centreOf(control);
+async function doubleTap(player, { x, y }) {
   await player.page.waitForTimeout(500);
   // Stamped, so that a slow machine can't turn them into two separate taps.
   const session = await player.page.context().newCDPSession(player.page);
@@ -123,29 +122,35 @@ async function doubleTap(player, control) {
   await player.page.waitForTimeout(500);
 }
 
-test('a double tap counts twice on a stepper, and never on what it revealed', async ({
-  player,
-  page,
-}) => {
-  await doubleTap(player, player.button('More: Attacker Tank'));
+test('a double tap counts twice on a stepper', async ({ player }) => {
+  await doubleTap(player, await centreOf(player.button('More: Attacker Tank')));
   await expect(player.count('Attacker', 'Tank')).toHaveValue('2');
+});
 
+test('a double tap on a sheet’s Cancel doesn’t reach Clear', async ({ player, page }) => {
+  await player.enter({ Tank: 2 });
+  const clear = await centreOf(player.button('Clear'));
   await player.tap('Max rounds');
-  await doubleTap(player, player.button('Cancel'));
-  await expect(player.button('Clear')).toBeVisible();
+  await doubleTap(player, clear);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(player.count('Attacker', 'Tank')).toHaveValue('2');
+});
 
-  const counts = () =>
-    page.getByRole('textbox').evaluateAll(fields => fields.map(({ value }) => value));
-  const before = await counts();
-  await player.tap('Settings');
-  await player.tap('Edition');
-  await doubleTap(player, player.button('Revised'));
-  expect(await counts()).toEqual(before);
+test('a double tap on an edition card reaches no count', async ({ player, page }) => {
+  const targets = [player.button('More: Attacker Infantry'), player.count('Attacker', 'Infantry')];
+  for (const target of [await centreOf(targets[0]), await centreOf(targets[1])]) {
+    await player.tap('Settings');
+    await player.tap('Edition');
+    await doubleTap(player, target);
+    await expect(player.count('Attacker', 'Infantry')).toHaveValue('0');
+    await expect(page.locator('input:focus')).toHaveCount(0);
+  }
+});
 
+test('a double tap on Reset all doesn’t answer its own question', async ({ player }) => {
   await player.research('UK', 'Super Submarines');
   await player.tap('Technologies applied');
-  await player.tap(/^UK/);
-  await doubleTap(player, player.button('Reset all'));
+  await doubleTap(player, await centreOf(player.button('Reset all')));
   await expect(player.text('Reset all technologies?')).toBeVisible();
 });
 

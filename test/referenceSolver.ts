@@ -36,7 +36,9 @@ function fightsIn(type, attacks, unit) {
   return unit.domain === type && !has(unit, 'aa');
 }
 
-/** A force is a list with one entry for each hit that it can take, in the order that it takes them. */
+/**
+ * A force is a list with one entry for each hit that it can take, in the order that it takes them.
+ */
 function lineUp(types, battle, attacks) {
   const { units, lossOrder = [] } = attacks ? battle.attacker : battle.defender;
   const byCost = types

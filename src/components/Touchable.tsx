@@ -11,8 +11,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /**
- * The base of every control: large enough for a thumb, labelled, dimmed while pressed, and safe from
- * a double tap meant for another.
+ * The base of every control: large enough for a thumb, labelled, dimmed while pressed, and safe
+ * from a double tap meant for another.
  */
 export function Touchable({
   label,

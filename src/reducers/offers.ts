@@ -20,7 +20,9 @@ import {
 } from './setups';
 import type { RootState } from './store';
 
-/** What the bar says about the form. The actions are made at the tap, since edits carry the time. */
+/**
+ * What the bar says about the form. The actions are made at the tap, since edits carry the time.
+ */
 export interface Offer {
   text: string;
   accept?: { label: string; action: () => UnknownAction };

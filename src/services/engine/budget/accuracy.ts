@@ -12,7 +12,9 @@ const ALLOWANCE = 0.95 * ACCURACY;
 /** More cutoffs than any step drops before it accounts for them. */
 const LEAST_SHARES = 2500;
 
-/** Makes the cutoff fall ever more slowly, so that it stays useful after a guess that was too low. */
+/**
+ * Makes the cutoff fall ever more slowly, so that it stays useful after a guess that was too low.
+ */
 const SHARES_PER_DROP = 0.4;
 
 /** `expectedDrops` is a guess, in cutoffs. A poor one costs time, but no accuracy. */

@@ -60,7 +60,9 @@ export function roll(spread: Spread, dice: Dice, from: number, last: number): vo
   }
 }
 
-/** One step of Horner's rule: add `weights[i] * factors[i]` at each position, then roll the dice. */
+/**
+ * One step of Horner's rule: add `weights[i] * factors[i]` at each position, then roll the dice.
+ */
 export interface Term {
   weights: Float64Array;
   factors: Float64Array;
@@ -84,8 +86,8 @@ export function addTerm(spread: Spread, { weights, factors, dice }: Term, last: 
 }
 
 /**
- * `addTerm` for four terms of one die each. It is the hottest loop on land, where reading and writing
- * the spread once for all four saves a third of the time.
+ * `addTerm` for four terms of one die each. It is the hottest loop on land, where reading and
+ * writing the spread once for all four saves a third of the time.
  */
 export function addFourTerms(spread: Spread, terms: Term[], first: number, last: number): void {
   const { weights: w1, factors: f1, dice: dice1 } = terms[first];

@@ -5,7 +5,9 @@ export interface Spread {
   hi: number;
 }
 
-/** The chance of each die to hit. A negative one takes such a die away, and comes after the rest. */
+/**
+ * The chance of each die to hit. A negative one takes such a die away, and comes after the rest.
+ */
 export type Dice = number[];
 
 /** Zeros after the last position, which let a loop work in blocks of this size. */

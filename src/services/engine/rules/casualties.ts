@@ -52,9 +52,9 @@ export function afterLosing(
 }
 
 /**
- * Whether placing submarine hits, then blind ones and then plain ones, one at a time, equals placing
- * them all at once. It doesn't where a submarine hit would use up a surface unit that a blind hit
- * could have taken, and so spare a submarine behind it.
+ * Whether placing submarine hits, then blind ones and then plain ones, one at a time, equals
+ * placing them all at once. It doesn't where a submarine hit would use up a surface unit that a
+ * blind hit could have taken, and so spare a submarine behind it.
  */
 export function takesHitsInTurn(line: Line, counts: Counts): boolean {
   let isBehindSurface = false;

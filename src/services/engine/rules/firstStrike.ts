@@ -6,8 +6,8 @@ export interface FirstStrike {
   byAttacker: boolean;
   byDefender: boolean;
   /**
-   * Whether the other side's submarines roll at the same time, so that sunk ones roll too. Their own
-   * victims fire back. Otherwise those that survive roll with everything else.
+   * Whether the other side's submarines roll at the same time, so that sunk ones roll too. Their
+   * own victims fire back. Otherwise those that survive roll with everything else.
    */
   isAnswered: boolean;
 }

@@ -51,7 +51,9 @@ function segmentOf(unit: Unit, count: number, role: Role, isSpareHit: boolean): 
   };
 }
 
-/** Spare hits come first, and then `order`, which holds the side's types with the first lost first. */
+/**
+ * Spare hits come first, and then `order`, which holds the side's types with the first lost first.
+ */
 export function lineUp(order: Unit[], counts: UnitCounts, role: Role): Line {
   const segments = (units: Unit[], isSpareHit: boolean): Line =>
     units.map(unit => segmentOf(unit, counts[unit.id] ?? 0, role, isSpareHit));
@@ -59,7 +61,9 @@ export function lineUp(order: Unit[], counts: UnitCounts, role: Role): Line {
   return segments(twoHitShips, true).concat(segments(order, false));
 }
 
-/** Must-take: the last ground unit moves to the very end. At sea there is none, and nothing moves. */
+/**
+ * Must-take: the last ground unit moves to the very end. At sea there is none, and nothing moves.
+ */
 export function holdingBackGroundUnit(line: Line): Line {
   const last = line.filter(({ isGroundUnit }) => isGroundUnit).pop();
   return last

@@ -33,7 +33,9 @@ export function aaFireOf(
   }));
 }
 
-/** Bombardment scores plain hits, once: before round 1, or with it so that its victims fire back. */
+/**
+ * Bombardment scores plain hits, once: before round 1, or with it so that its victims fire back.
+ */
 export interface Bombardment {
   beforeRound1: Shots[];
   inRound1: Shots[];

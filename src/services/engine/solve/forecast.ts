@@ -3,7 +3,7 @@ import { BattleTooLargeError } from '../errors';
 import type { Engagement } from '../rules/engagement';
 
 /** Putting more forces than this in order would hold up the interface. */
-const MOST_FORCES = 16_000;
+const MOST_FORCES = 12_000;
 /** A force in a census also holds links, volleys and at worst an outcome. */
 const CENSUS_BYTES = 4 * FORCE_BYTES;
 /**
@@ -32,7 +32,10 @@ export function checkForces(attackers: number, defenders: number, maxRounds: num
   }
 }
 
-/** Cutoffs dropped for each pair of forces in a close battle, and the rounds of a limit that add to it. */
+/**
+ * Cutoffs dropped for each pair of forces in a close battle, and the rounds of a limit that add to
+ * it.
+ */
 const DROPS_PER_PAIR = { plain: 0.2, submarines: 0.6 };
 const BUSY_ROUNDS = 5;
 

@@ -8,8 +8,8 @@ export const isFinished: Advance = () => true;
 
 /**
  * One round for a run of attacking forces, largest first. The defender's hits are booked at once
- * against the forces that they leave, but the attacker's dice are only owed. By Horner's rule, a die
- * that several forces have in common is then rolled once for them all.
+ * against the forces that they leave, but the attacker's dice are only owed. By Horner's rule, a
+ * die that several forces have in common is then rolled once for them all.
  */
 export interface Pass {
   /** Moves what has been booked against a force to its row. Comes before that row is played. */

@@ -10,8 +10,8 @@ import type { Solver } from './solver';
 
 /**
  * One row, played against each defending force in turn. Losses only lead to later ones, so each is
- * complete when it is reached. What leads back to the same pair is never read again: `timesTaken` has
- * counted it.
+ * complete when it is reached. What leads back to the same pair is never read again: `timesTaken`
+ * has counted it.
  */
 export interface Scan {
   solver: Solver;

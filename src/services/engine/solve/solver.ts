@@ -46,7 +46,10 @@ export interface Solver {
   isDue: IsDue;
 }
 
-/** Most submarines first, and then largest, which keeps the forces that a round leaves close together. */
+/**
+ * Most submarines first, and then largest, which keeps the forces that a round leaves close
+ * together.
+ */
 function defenderRank({ line }: Army): (node: Node) => number {
   const sizes = line.reduce((total, { count }) => total + count, 1);
   const submarines = line.flatMap(({ unitClass }, index) =>

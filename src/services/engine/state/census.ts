@@ -28,7 +28,9 @@ function linksOf(army: Army, node: Node, kinds: Record<HitKind, boolean>): Links
   };
 }
 
-/** Highest rank first. Ranks are sorted as plain numbers, which is far quicker than with a callback. */
+/**
+ * Highest rank first. Ranks are sorted as plain numbers, which is far quicker than with a callback.
+ */
 function orderBy(ranks: number[]): number[] {
   const byRank = new Map<number, number[]>();
   ranks.forEach((rank, index) => byRank.get(rank)?.push(index) ?? byRank.set(rank, [index]));

@@ -8,8 +8,8 @@ function isCountedWith(a: Segment, b: Segment): boolean {
 }
 
 /**
- * What a unit of each segment adds to the key that identifies a force. Any loss lowers the key. What
- * is lost latest weighs most, so that forces with neighbouring keys share most of their dice.
+ * What a unit of each segment adds to the key that identifies a force. Any loss lowers the key.
+ * What is lost latest weighs most, so that forces with neighbouring keys share most of their dice.
  */
 export function keyWeightsOf(line: Line): number[] {
   const weights = line.map(() => 0);

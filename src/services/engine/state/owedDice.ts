@@ -3,8 +3,8 @@ import { NO_VOLLEY, withDice } from '../chance/volley';
 import type { Volley } from '../chance/volley';
 
 /**
- * A sequence of dice that are still to be rolled: one die, and then the `rest`. Each sequence exists
- * once, so two that end alike share their tail.
+ * A sequence of dice that are still to be rolled: one die, and then the `rest`. Each sequence
+ * exists once, so two that end alike share their tail.
  */
 export interface OwedDice {
   hit: number;

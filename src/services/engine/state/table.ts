@@ -4,8 +4,8 @@ import { returnVector, takeVector } from './vectors';
 import type { Vectors } from './vectors';
 
 /**
- * What earlier runs have booked against a force and those that it is reduced to, by their size. All of
- * it owes that force's dice.
+ * What earlier runs have booked against a force and those that it is reduced to, by their size. All
+ * of it owes that force's dice.
  */
 export type Handover = Map<number, Spread>;
 

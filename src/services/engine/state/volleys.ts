@@ -32,7 +32,9 @@ export function extraDiceOf(army: Army, node: Node): Dice {
   return (node.extraDice ??= diceLostTo(army, node, nextOf(army, node)));
 }
 
-/** The hits of a force's units of these classes: those of the next force, with a die or two more. */
+/**
+ * The hits of a force's units of these classes: those of the next force, with a die or two more.
+ */
 export function volleyOf(army: Army, node: Node, classes: Classes): Volley {
   let volley = node.volleys[classes];
   if (volley === undefined) {

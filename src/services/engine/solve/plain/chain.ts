@@ -22,7 +22,9 @@ interface Link extends Term, Legacy {
   plainLinks: number;
 }
 
-/** The played forces whose rounds may still leave a smaller one, each one plain hit from the last. */
+/**
+ * The played forces whose rounds may still leave a smaller one, each one plain hit from the last.
+ */
 export interface Chain {
   solver: Solver;
   defense: Defense;
@@ -40,7 +42,9 @@ export function addLink(
   links[links.length] = { weights, factors: zeros, dice, size, fought, handover, plainLinks };
 }
 
-/** Sets each link for the hits that leave `size` of it, and lets go of what can't score that many. */
+/**
+ * Sets each link for the hits that leave `size` of it, and lets go of what can't score that many.
+ */
 function aimAt({ solver, defense, links }: Chain, size: number): void {
   const { exactly, atLeast, zeros } = defense;
   const { cutoff } = solver.accuracy;
@@ -92,8 +96,8 @@ export function takeOver({ table }: Solver, handover: Handover, size: number, su
 }
 
 /**
- * Adds up by Horner's rule all that the chain has for a force of `size`. The sum still owes the dice of
- * the force after the last link. Sizes must be asked for in falling order.
+ * Adds up by Horner's rule all that the chain has for a force of `size`. The sum still owes the
+ * dice of the force after the last link. Sizes must be asked for in falling order.
  */
 export function sumLinks(chain: Chain, size: number, sum: Spread): void {
   aimAt(chain, size);

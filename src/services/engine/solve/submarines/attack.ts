@@ -14,7 +14,9 @@ import type { OwedDice } from '../../state/owedDice';
 import { extraDiceOf } from '../../state/volleys';
 import type { Solver } from '../solver';
 
-/** The attacker's fire: which dice it owes, and what its restricted hits do to a defending force. */
+/**
+ * The attacker's fire: which dice it owes, and what its restricted hits do to a defending force.
+ */
 export interface Attack {
   solver: Solver;
   noDice: OwedDice;
@@ -34,7 +36,9 @@ export function createAttack(solver: Solver, attackers: Census): Attack {
   };
 }
 
-/** A force's classes by the kind of hit. Blind hits are plain where there is nothing to pass over. */
+/**
+ * A force's classes by the kind of hit. Blind hits are plain where there is nothing to pass over.
+ */
 export function scoringOf(
   { successors }: Solver,
   { force: { scoring } }: Node,
@@ -66,7 +70,10 @@ export function withDiceOf(attack: Attack, node: Node, kind: HitKind, rest: Owed
   return prependAll(dice, solver.successors[kind], rest);
 }
 
-/** Adds what submarine and blind hits leave of a defending force. Returns the chance that it dropped. */
+/**
+ * Adds what submarine and blind hits leave of a defending force. Returns the chance that it
+ * dropped.
+ */
 export function addRestrictedFire(
   { solver, takesHitsInTurn: inTurn }: Attack,
   into: Spread,

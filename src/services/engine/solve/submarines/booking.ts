@@ -73,8 +73,8 @@ function bookPlainHits(
 }
 
 /**
- * The volley of the shooter's classes that score restricted hits. None, where they are too unlikely to
- * have to pass over a unit: they then count as plain hits.
+ * The volley of the shooter's classes that score restricted hits. None, where they are too unlikely
+ * to have to pass over a unit: they then count as plain hits.
  */
 function restrictedVolley(
   { defender, accuracy }: Solver,

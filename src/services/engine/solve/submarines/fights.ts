@@ -15,7 +15,9 @@ export type Submarines =
 export interface Fights {
   /** How often each defending force is fought. */
   weights: Spread;
-  /** The hits that the attacker took in an answered strike, after which the row's dice still count. */
+  /**
+   * The hits that the attacker took in an answered strike, after which the row's dice still count.
+   */
   sunk: number;
   submarines: Submarines;
   defenderClasses: Classes;

@@ -31,7 +31,9 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
   const attack = createAttack(solver, attackers);
   const ledger: Ledger = { solver, focus: [attack.noDice] };
 
-  /** The slow way: the attacker's restricted hits are placed now, and only its plain dice are owed. */
+  /**
+   * The slow way: the attacker's restricted hits are placed now, and only its plain dice are owed.
+   */
   function bookJointly(booking: Booking, shooter: Node, defender: Node, weight: number): void {
     const { node } = booking.unhit;
     const submarine = volleyOf(solver.attacker, node, scoringOf(solver, node).submarine);

@@ -55,7 +55,7 @@ function payInstalment({ solver: { accuracy }, focus }: Ledger, debt: Debt): voi
 }
 
 /** Rolls a debtor's dice until all that it still owes is in focus. */
-export function payDown(ledger: Ledger, debtor: Debtor): void {
+function payDown(ledger: Ledger, debtor: Debtor): void {
   const { focus } = ledger;
   let debt = debtor.debts;
   while (debt !== null && focus[debt.dice.length] !== debt.dice) {
