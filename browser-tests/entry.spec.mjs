@@ -6,10 +6,8 @@ async function type(player, text) {
   const { page } = player;
   const field = player.count('Attacker', 'Tank');
   await player.tap(field);
-  // Focus selects the count, so that typing replaces it.
-  await page.waitForFunction(
-    () => document.activeElement.selectionEnd > document.activeElement.selectionStart,
-  );
+  // A browser selects the count again a moment after the focus, which must come before any key.
+  await page.waitForTimeout(100);
   await (text ? field.pressSequentially(text) : field.press('Backspace'));
   return field;
 }
