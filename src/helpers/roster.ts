@@ -47,7 +47,10 @@ export function rosterOf(
       roster.support.push(applyEffects(type, effects));
     }
   });
-  return { ...roster, support: roster.support.filter(unit => unit.special.includes(supportTrait)) };
+  return {
+    combatants: roster.combatants,
+    support: roster.support.filter(unit => unit.special.includes(supportTrait)),
+  };
 }
 
 export function isSubmarine(unit: UnitType): boolean {

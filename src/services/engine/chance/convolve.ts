@@ -42,8 +42,9 @@ function fireAtBlock(
   let due5 = 0;
   let due6 = 0;
   let due7 = 0;
-  for (let hits = +fewest, to = +start + hits; to < end; hits++, to++) {
-    const chance = +p[hits];
+  const first = +start;
+  for (let to = first + +fewest; to < end; to += 1) {
+    const chance = +p[to - first];
     into[to] += a * chance + due1;
     due1 = b * chance + due2;
     due2 = c * chance + due3;

@@ -109,7 +109,7 @@ export function addFourTerms(spread: Spread, terms: Term[], first: number, last:
   let carried2 = 0;
   let carried3 = 0;
   let carried4 = 0;
-  for (let i = +spread.lo; i < end; i++) {
+  for (let i = +spread.lo; i < end; i += 1) {
     const sum1 = p[i] + w1[i] * f1[i];
     const sum2 = sum1 * miss1 + carried1 + w2[i] * f2[i];
     const sum3 = sum2 * miss2 + carried2 + w3[i] * f3[i];

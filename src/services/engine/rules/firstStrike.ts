@@ -12,10 +12,15 @@ export interface FirstStrike {
   isAnswered: boolean;
 }
 
+const NO_FIRST_STRIKE: FirstStrike = { byAttacker: false, byDefender: false, isAnswered: false };
+
 export function firstStrikeOf(rules: EditionRules, attacker: Force, defender: Force): FirstStrike {
   const byAttacker = attacker.hasFirstStrike && !defender.hasDestroyer;
   const byDefender =
     rules.defenderStrikesFirst && defender.hasFirstStrike && !attacker.hasDestroyer;
+  if (!byAttacker && !byDefender) {
+    return NO_FIRST_STRIKE;
+  }
   const bothHaveSubmarines = attacker.hasFirstStrike && defender.hasFirstStrike;
   return {
     byAttacker,

@@ -3,7 +3,7 @@ import { BattleTooLargeError } from '../errors';
 import type { Engagement } from '../rules/engagement';
 
 /** Putting more forces than this in order would hold up the interface. */
-const MOST_FORCES = 12_000;
+const MOST_FORCES = 20_000;
 /** A force in a census also holds links, volleys and at worst an outcome. */
 const CENSUS_BYTES = 4 * FORCE_BYTES;
 /**

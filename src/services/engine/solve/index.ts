@@ -34,8 +34,7 @@ export function* solve(solver: Solver): Steps<Result> {
   checkTotal(total);
   const attacker = yield* summarise(attackerSurvivors, total, isDue);
   const defender = yield* summarise(defenderSurvivors, total, isDue);
-  return {
-    ...chancesOf(solver, total),
+  return Object.assign(chancesOf(solver, total), {
     attackerOutcomes: attacker.outcomes,
     defenderOutcomes: defender.outcomes,
     mostLikely: { attacker: attacker.mostLikely, defender: defender.mostLikely },
@@ -46,5 +45,5 @@ export function* solve(solver: Solver): Steps<Result> {
     ),
     ipcLossAttacker: attacker.ipcLoss,
     ipcLossDefender: defender.ipcLoss,
-  };
+  });
 }

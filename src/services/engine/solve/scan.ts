@@ -50,7 +50,11 @@ export function settle(
   const { solver, standing } = scan;
   if (ending === 'transportsSunk') {
     const army = solver.defender;
-    scan.ready.p[nodeOf(army, afterTransportsSunk(army.line, defender.force.counts)).id] += chance;
+    const left = (solver.afterTransportsSunk[defender.id] ??= nodeOf(
+      army,
+      afterTransportsSunk(army.line, defender.force.counts),
+    ));
+    scan.ready.p[left.id] += chance;
   } else {
     const { endings, defenders } = solver.tally;
     endings[ending] = (endings[ending] ?? 0) + chance;

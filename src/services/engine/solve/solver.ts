@@ -34,6 +34,8 @@ export interface Solver {
   /** Every defending force, by id. The last is the empty one. */
   defenders: Node[];
   successors: Record<HitKind, Successors>;
+  /** By defending force, once it is known. */
+  afterTransportsSunk: (Node | null)[];
   /**
    * Every attacking force, by id, in a battle with submarines. Without any, every hit is plain, and
    * attacking forces are made as they are reached.
@@ -65,9 +67,9 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
   const isDue = createPacer();
   const attacker = createArmy(engagement.attacker, memory);
   const defender = createArmy(engagement.defender, memory);
-  const hasSubmarines = [...attacker.line, ...defender.line].some(
-    ({ unitClass }) => unitClass === SUBMARINES,
-  );
+  const hasSubmarines = attacker.line
+    .concat(defender.line)
+    .some(({ unitClass }) => unitClass === SUBMARINES);
   const kindsFrom = ({ line }: Army): Record<HitKind, boolean> => ({
     plain: true,
     submarine: line.some(({ hitKindAlone }) => hitKindAlone === 'submarine'),
@@ -102,6 +104,7 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
     defender,
     defenders,
     successors,
+    afterTransportsSunk: new Array(defenders.length).fill(null),
     attackers,
     table: createTable(createVectors(defenders.length, memory)),
     tally: { endings: {}, defenders: new Float64Array(defenders.length), expectedRounds: 0 },

@@ -15,6 +15,8 @@ import { submarinePasses } from './submarines';
 import { recordSurvivor } from './survivors';
 import type { Survivors } from './survivors';
 
+const FORCES_PER_STEP = 1000;
+
 /** A pass over a run that can pause between any two steps. */
 interface Cursor {
   pass: Pass;
@@ -71,6 +73,9 @@ export function* sweep(solver: Solver, survivors: Survivors): Steps<void> {
   const lastRounds = maxRounds ?? 1;
   const shares = yield* enterStarts(solver);
   const startPass = attackers ? submarinePasses(solver, attackers) : plainPasses(solver);
+  if (isDue()) {
+    yield 0;
+  }
   const waiting: Node[] = [];
   let done = 0;
   while (table.standings.size > 0) {
@@ -94,10 +99,12 @@ export function* sweep(solver: Solver, survivors: Survivors): Steps<void> {
         }
       }
     }
-    run.forEach(node => retire(solver, node, survivors));
     done += share;
-    if (isDue()) {
-      yield done;
+    for (let first = 0; first < run.length; first += FORCES_PER_STEP) {
+      run.slice(first, first + FORCES_PER_STEP).forEach(node => retire(solver, node, survivors));
+      if (isDue()) {
+        yield done;
+      }
     }
   }
 }

@@ -28,17 +28,9 @@ function linksOf(army: Army, node: Node, kinds: Record<HitKind, boolean>): Links
   };
 }
 
-/**
- * Highest rank first. Ranks are sorted as plain numbers, which is far quicker than with a callback.
- */
+/** The indices of the ranks, highest rank first. */
 function orderBy(ranks: number[]): number[] {
-  const byRank = new Map<number, number[]>();
-  ranks.forEach((rank, index) => byRank.get(rank)?.push(index) ?? byRank.set(rank, [index]));
-  const order: number[] = [];
-  new Float64Array([...byRank.keys()])
-    .sort()
-    .forEach(rank => order.push(...(byRank.get(rank) ?? [])));
-  return order.reverse();
+  return ranks.map((_, index) => index).sort((a, b) => ranks[b] - ranks[a] || b - a);
 }
 
 export interface CensusOptions {

@@ -1,10 +1,8 @@
 import type { Line, Segment } from '../rules/line';
 
 /** Ships of one class are always lost in line order, so one number says which of them are left. */
-function isCountedWith(a: Segment, b: Segment): boolean {
-  const isShip = ({ unit, isDefenseless }: Segment): boolean =>
-    unit.domain === 'sea' && !isDefenseless;
-  return a === b || (isShip(a) && isShip(b) && a.unitClass === b.unitClass);
+function groupOf({ unit, unitClass, isDefenseless }: Segment, index: number): number {
+  return unit.domain === 'sea' && !isDefenseless ? -unitClass : index;
 }
 
 /**
@@ -12,14 +10,17 @@ function isCountedWith(a: Segment, b: Segment): boolean {
  * What is lost latest weighs most, so that forces with neighbouring keys share most of their dice.
  */
 export function keyWeightsOf(line: Line): number[] {
-  const weights = line.map(() => 0);
+  const groups = line.map(groupOf);
+  const weights = new Map<number, number>();
+  const sizes = new Map<number, number>();
   let weight = 1;
-  line.forEach((segment, index) => {
-    const group = line.filter(other => isCountedWith(segment, other));
-    if (line.indexOf(group[group.length - 1]) === index) {
-      group.forEach(member => (weights[line.indexOf(member)] = weight));
-      weight *= group.reduce((total, { count }) => total + count, 1);
+  groups.forEach((group, index) => {
+    const size = (sizes.get(group) ?? 0) + line[index].count;
+    sizes.set(group, size);
+    if (groups.lastIndexOf(group) === index) {
+      weights.set(group, weight);
+      weight *= size + 1;
     }
   });
-  return weights;
+  return groups.map(group => weights.get(group) ?? 0);
 }

@@ -38,43 +38,36 @@ export function playPlainRow(
   const foughtTimes = fought.p;
   const unhitChances = unhit.p;
   const last = defenders.length - 1;
-  let { lo, hi } = fought;
   let roundsFought = 0;
   let dropped = 0;
   for (let id = +Math.min(ready.lo, scan.owing.lo); id <= last; id++) {
-    const owed = +owingChances[id];
-    const chance = +readyChances[id] + (id === last ? owed : owed * attackMisses);
-    if (chance === 0 && owed === 0) {
-      continue;
-    }
-    if (chance >= least) {
-      const ending = endingOf(attacker, defenders[id].force, rounds, maxRounds);
-      if (ending === null) {
-        const misses = +defenseMisses[id];
-        const times = +timesTaken(chance, repeatMisses * misses);
-        roundsFought += times;
-        foughtTimes[id] = times;
-        lo = id < lo ? id : lo;
-        hi = id + 1;
-        if (isBombarding) {
-          addPlainFire(solver, unhit, id, times * misses, bombardment);
-        } else {
-          unhitChances[id] += times * misses;
-        }
-      } else {
-        settle(scan, defenders[id], ending, chance);
+    const chance = +readyChances[id] + owingChances[id] * (id === last ? 1 : attackMisses);
+    const ending =
+      chance < least ? 'dropped' : endingOf(attacker, defenders[id].force, rounds, maxRounds);
+    const misses = +defenseMisses[id];
+    const times = ending === null ? +timesTaken(chance, repeatMisses * misses) : 0;
+    roundsFought += times;
+    if (ending === null) {
+      foughtTimes[id] = times;
+      fought.hi = id + 1;
+      if (id < fought.lo) {
+        fought.lo = id;
       }
-    } else if (chance > 0) {
-      dropped += chance;
+      if (isBombarding) {
+        addPlainFire(solver, unhit, id, times * misses, bombardment);
+      } else {
+        unhitChances[id] += times * misses;
+      }
+    } else if (ending !== 'dropped') {
+      settle(scan, defenders[id], ending, chance);
     }
     const owing = +owingChances[id];
     dropped +=
-      owing < least ? owing : addFire(ready, id, owing, volley, solver.successors.plain, cutoff);
+      (ending === 'dropped' && chance > 0 ? chance : 0) +
+      (owing < least ? owing : addFire(ready, id, owing, volley, solver.successors.plain, cutoff));
   }
-  fought.lo = lo;
-  fought.hi = hi;
-  unhit.lo = Math.min(unhit.lo, lo);
-  unhit.hi = Math.max(unhit.hi, hi);
+  unhit.lo = Math.min(unhit.lo, fought.lo);
+  unhit.hi = Math.max(unhit.hi, fought.hi);
   solver.tally.expectedRounds += roundsFought;
   drop(accuracy, dropped);
 }

@@ -48,8 +48,8 @@ function bookPlainHits(
   { p, atLeast, hi }: Volley,
   cutoff: number,
 ): number {
-  const { size } = from;
-  const end = hi <= size ? hi : size + 1;
+  const size = +from.size;
+  const end = hi <= size ? +hi : size + 1;
   const least = cutoff / weight;
   const isUnhit = from === booking.unhit;
   let account = isUnhit ? from.afterPlain : from;

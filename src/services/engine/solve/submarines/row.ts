@@ -133,8 +133,8 @@ export function playPairs(scan: Scan, attack: Attack, account: Account, fights: 
       const owed = +owingChances[id];
       const arrived = +readyChances[id];
       const struck = +struckChances[id];
+      const chance = arrived + (id === last ? owed : owed * misses);
       if (owed + arrived + struck > 0) {
-        const chance = arrived + (id === last ? owed : owed * misses);
         pairs++;
         dropped +=
           chance + struck < least
