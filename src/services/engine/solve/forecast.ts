@@ -12,7 +12,7 @@ const CENSUS_BYTES = 4 * FORCE_BYTES;
  */
 const VECTORS_PER_FORCE = { toTheEnd: 2, limited: 4 };
 
-/** The most memory that a battle with this many forces on each side comes to need. */
+/** About the most memory that a battle with this many forces on each side comes to need. */
 export function forecastBytes(
   attackers: number,
   defenders: number,
