@@ -24,6 +24,20 @@ test('a row is dragged by its name too', async ({ player, page }) => {
   await expect(rows(page)).toHaveText([/Destroyer/, /Submarine/, /Bomber/, /Transport/]);
 });
 
+test('where the list scrolls, a swipe scrolls it and a held row is dragged', async ({
+  player,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  const start = await centreOf(page.getByTestId('hold-destroyer'));
+  await player.touchDrag(start, [0, -ROW_HEIGHT], 0);
+  await expect(rows(page)).toHaveText([/Submarine/, /Destroyer/, /Bomber/, /Transport/]);
+  const scrolled = await centreOf(page.getByTestId('hold-destroyer'));
+  expect(scrolled.y).toBeLessThan(start.y);
+  await player.touchDrag(scrolled, [0, ROW_HEIGHT], 600);
+  await expect(rows(page)).toHaveText([/Submarine/, /Bomber/, /Destroyer/, /Transport/]);
+});
+
 test('a swipe that dragged nothing, and then a touch on a grip, moves nothing', async ({
   player,
   page,

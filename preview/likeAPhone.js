@@ -14,3 +14,10 @@ TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 Object.assign(HTMLInputElement.prototype, {
   setSelection: HTMLInputElement.prototype.setSelectionRange,
 });
+
+// A list doesn't start to scroll under a row that has been held until it lifts.
+document.addEventListener(
+  'touchmove',
+  event => event.target.closest('[data-testid^=drag-]') && event.preventDefault(),
+  { passive: false },
+);
