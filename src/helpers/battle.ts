@@ -21,6 +21,14 @@ export function movableTypesOf(battle: Battle, role: Role): Unit[] {
   return lossOrderOf(battle, role).filter(unit => !isAlwaysLast(unit));
 }
 
+export function hasUnit(battle: Battle, role: Role, test: (unit: Unit) => boolean): boolean {
+  return lossOrderOf(battle, role).some(test);
+}
+
+export function hasAaGun({ rosters, setup }: Battle): boolean {
+  return countUnits(rosters.defender.support, setup.defender.units) > 0;
+}
+
 export function hasCustomOrder({ edition, setup }: Battle, role: Role): boolean {
   return !isDefaultOrder(edition, setup[role].lossOrder);
 }

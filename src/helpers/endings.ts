@@ -1,5 +1,6 @@
 import type { Battle, Result, Role, UnitType } from '../types';
-import { goalOf, hasUnit } from './headline';
+import { hasUnit } from './battle';
+import { goalOf } from './headline';
 import { ACCURACY } from './limits';
 import { isSubmarine } from './roster';
 

@@ -1,5 +1,5 @@
-import type { Battle, Result, Role, UnitType } from '../types';
-import { canCapture, lossOrderOf } from './battle';
+import type { Battle, Result } from '../types';
+import { canCapture, hasUnit } from './battle';
 import { isSubmarine } from './roster';
 
 /** What the attacker is after. */
@@ -10,10 +10,6 @@ export const GOAL_LABELS: Record<Goal, string> = {
   clear: 'Clears the sea zone',
   win: 'Attacker wins',
 };
-
-export function hasUnit(battle: Battle, role: Role, test: (unit: UnitType) => boolean): boolean {
-  return lossOrderOf(battle, role).some(test);
-}
 
 export function goalOf(battle: Battle): Goal {
   if (canCapture(battle)) {

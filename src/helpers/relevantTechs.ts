@@ -1,5 +1,5 @@
 import type { Battle, Role, Tech, TechEffect, Unit } from '../types';
-import { lossOrderOf } from './battle';
+import { hasAaGun, hasUnit, lossOrderOf } from './battle';
 import { bombardingShips, countUnits, isAaTarget } from './roster';
 import { effectsOf, techsOf } from './techs';
 
@@ -7,10 +7,6 @@ type Test = (battle: Battle, role: Role, unit: Unit) => boolean;
 
 const fights: Test = ({ setup }, role, { id }) => setup[role].lossOrder.includes(id);
 const attacks: Test = (battle, role, unit) => role === 'attacker' && fights(battle, role, unit);
-
-export function hasAaGun({ rosters, setup }: Battle): boolean {
-  return countUnits(rosters.defender.support, setup.defender.units) > 0;
-}
 
 /** Whether infantry may come to outnumber the artillery that supports them. */
 function mayLackSupport(battle: Battle, artillery: Unit): boolean {
@@ -27,8 +23,7 @@ const MATTERS: Record<TechEffect['effect'], Test> = {
   diceRoll: attacks,
   costReduction: fights,
   defenseBonus: (battle, role, unit) =>
-    role === 'defender' &&
-    (fights(battle, role, unit) || lossOrderOf(battle, 'attacker').some(isAaTarget)),
+    role === 'defender' && (fights(battle, role, unit) || hasUnit(battle, 'attacker', isAaTarget)),
   aaImmune: (battle, role, unit) => attacks(battle, role, unit) && hasAaGun(battle),
   artillerySupport: (battle, role, unit) =>
     attacks(battle, role, unit) && mayLackSupport(battle, unit),

@@ -13,6 +13,7 @@ import type { RootState } from './store';
 import { selectResearch } from './techs';
 
 const selectRole = (_: RootState, role: Role): Role => role;
+const selectUnit = (_: RootState, _role: Role, unit: Unit): Unit => unit;
 
 /** The one place where what is stored becomes the battle that is fought. */
 export const selectBattle = createSelector([selectEdition, selectEntry, selectResearch], battleOf);
@@ -34,11 +35,16 @@ export function selectCountryName(state: RootState, role: Role): string {
   return countryNameOf(selectBattle(state), role);
 }
 
-export function selectUnitValue(state: RootState, role: Role, unit: Unit): string {
-  const { setup, rosters } = selectBattle(state);
-  const values = hitValuesOf(unit, rosters[role].combatants, setup[role].units, role);
-  return formatUnitValue(unit, role, values);
-}
+/** Every row asks on every action, and the answer changes only with the battle. */
+export const selectUnitValue = createSelector(
+  [selectBattle, selectRole, selectUnit],
+  ({ setup, rosters }, role, unit): string =>
+    formatUnitValue(
+      unit,
+      role,
+      hitValuesOf(unit, rosters[role].combatants, setup[role].units, role),
+    ),
+);
 
 export function selectMissingForces(state: RootState): string | null {
   const { setup, rosters } = selectBattle(state);

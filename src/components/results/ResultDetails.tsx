@@ -1,9 +1,9 @@
 import { memo, useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { hasAaGun } from '../../helpers/battle';
 import { formatAmount, formatQuantity } from '../../helpers/format';
 import { describeOdds } from '../../helpers/odds';
-import { hasAaGun } from '../../helpers/relevantTechs';
 import { SPACE } from '../../helpers/theme';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';

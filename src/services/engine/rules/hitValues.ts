@@ -1,6 +1,6 @@
 import type { Role, Unit, UnitCounts } from '../../../types';
 import { diceByValue } from './dice';
-import { lineUp } from './line';
+import { fullCounts, lineUp } from './line';
 
 /** What a type's units hit on among these others, lowest first. With none, what the first would. */
 export function hitValuesOf(unit: Unit, others: Unit[], counts: UnitCounts, role: Role): number[] {
@@ -8,6 +8,5 @@ export function hitValuesOf(unit: Unit, others: Unit[], counts: UnitCounts, role
   const line = lineUp(types, { ...counts, [unit.id]: counts[unit.id] || 1 }, role).map(segment =>
     segment.unit === unit && !segment.isSpareHit ? segment : { ...segment, dice: 0 },
   );
-  const everyUnit = line.map(({ count }) => count);
-  return diceByValue(line, everyUnit).flatMap((dice, value) => (dice > 0 ? value : []));
+  return diceByValue(line, fullCounts(line)).flatMap((dice, value) => (dice > 0 ? value : []));
 }

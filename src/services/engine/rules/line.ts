@@ -30,6 +30,16 @@ export type Line = Segment[];
 /** How many units are left in each segment of a line. */
 export type Counts = number[];
 
+/** The hits that some segments can take between them. */
+export function sizeOf(segments: Segment[]): number {
+  return segments.reduce((total, { count }) => total + count, 0);
+}
+
+/** The counts before any loss. */
+export function fullCounts(line: Line): Counts {
+  return line.map(({ count }) => count);
+}
+
 function segmentOf(unit: Unit, count: number, role: Role, isSpareHit: boolean): Segment {
   const { special } = unit;
   const attacks = role === 'attacker';

@@ -1,5 +1,6 @@
 import { bombardingShips, isAaTarget } from '../../../helpers/roster';
 import type { Edition, Roster, UnitCounts } from '../../../types';
+import { sizeOf } from './line';
 import type { Line, Segment } from './line';
 
 /** `dice` dice that each hit on `value` or less. */
@@ -29,7 +30,7 @@ export function aaFireOf(
   return groups.map(targets => ({
     targets,
     value: gun.defense,
-    dice: targets.reduce((total, { count }) => total + count, 0),
+    dice: sizeOf(targets),
   }));
 }
 

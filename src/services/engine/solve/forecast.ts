@@ -1,6 +1,7 @@
 import { arrayBytes, FORCE_BYTES, MAX_BYTES } from '../budget/memory';
 import { BattleTooLargeError } from '../errors';
 import type { Engagement } from '../rules/engagement';
+import { sizeOf } from '../rules/line';
 
 /** Putting more forces than this in order would hold up the interface. */
 const MOST_FORCES = 20_000;
@@ -45,7 +46,7 @@ export function forecastDrops(
   attackers: number | undefined,
   defenders: number,
 ): number {
-  const size = attacker.reduce((total, { count }) => total + count, 0);
+  const size = sizeOf(attacker);
   // Hits more than about six standard deviations from the mean are too rare to start a battle.
   const starts = aaFire.reduce(
     (total, { dice }) => total * Math.min(dice + 1, 6 * Math.sqrt(dice + 1)),

@@ -6,6 +6,7 @@ import { NO_VOLLEY, withDice } from '../chance/volley';
 import type { Volley } from '../chance/volley';
 import { afterLosing } from '../rules/casualties';
 import { endingOf } from '../rules/endings';
+import { fullCounts } from '../rules/line';
 import type { Counts } from '../rules/line';
 import type { AaFire, Shots } from '../rules/openingFire';
 import { nodeOf } from '../state/army';
@@ -93,7 +94,7 @@ function enterStart(solver: Solver, { counts, chance }: Start, bombardment: Voll
 /** Plays the fire that comes before round 1. Returns each start's share of the work to come. */
 export function* enterStarts(solver: Solver): Steps<Map<Node, number>> {
   const { attacker, engagement, accuracy, isDue } = solver;
-  let starts = [{ counts: attacker.line.map(({ count }) => count), chance: 1 }];
+  let starts = [{ counts: fullCounts(attacker.line), chance: 1 }];
   engagement.aaFire.forEach(fire => {
     const volley = volleyOfShots([fire]);
     starts = starts.flatMap(start => afterAaFire(solver, start, fire, volley));

@@ -7,6 +7,7 @@ import type { IsDue, Steps } from '../budget/pacing';
 import type { Successors } from '../chance/rollThrough';
 import type { Ending } from '../rules/endings';
 import type { Engagement } from '../rules/engagement';
+import { sizeOf } from '../rules/line';
 import { SUBMARINES } from '../rules/targeting';
 import type { HitKind } from '../rules/targeting';
 import { createArmy } from '../state/army';
@@ -53,7 +54,7 @@ export interface Solver {
  * together.
  */
 function defenderRank({ line }: Army): (node: Node) => number {
-  const sizes = line.reduce((total, { count }) => total + count, 1);
+  const sizes = sizeOf(line) + 1;
   const submarines = line.flatMap(({ unitClass }, index) =>
     unitClass === SUBMARINES ? index : [],
   );

@@ -7,6 +7,7 @@ import { afterHits } from '../rules/casualties';
 import type { DiceByValue } from '../rules/dice';
 import { forceOf } from '../rules/force';
 import type { Force } from '../rules/force';
+import { fullCounts } from '../rules/line';
 import type { Counts, Line } from '../rules/line';
 import { NOTHING } from '../rules/targeting';
 import type { Classes } from '../rules/targeting';
@@ -76,10 +77,7 @@ export function nodeOf(army: Army, counts: Counts): Node {
 }
 
 export function fullNode(army: Army): Node {
-  return nodeOf(
-    army,
-    army.line.map(({ count }) => count),
-  );
+  return nodeOf(army, fullCounts(army.line));
 }
 
 /** The class of the unit that the next plain hit takes. */

@@ -1,4 +1,5 @@
 import { arrayBytes, reserve } from '../../budget/memory';
+import { sizeOf } from '../../rules/line';
 import { EVERYTHING } from '../../rules/targeting';
 import { volleyOf } from '../../state/volleys';
 import type { Solver } from '../solver';
@@ -13,8 +14,7 @@ export interface Defense {
 
 export function tabulateDefense({ attacker, defender, defenders, memory }: Solver): Defense {
   const volleys = defenders.map(node => volleyOf(defender, node, EVERYTHING));
-  const attackers = attacker.line.reduce((total, { count }) => total + count, 0);
-  const length = Math.min(attackers + 1, volleys[0].hi);
+  const length = Math.min(sizeOf(attacker.line) + 1, volleys[0].hi);
   const table = (): Float64Array[] =>
     Array.from({ length }, () => new Float64Array(defenders.length));
   const exactly = table();

@@ -6,7 +6,7 @@ import { NO_VOLLEY, withDice } from '../../chance/volley';
 import { EVERYTHING } from '../../rules/targeting';
 import { nextOf } from '../../state/army';
 import type { Node } from '../../state/army';
-import { rowOf } from '../../state/table';
+import { rowOf, vectorOf } from '../../state/table';
 import { returnVector, takeVector } from '../../state/vectors';
 import { diceOf, extraDiceOf, volleyOf } from '../../state/volleys';
 import { isFinished } from '../pass';
@@ -49,7 +49,7 @@ function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds:
         takeOver(solver, handover, size, sum);
       }
       if (sum.lo < sum.hi) {
-        const ready = (rowOf(table, node, nextRounds).ready ??= takeVector(vectors));
+        const ready = vectorOf(table, node, nextRounds, 'ready');
         const volley = withDice(volleyOf(attacker, node, EVERYTHING), ships);
         drop(accuracy, convolve(sum, volley, ready, last, accuracy.cutoff));
       }
