@@ -18,7 +18,7 @@ function sideProblem(
   { countryId, units }: UncheckedSide,
 ): string | null {
   if (!edition.countries.some(({ id }) => id === countryId)) {
-    return `The ${role}'s country "${countryId}" is not in this edition.`;
+    return `The ${role}'s country ${JSON.stringify(countryId)} is not in this edition.`;
   }
   const [id, count] = Object.entries(units).find(entry => !isCount(entry[1])) ?? [];
   return id
@@ -29,7 +29,7 @@ function sideProblem(
 /** Why a setup could never have been entered, or null if it could. */
 export function setupProblem(edition: Edition, setup: UncheckedSetup): string | null {
   if (!BATTLE_TYPES.some(type => type === setup.battleType)) {
-    return `Unknown battle type "${setup.battleType}".`;
+    return `Unknown battle type ${JSON.stringify(setup.battleType)}.`;
   }
   if (!isRoundLimit(setup.maxRounds)) {
     return `The round limit must be a whole number from 1 to ${MAX_ROUNDS}, or null for all rounds.`;

@@ -177,6 +177,8 @@ describe('a corrupt value', () => {
       attackerWith({ lossOrders: { land: [] } }),
       setupWith({ mustTake: 'yes' }),
       setupWith({ battleType: 'air' }),
+      setupWith({ battleType: { toString: 1 } }),
+      attackerWith({ countryId: { toString: 1 } }),
       setupWith({ updatedAt: 5 }),
       setupWith({ version: 'two' }),
       format1['setup:classic'].replace('"lossOrder":[]', '"lossOrder":7'),
