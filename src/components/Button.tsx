@@ -20,13 +20,7 @@ export function Button({ variant = 'secondary', style, ...props }: Props): React
   const isInHeader = variant === 'header';
   return (
     <Touchable
-      style={[
-        styles.button,
-        !isInHeader && styles.tall,
-        variant === 'primary' && styles.wide,
-        { backgroundColor },
-        style,
-      ]}
+      style={[styles.button, variant === 'primary' && styles.wide, { backgroundColor }, style]}
       {...props}
     >
       {/* The platform's header doesn't grow with the text. */}
@@ -44,7 +38,6 @@ export function Button({ variant = 'secondary', style, ...props }: Props): React
 
 const styles = StyleSheet.create({
   button: { paddingHorizontal: SPACE.m },
-  tall: { minHeight: 48, paddingVertical: SPACE.xs },
   wide: { flexGrow: 1 },
   text: { textAlign: 'center' },
 });

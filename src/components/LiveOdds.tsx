@@ -4,19 +4,21 @@ import { GOAL_LABELS, goalOf } from '../helpers/headline';
 import { describeOdds } from '../helpers/odds';
 import { missingForces } from '../helpers/roster';
 import { describeBriefly } from '../helpers/summary';
-import { SPACE } from '../helpers/theme';
+import { SPACE, TOUCH_TARGET } from '../helpers/theme';
 import { selectCalculation } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
 import { selectDecimals } from '../reducers/settings';
 import type { Battle } from '../types';
 import { Announcement } from './Announcement';
+import { Icon } from './Icon';
 import { Label, useTightRoom } from './Label';
 import { OddsBar } from './OddsBar';
 import { useTheme } from './themed';
+import { Touchable } from './Touchable';
 
-/** Room for the figures or two lines of a message, and for two lines of conditions. */
-const ODDS_HEIGHT = 38;
-const CONDITIONS_HEIGHT = 33;
+/** Room for the figures or a message, and for two lines of conditions. */
+const ODDS_HEIGHT = 50;
+const CONDITIONS_HEIGHT = 30;
 
 function Figures({ battle }: { battle: Battle }): ReactElement {
   const { ink } = useTheme().attacker;
@@ -51,12 +53,33 @@ interface Props {
   battle: Battle;
   /** What to do when the odds take too long to follow the edits. */
   whenSlow: string;
+  onShowOptions?: () => void;
+}
+
+function Conditions({ battle, onShowOptions }: Omit<Props, 'whenSlow'>): ReactElement {
+  const { muted } = useTheme();
+  const minHeight = useTightRoom(CONDITIONS_HEIGHT);
+  const text = describeBriefly(battle);
+  const line = (
+    <View testID="conditions" style={[styles.conditions, { minHeight }]}>
+      <Label tight variant="caption" muted style={styles.conditionsText}>
+        {text}
+      </Label>
+      {onShowOptions && <Icon name="down" color={muted} />}
+    </View>
+  );
+  return onShowOptions ? (
+    <Touchable label={`${text}. Show the options`} onPress={onShowOptions} style={styles.reach}>
+      {line}
+    </Touchable>
+  ) : (
+    line
+  );
 }
 
 /** The odds of the battle being edited. Its height stays the same whatever it shows. */
-export function LiveOdds({ battle, whenSlow }: Props): ReactElement {
-  const oddsHeight = useTightRoom(ODDS_HEIGHT);
-  const conditionsHeight = useTightRoom(CONDITIONS_HEIGHT);
+export function LiveOdds({ battle, whenSlow, onShowOptions }: Props): ReactElement {
+  const minHeight = useTightRoom(ODDS_HEIGHT);
   const status = useAppSelector(state => selectCalculation(state, battle).status);
   const failure = useAppSelector(state => selectCalculation(state, battle).failure);
   const isStopped = status === 'paused' || status === 'cancelled';
@@ -64,7 +87,7 @@ export function LiveOdds({ battle, whenSlow }: Props): ReactElement {
     missingForces(battle.setup, battle.rosters) ?? failure ?? (isStopped ? whenSlow : null);
   return (
     <View testID="live-odds">
-      <View style={[styles.odds, { minHeight: oddsHeight }]}>
+      <View style={[styles.odds, { minHeight }]}>
         {message === null ? (
           <Figures battle={battle} />
         ) : (
@@ -76,22 +99,20 @@ export function LiveOdds({ battle, whenSlow }: Props): ReactElement {
           </>
         )}
       </View>
-      <Label
-        tight
-        variant="caption"
-        muted
-        numberOfLines={2}
-        style={{ minHeight: conditionsHeight }}
-      >
-        {describeBriefly(battle)}
-      </Label>
+      <Conditions battle={battle} onShowOptions={onShowOptions} />
     </View>
   );
 }
 
+/** The line's target reaches up over the figures, which are no control, to be a thumb high. */
+const REACH = TOUCH_TARGET - CONDITIONS_HEIGHT;
+
 const styles = StyleSheet.create({
-  odds: { justifyContent: 'center', marginBottom: SPACE.xs },
+  odds: { justifyContent: 'center' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   net: { minWidth: 72, alignItems: 'flex-end' },
+  reach: { marginTop: -REACH, paddingTop: REACH },
+  conditions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  conditionsText: { flex: 1, lineHeight: 14 },
 });

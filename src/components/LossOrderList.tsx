@@ -3,7 +3,6 @@ import type { ReactElement, RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { idsOf } from '../helpers/lossOrder';
-import { NOTICE_ROOM } from '../helpers/theme';
 import type { Role, Unit } from '../types';
 import { LossOrderRow } from './LossOrderRow';
 
@@ -28,7 +27,7 @@ interface Props {
 export function LossOrderList({ role, units, drag, onMove, header, footer }: Props): ReactElement {
   const [height, setHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const mustScroll = contentHeight - NOTICE_ROOM > height;
+  const mustScroll = contentHeight > height;
 
   function move(from: number, to: number): void {
     drag.current = null;
@@ -40,7 +39,6 @@ export function LossOrderList({ role, units, drag, onMove, header, footer }: Pro
       data={units}
       keyExtractor={({ id }) => id}
       containerStyle={styles.list}
-      contentContainerStyle={styles.content}
       animationConfig={DROP_SPRING}
       onContainerLayout={({ layout }) => setHeight(layout.height)}
       onContentSizeChange={(_, newHeight) => setContentHeight(newHeight)}
@@ -70,4 +68,4 @@ export function LossOrderList({ role, units, drag, onMove, header, footer }: Pro
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: NOTICE_ROOM } });
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -2,34 +2,40 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ScrollViewInstance, ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, NOTICE_ROOM, SPACE } from '../helpers/theme';
-import { StorageNotice } from './StorageNotice';
+import { MAX_CONTENT_WIDTH, SPACE } from '../helpers/theme';
+import { useAppSelector } from '../reducers/hooks';
+import { selectStorageOffer } from '../reducers/offers';
+import { OfferBar } from './OfferBar';
 import { themed } from './themed';
 
 interface Props {
   /** Stays in reach under the content. */
   footer?: ReactNode;
-  /** Lies over the foot of the content, with any storage notice. */
-  notice?: ReactNode;
+  /** The footer has a place for offers, and shows storage notices there. */
+  hasOffers?: boolean;
   children?: ReactNode;
 }
 
+function StorageNotice(): ReactElement | null {
+  const offer = useAppSelector(selectStorageOffer);
+  return offer && <OfferBar offer={offer} />;
+}
+
 /** The frame under the header, clear of the phone's edges. */
-export function Screen({ footer, notice, children }: Props): ReactElement {
+export function Screen({ footer, hasOffers = false, children }: Props): ReactElement {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   return (
     <View
       style={[styles.screen, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
     >
-      <View style={styles.body}>
-        {children}
-        <View style={styles.notices}>
-          <StorageNotice />
-          {notice}
+      <View style={styles.body}>{children}</View>
+      {!hasOffers && <StorageNotice />}
+      {footer ? (
+        <View testID="footer" style={styles.footer}>
+          {footer}
         </View>
-      </View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      ) : null}
     </View>
   );
 }
@@ -56,15 +62,13 @@ const useStyles = themed(theme =>
   StyleSheet.create({
     screen: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
     body: { flex: 1 },
-    notices: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-    content: { padding: SPACE.m, paddingBottom: NOTICE_ROOM, gap: SPACE.m },
+    content: { padding: SPACE.m, gap: SPACE.m },
     footer: {
       paddingHorizontal: SPACE.m,
-      paddingVertical: SPACE.s,
-      gap: SPACE.xs,
+      paddingBottom: SPACE.xs,
       borderTopWidth: 1,
       borderColor: theme.line,
     },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, paddingTop: SPACE.xs },
   }),
 );

@@ -1,4 +1,4 @@
-import { BATTLE_TYPES, ROLES } from '../types';
+import { ROLES } from '../types';
 import type {
   Battle,
   BattleSetup,
@@ -9,11 +9,11 @@ import type {
   Role,
   Side,
   SideEntry,
+  UnitCounts,
   UnitId,
-  UnitType,
 } from '../types';
-import { idsOf, lossOrderInForce } from './lossOrder';
-import { allowsMustTake, byRole, countsOf, isCombatant, rostersOf } from './roster';
+import { idsOf, lossOrderInForce, orDefault } from './lossOrder';
+import { allowsMustTake, byRole, countsOf, rostersOf } from './roster';
 import { techsOf } from './techs';
 
 /** Where the counts of a side's support are kept. An AA gun is never in a fleet's way. */
@@ -34,26 +34,36 @@ export function isSameField(a: CountField, b: CountField): boolean {
   return a.role === b.role && a.group === b.group && a.unitId === b.unitId;
 }
 
-export function hasAnythingToClear(entry: Entry): boolean {
-  const lists = ROLES.flatMap(role => {
-    const { units, bombarding, lossOrders } = entry[role];
-    return [units, bombarding, ...Object.values(lossOrders)];
+function contentOf(entry: Entry): string {
+  const listed = (counts: UnitCounts): unknown =>
+    Object.entries(counts)
+      .filter(([, count]) => count > 0)
+      .sort();
+  const sides = ROLES.map(role => {
+    const { countryId, units, bombarding, lossOrders } = entry[role];
+    return [countryId, listed(units), listed(bombarding), lossOrders.land, lossOrders.sea];
   });
-  return (
-    entry.mustTake || entry.maxRounds !== null || lists.some(list => Object.keys(list).length > 0)
-  );
+  return JSON.stringify([entry.battleType, entry.maxRounds, entry.mustTake, sides]);
 }
 
-/** The types that fight both on land and at sea, and so come along on a switch. */
-export function typesInBothBattles(edition: Edition, role: Role): UnitType[] {
-  return edition.unitTypes.filter(unit =>
-    BATTLE_TYPES.every(type => isCombatant(unit, type, role)),
-  );
+/** Whether they differ in nothing but the time of the last edit. */
+export function isSameEntry(a: Entry, b: Entry): boolean {
+  return contentOf(a) === contentOf(b);
 }
 
-export function withRanking(entry: Entry, role: Role, ranking: UnitId[]): Entry {
-  const lossOrders = { ...entry[role].lossOrders, [entry.battleType]: ranking };
+export function rankingOf(entry: Entry, role: Role): UnitId[] {
+  return entry[role].lossOrders[entry.battleType];
+}
+
+export function withRanking(edition: Edition, entry: Entry, role: Role, ranking: UnitId[]): Entry {
+  const lossOrders = { ...entry[role].lossOrders, [entry.battleType]: orDefault(edition, ranking) };
   return { ...entry, [role]: { ...entry[role], lossOrders } };
+}
+
+/** The types that one side has in this battle, first lost first. */
+export function orderInForce(edition: Edition, entry: Entry, role: Role): UnitId[] {
+  const ranked = { units: entry[role].units, lossOrder: rankingOf(entry, role) };
+  return idsOf(lossOrderInForce(edition, entry.battleType, role, ranked));
 }
 
 /** The battle that the form shows, without anything that is hidden. */
@@ -66,9 +76,7 @@ export function battleOf(edition: Edition, entry: Entry, research: CountryTech[]
       ...countsOf(rosters[role].combatants, side.units),
       ...countsOf(rosters[role].support, side[SUPPORT_GROUPS[role]]),
     };
-    const ranked = { units, lossOrder: side.lossOrders[battleType] };
-    const lossOrder = idsOf(lossOrderInForce(edition, battleType, role, ranked));
-    return { countryId: side.countryId, units, lossOrder };
+    return { countryId: side.countryId, units, lossOrder: orderInForce(edition, entry, role) };
   });
   const mustTake = entry.mustTake && allowsMustTake(battleType);
   const fought = { editionId, battleType, ...sides, maxRounds, mustTake };

@@ -1,6 +1,10 @@
 import type { Edition, Role, UnitCounts } from '../types';
 
 export const ROLE_NAMES: Record<Role, string> = { attacker: 'Attacker', defender: 'Defender' };
+export const ROLE_ADJECTIVES: Record<Role, string> = {
+  attacker: 'attacking',
+  defender: 'defending',
+};
 export const VALUE_NAMES: Record<Role, string> = { attacker: 'Attack', defender: 'Defense' };
 
 /** Up to two decimals, without trailing zeros. */

@@ -1,5 +1,5 @@
 import { EDITIONS } from '../services/editions';
-import { idsOf, lossOrderInForce, rearranged, weakestFirst } from './lossOrder';
+import { idsOf, inUsualPlaces, lossOrderInForce, weakestFirst } from './lossOrder';
 import { rosterOf } from './roster';
 
 const { anniv50, revised } = EDITIONS;
@@ -30,13 +30,12 @@ test('types added after a save join at the end, in default order', () => {
   );
 });
 
-test('absent types keep their places while the others are moved', () => {
-  expect(rearranged(['tank', 'infantry', 'fighter'], ['bomber', 'fighter', 'tank'])).toEqual([
-    'bomber',
-    'infantry',
-    'fighter',
-    'tank',
-  ]);
+test.each([
+  ['bomber infantry', 'fighter', 'bomber infantry fighter'],
+  ['fighter tank', 'artillery infantry', 'infantry artillery fighter tank'],
+  ['artillery bomber infantry fighter', 'tank', 'artillery bomber infantry tank fighter'],
+])('%s takes in %s as %s', (ranking, newTypes, expected) => {
+  expect(inUsualPlaces(revised, ranking.split(' '), newTypes.split(' ')).join(' ')).toBe(expected);
 });
 
 test.each([

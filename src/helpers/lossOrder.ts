@@ -11,6 +11,10 @@ export function idsOf(types: UnitType[]): UnitId[] {
   return types.map(({ id }) => id);
 }
 
+export function isSameOrder(a: UnitId[], b: UnitId[]): boolean {
+  return a.join() === b.join();
+}
+
 export function unitsInOrder(units: Unit[], order: UnitId[]): Unit[] {
   return order.flatMap(id => units.filter(unit => unit.id === id));
 }
@@ -53,14 +57,6 @@ export function orDefault(edition: Edition, ranking: UnitId[]): UnitId[] {
   return isDefaultOrder(edition, ranking) ? [] : ranking;
 }
 
-/** The ranking with `chosen` in their new order. Types that are absent keep their places. */
-export function rearranged(ranking: UnitId[], chosen: UnitId[]): UnitId[] {
-  let next = 0;
-  return [...new Set([...ranking, ...chosen])].map(id =>
-    chosen.includes(id) ? chosen[next++] : id,
-  );
-}
-
 /** Lowest combat value first, then cheapest. */
 export function weakestFirst(units: Unit[], role: Role): Unit[] {
   const strength = (unit: Unit): number =>
@@ -68,27 +64,15 @@ export function weakestFirst(units: Unit[], role: Role): Unit[] {
   return [...units].sort((a, b) => strength(a) - strength(b) || a.printedCost - b.printedCost);
 }
 
-/** A type that joined a saved order at the end, behind dearer ones. */
-export interface Latecomer {
-  unit: UnitType;
-  dearer: UnitType[];
-  /** The ranking with the type in its usual place, and with the type where it stands. */
-  moved: UnitId[];
-  kept: UnitId[];
-}
-
-export function latecomerOf(inForce: UnitType[], ranking: UnitId[]): Latecomer | null {
-  const movable = inForce.filter(unit => !isAlwaysLast(unit));
-  for (const [index, unit] of movable.entries()) {
-    const dearer = movable.slice(0, index).filter(({ cost }) => cost > unit.cost);
-    if (!ranking.includes(unit.id) && dearer.length > 0) {
-      return {
-        unit,
-        dearer,
-        moved: ranking.flatMap(id => (id === dearer[0].id ? [unit.id, id] : id)),
-        kept: [...ranking, unit.id],
-      };
-    }
-  }
-  return null;
+/**
+ * The ranking with each new type straight after the last ranked one that precedes it by default, or
+ * at the front if there is none.
+ */
+export function inUsualPlaces(edition: Edition, ranking: UnitId[], newTypes: UnitId[]): UnitId[] {
+  const byDefault = idsOf(inLossOrder(edition, edition.unitTypes, []));
+  const predecessorOf = (id: UnitId): UnitId | undefined =>
+    ranking.filter(ranked => byDefault.indexOf(ranked) < byDefault.indexOf(id)).pop();
+  const followersOf = (ranked?: UnitId): UnitId[] =>
+    byDefault.filter(id => newTypes.includes(id) && predecessorOf(id) === ranked);
+  return [...followersOf(), ...ranking.flatMap(id => [id, ...followersOf(id)])];
 }

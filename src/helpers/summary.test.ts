@@ -27,7 +27,7 @@ test('a side’s summary says what was calculated', () => {
 
 test('the footer names what is in force', () => {
   expect(describeBriefly(battle)).toBe(
-    '2 v 3 · Max 2 rounds · Must take · Custom order · Heavy Bombers · Radar',
+    '2 v 3 · 1 ship bombarding · AA gun · Max 2 rounds · Must take · Custom order · 2 techs',
   );
 });
 

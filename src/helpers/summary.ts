@@ -1,13 +1,13 @@
 import { ROLES } from '../types';
 import type { Battle, Role } from '../types';
-import { hasCustomOrder, holdsBackGroundUnit, lossOrderOf, unitTotalOf } from './battle';
+import { hasAaGun, hasCustomOrder, holdsBackGroundUnit, lossOrderOf, unitTotalOf } from './battle';
 import { formatForce, formatQuantity, inSentence } from './format';
 import { LARGE_FORCE } from './limits';
 import { relevantTechs } from './relevantTechs';
-import { bombardingShips, countsOf } from './roster';
+import { bombardingShips, countsOf, countUnits } from './roster';
 
-/** Beyond this many, the footer counts technologies in place of naming them. */
-const MOST_TECH_NAMES = 2;
+/** About two lines of a small phone. Beyond that, ships and technologies are counted, not named. */
+const LONGEST_NAMING = 76;
 
 function roundLimitOf({ setup: { maxRounds } }: Battle): string | false {
   return maxRounds !== null && `Max ${formatQuantity(maxRounds, 'round')}`;
@@ -40,25 +40,37 @@ export function describeSide(battle: Battle, role: Role): { force: string; condi
   };
 }
 
-/** The battle's size and whatever is in force, short enough for two lines of a footer. */
+/** The size of the battle and all else that counts in it, for the footer. */
 export function describeBriefly(battle: Battle): string {
+  const { edition, rosters, setup } = battle;
   const [attackers, defenders] = ROLES.map(role => unitTotalOf(battle, role));
+  const ships = bombardingShips(edition, rosters.attacker, setup.attacker.units);
+  const shipCount = countUnits(rosters.attacker.support, ships);
   const customs = ROLES.filter(role => hasCustomOrder(battle, role)).length;
-  const techs = [...new Set(ROLES.flatMap(role => relevantTechs(battle, role)))];
-  const conditions = joined([
-    roundLimitOf(battle),
-    holdsBackGroundUnit(battle, 'attacker') && 'Must take',
-    customs > 0 && (customs > 1 ? 'Custom orders' : 'Custom order'),
-    ...(techs.length > MOST_TECH_NAMES
-      ? [`${techs.length} technologies`]
-      : techs.map(({ name }) => name)),
+  const techs = ROLES.flatMap(role => relevantTechs(battle, role));
+  const conditions = (shipNames: string, techNames: string[]): string =>
+    joined([
+      shipCount > 0 && `${shipNames} bombarding`,
+      hasAaGun(battle) && 'AA gun',
+      roundLimitOf(battle),
+      holdsBackGroundUnit(battle, 'attacker') && 'Must take',
+      customs > 0 && (customs > 1 ? 'Custom orders' : 'Custom order'),
+      ...techNames,
+    ]);
+  const named = conditions(formatForce(edition, ships), [
+    ...new Set(techs.map(({ name }) => name)),
   ]);
-  const isLarge = Math.max(attackers, defenders) > LARGE_FORCE;
-  const [size, briefSize] = isLarge
-    ? [
-        `Over ${LARGE_FORCE} units on a side: this may be slow.`,
-        `Over ${LARGE_FORCE} units: may be slow`,
-      ]
-    : [`${attackers} attacking, ${defenders} defending`, `${attackers} v ${defenders}`];
-  return conditions ? joined([briefSize, conditions]) : size;
+  const counted = conditions(
+    formatQuantity(shipCount, 'ship'),
+    techs.length > 0 ? [formatQuantity(techs.length, 'tech')] : [],
+  );
+  return named
+    ? joined([`${attackers} v ${defenders}`, named.length > LONGEST_NAMING ? counted : named])
+    : `${attackers} attacking, ${defenders} defending`;
+}
+
+export function slownessWarning(battle: Battle): string | null {
+  return ROLES.some(role => unitTotalOf(battle, role) > LARGE_FORCE)
+    ? `Over ${LARGE_FORCE} units on a side: this may be slow.`
+    : null;
 }

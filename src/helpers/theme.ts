@@ -60,8 +60,6 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const TOUCH_TARGET = 44;
-/** Kept free at the end of whatever scrolls, so that a notice never hides the last of it. */
-export const NOTICE_ROOM = 64;
 /** How far the system's text size may enlarge text that has to share a fixed room. */
 export const TIGHT_FONT_SCALE = 1.3;
 export const MAX_CONTENT_WIDTH = 640;

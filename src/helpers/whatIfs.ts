@@ -1,10 +1,10 @@
 import { ROLES } from '../types';
-import type { Battle, Entry, Result, Role, UnitId } from '../types';
+import type { Battle, Edition, Entry, Result, Role, UnitId } from '../types';
 import { movableTypesOf } from './battle';
 import { battleOf, withRanking } from './entry';
 import { ROLE_NAMES } from './format';
 import { headlineChance } from './headline';
-import { idsOf, orDefault, rearranged, weakestFirst } from './lossOrder';
+import { idsOf, weakestFirst } from './lossOrder';
 
 /** A what-if is worth showing if it moves the headline this far. */
 const LEAST_GAIN = 0.01;
@@ -25,12 +25,8 @@ export interface SolvedWhatIf extends WhatIf {
   result: Result;
 }
 
-export function weakestFirstRanking(battle: Battle, role: Role, ranking: UnitId[]): UnitId[] {
-  return rearranged(ranking, idsOf(weakestFirst(movableTypesOf(battle, role), role)));
-}
-
-export function withTactic(entry: Entry, { role, ranking }: Tactic): Entry {
-  return ranking ? withRanking(entry, role, ranking) : { ...entry, mustTake: true };
+export function withTactic(edition: Edition, entry: Entry, { role, ranking }: Tactic): Entry {
+  return ranking ? withRanking(edition, entry, role, ranking) : { ...entry, mustTake: true };
 }
 
 /** The tactics that would make this a different battle. */
@@ -38,10 +34,7 @@ export function whatIfsOf(battle: Battle, entry: Entry): WhatIf[] {
   const tactics: Tactic[] = ROLES.map(role => ({
     label: `${ROLE_NAMES[role]}’s weakest first`,
     role,
-    ranking: orDefault(
-      battle.edition,
-      weakestFirstRanking(battle, role, entry[role].lossOrders[entry.battleType]),
-    ),
+    ranking: idsOf(weakestFirst(movableTypesOf(battle, role), role)),
   }));
   const domains = new Set(movableTypesOf(battle, 'attacker').map(({ domain }) => domain));
   if (domains.has('land') && domains.size > 1) {
@@ -50,7 +43,7 @@ export function whatIfsOf(battle: Battle, entry: Entry): WhatIf[] {
   return tactics
     .map(tactic => ({
       tactic,
-      battle: battleOf(battle.edition, withTactic(entry, tactic), battle.research),
+      battle: battleOf(battle.edition, withTactic(battle.edition, entry, tactic), battle.research),
     }))
     .filter(whatIf => whatIf.battle.key !== battle.key);
 }

@@ -158,9 +158,7 @@ test.each([
     };
     store.dispatch(editionChosen(edition));
     enter(attackers, defenders);
-    store.dispatch(
-      lossOrderSaved({ editionId: edition, role: 'attacker', battleType: 'land', ranking }),
-    );
+    store.dispatch(lossOrderSaved({ editionId: edition, role: 'attacker', ranking }));
     await wait(100);
     expect(read({ battle: battle(), result: calc().result })).toBe(entered);
     expect(calc().whatIfs).toBeNull();

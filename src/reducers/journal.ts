@@ -4,12 +4,11 @@ import { STORAGE_KEYS } from '../services/storage';
 import type { StorageKey } from '../services/storage';
 import { storageRead } from './appEvents';
 import { settingsSlice } from './settings';
-import { setupsSlice } from './setups';
 import { techsSlice } from './techs';
 
 /**
- * While any key is unread, the player's edits are noted, so that they can be made again on top of
- * the stored value when it arrives.
+ * While any key is unread, changes to settings and technologies are noted, so that they can be made
+ * again on top of the stored value when it arrives. A battle is never merged like that.
  */
 export interface Journal {
   unread: StorageKey[];
@@ -17,13 +16,13 @@ export interface Journal {
   actions: UnknownAction[];
 }
 
-export const STORED_SLICES = [settingsSlice, setupsSlice, techsSlice] as const;
+export const MERGED_SLICES = [settingsSlice, techsSlice] as const;
 
-const storedReducer = combineSlices(...STORED_SLICES);
+const mergedReducer = combineSlices(...MERGED_SLICES);
 const initialState: Journal = { unread: STORAGE_KEYS, actions: [] };
 
 function isEdit({ type }: UnknownAction): boolean {
-  return STORED_SLICES.some(({ name }) => type.startsWith(`${name}/`));
+  return MERGED_SLICES.some(({ name }) => type.startsWith(`${name}/`));
 }
 
 export const journalSlice = createSlice({
@@ -43,7 +42,7 @@ export const journalSlice = createSlice({
       }),
 });
 
-/** The stored slices as they would be if every read so far had come before the first edit. */
-export function replay({ actions }: Journal): ReturnType<typeof storedReducer> {
-  return actions.reduce(storedReducer, storedReducer(undefined, storageRead({})));
+/** The merged slices as they would be if every read so far had come before the first edit. */
+export function replay({ actions }: Journal): ReturnType<typeof mergedReducer> {
+  return actions.reduce(mergedReducer, mergedReducer(undefined, storageRead({})));
 }

@@ -1,115 +1,138 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { isSameField, typesInBothBattles } from '../helpers/entry';
-import { formatList, inSentence, ROLE_NAMES } from '../helpers/format';
-import { latecomerOf, lossOrderInForce } from '../helpers/lossOrder';
-import { describeRefusal, parseCount } from '../helpers/parseCount';
-import { countUnits } from '../helpers/roster';
-import { ROLES } from '../types';
-import type { CountField, Edition, Entry, Role, UnitId } from '../types';
-import { selectEdition } from './settings';
-import type { SetupsState, Typing } from './setupEdit';
+import { describeCarried } from '../helpers/carriedAircraft';
+import { rankingOf } from '../helpers/entry';
+import { slownessWarning } from '../helpers/summary';
+import { usualPlaceOf } from '../helpers/usualPlace';
+import type { Battle, Role } from '../types';
+import { selectBattle } from './battleSelectors';
+import type { Dismissal, Form } from './setupEdit';
 import {
   carriedAircraftKept,
   carriedAircraftRemoved,
   editUndone,
   lossOrderSaved,
+  noteDismissed,
+  offerDismissed,
   refusalDismissed,
-  selectEntry,
-  undoDismissed,
+  selectForm,
+  storedBattleDismissed,
+  storedBattleRestored,
+  tacticApplied,
 } from './setups';
+import { faultsDismissed, selectStorageNotice, storageRetried } from './storage';
 import type { RootState } from './store';
+import { selectRefusal } from './typing';
 
-/**
- * What the bar says about the form. The actions are made at the tap, since edits carry the time.
- */
+/** A line for the player, with at most one action. */
 export interface Offer {
   text: string;
+  tone: 'fault' | 'offer' | 'remark';
+  /** The action is made at the tap, since edits carry the time. */
   accept?: { label: string; action: () => UnknownAction };
-  dismiss: () => UnknownAction;
+  /** Never changes the battle. */
+  dismiss?: UnknownAction;
+  /** Another offer waits behind this one, which therefore goes by itself. */
+  givesWay?: boolean;
 }
 
-function isRefused(typing: Typing | null): typing is Typing {
-  return typing !== null && parseCount(typing.text) === null;
-}
+const selectNote = (state: RootState): string | null => state.setups.note;
 
-/** The text that a field shows in place of its count while it is typed in. */
-export function selectTypedText(
-  { setups: { typing } }: RootState,
-  field: CountField,
-): string | null {
-  return typing && !typing.isFinished && isSameField(typing.field, field) ? typing.text : null;
-}
-
-export function selectIsRefused({ setups: { typing } }: RootState, field: CountField): boolean {
-  return isRefused(typing) && isSameField(typing.field, field);
-}
-
-export function selectIsTypingRefusedText({ setups: { typing } }: RootState): boolean {
-  return isRefused(typing) && !typing.isFinished;
-}
-
-function refusalOffer({ typing }: SetupsState): Offer | null {
-  return isRefused(typing)
-    ? { text: describeRefusal(typing.text, typing.countBefore), dismiss: refusalDismissed }
-    : null;
-}
-
-function undoOffer({ undo }: SetupsState): Offer | null {
-  return (
-    undo && {
-      text: undo.done,
-      accept: { label: 'Undo', action: () => editUndone({ editionId: undo.before.editionId }) },
-      dismiss: undoDismissed,
-    }
-  );
-}
-
-function usualPlaceOffer(edition: Edition, entry: Entry, role: Role): Offer | null {
-  const { editionId, battleType, [role]: side } = entry;
-  const lossOrder = side.lossOrders[battleType];
-  const inForce = lossOrderInForce(edition, battleType, role, { units: side.units, lossOrder });
-  const latecomer = latecomerOf(inForce, lossOrder);
-  if (!latecomer) {
+export const selectStorageOffer = createSelector([selectStorageNotice], (notice): Offer | null => {
+  if (!notice) {
     return null;
   }
-  const save = (ranking: UnitId[]) => () =>
-    lossOrderSaved({ editionId, role, battleType, ranking });
-  const [late, ...dearer] = [latecomer.unit, ...latecomer.dearer].map(({ pluralName }) =>
-    inSentence(pluralName),
-  );
+  const { kind, text } = notice;
+  const mayRetry = kind === 'unsaved' || kind === 'unread';
   return {
-    text: `${ROLE_NAMES[role]} loses ${late} after ${formatList(dearer)}.`,
-    accept: { label: 'Usual place', action: save(latecomer.moved) },
-    dismiss: save(latecomer.kept),
+    text,
+    tone: 'fault',
+    accept: mayRetry ? { label: 'Retry', action: () => storageRetried() } : undefined,
+    dismiss: faultsDismissed(kind),
   };
-}
+});
 
-function aircraftOffer(edition: Edition, entry: Entry): Offer | null {
-  const carried = ROLES.flatMap(role => {
-    const count = countUnits(typesInBothBattles(edition, role), entry[role].units);
-    return count > 0 ? `${count} ${role === 'attacker' ? 'attacking' : 'defending'}` : [];
-  });
-  return carried.length > 0
+function restoreOffer({ entry: { editionId }, setAside, history }: Form): Offer | null {
+  return setAside && !history.some(step => step.actionType === storedBattleRestored.type)
     ? {
-        text: `${formatList(carried)} aircraft came along.`,
-        accept: {
-          label: 'Remove',
-          action: () => carriedAircraftRemoved({ editionId: edition.id }),
-        },
-        dismiss: carriedAircraftKept,
+        text: 'The battle from last time has been read.',
+        tone: 'fault',
+        accept: { label: 'Restore', action: () => storedBattleRestored({ editionId }) },
+        dismiss: storedBattleDismissed({ editionId }),
       }
     : null;
 }
 
-export const selectUndoOffer = createSelector([(state: RootState) => state.setups], undoOffer);
+/** Null once it has been dismissed. */
+function dismissible(
+  { entry: { editionId }, dismissals }: Form,
+  { topic, role }: Dismissal,
+  offer: Pick<Offer, 'text' | 'accept'>,
+): Offer | null {
+  return dismissals.some(other => other.topic === topic && other.role === role)
+    ? null
+    : { ...offer, tone: 'offer', dismiss: offerDismissed({ editionId, topic, role }) };
+}
 
+function usualPlaceOffer(battle: Battle, form: Form, role: Role): Offer | null {
+  const usual = usualPlaceOf(battle, role, rankingOf(form.entry, role));
+  if (!usual) {
+    return null;
+  }
+  const { text, ranking } = usual;
+  const action = (): UnknownAction =>
+    lossOrderSaved({ editionId: battle.edition.id, role, ranking });
+  const accept = { label: 'Usual place', action };
+  return dismissible(form, { topic: 'usualPlace', role }, { text, accept });
+}
+
+function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | null {
+  const { editionId } = entry;
+  const text = describeCarried(edition, entry, carried);
+  return text === null
+    ? null
+    : {
+        text,
+        tone: 'offer',
+        accept: { label: 'Remove', action: () => carriedAircraftRemoved({ editionId }) },
+        dismiss: carriedAircraftKept({ editionId }),
+      };
+}
+
+/** The most urgent of those that stay until they are answered. */
+const selectStandingOffer = createSelector(
+  [selectStorageOffer, selectBattle, selectForm],
+  (storageOffer, battle, form): Offer | null =>
+    storageOffer ??
+    restoreOffer(form) ??
+    usualPlaceOffer(battle, form, 'attacker') ??
+    usualPlaceOffer(battle, form, 'defender') ??
+    aircraftOffer(battle, form),
+);
+
+/** What the one place in Battle Setup's footer shows. */
 export const selectOffer = createSelector(
-  [(state: RootState) => state.setups, selectEdition, selectEntry],
-  (setups, edition, entry): Offer | null =>
-    refusalOffer(setups) ??
-    undoOffer(setups) ??
-    usualPlaceOffer(edition, entry, 'attacker') ??
-    usualPlaceOffer(edition, entry, 'defender') ??
-    (setups.hasCarriedAircraft ? aircraftOffer(edition, entry) : null),
+  [selectRefusal, selectNote, selectStandingOffer, state => slownessWarning(selectBattle(state))],
+  (refusal, note, standing, warning): Offer | null => {
+    if (refusal) {
+      return { text: refusal, tone: 'offer', dismiss: refusalDismissed() };
+    }
+    if (note) {
+      return { text: note, tone: 'remark', dismiss: noteDismissed(), givesWay: standing !== null };
+    }
+    return standing ?? (warning ? { text: warning, tone: 'remark' } : null);
+  },
+);
+
+/** On Results, Undo reaches back only as far as the what-ifs. */
+export const selectWhatIfUndo = createSelector(
+  [selectForm, selectNote],
+  ({ entry: { editionId }, history }, note): Offer | null => {
+    const last = history[history.length - 1];
+    if (last?.actionType === tacticApplied.type) {
+      const accept = { label: 'Undo', action: () => editUndone({ editionId }) };
+      return { text: note ?? `Applied: ${last.name}.`, tone: 'remark', accept };
+    }
+    return note ? { text: note, tone: 'remark' } : null;
+  },
 );

@@ -10,7 +10,6 @@ import { DEFAULT_SETTINGS, defaultEntry } from '../services/storage';
 import { appBackgrounded } from './appEvents';
 import { storedValues } from './persistListener';
 import { decimalsChosen, editionChosen } from './settings';
-import { battleTypeChosen } from './setups';
 import { faultsDismissed, selectIsOpen, selectStorageNotice, storageRetried } from './storage';
 import { techSwitched } from './techs';
 
@@ -210,15 +209,42 @@ describe('a corrupt value', () => {
   });
 });
 
+describe('a value from a newer release', () => {
+  test.each([
+    [
+      'setup:anniv50',
+      '50th Anniversary battle',
+      store => setCounts(store, 'attacker', { tank: 1 }),
+    ],
+    ['techs:anniv50', '50th Anniversary technologies', store => store.dispatch(toggleRadar)],
+  ])('in %s is left, with the reason, until it is edited', async (key, name, edit) => {
+    const newer = '{"version":99,"armies":[]}';
+    const { storage, store } = await start({ ...stored, [key]: newer });
+    [decimalsChosen(0), appBackgrounded()].forEach(store.dispatch);
+    await wait(5000);
+    expect(storage.items.get(key)).toBe(newer);
+    expect(noticeIn(store)).toBe(`A newer app saved the ${name}. An edit replaces that.`);
+    edit(store);
+    await wait(300);
+    expect(noticeIn(store)).toBeNull();
+    expect(valuesIn(await startedStore(storage))).toEqual(valuesIn(store));
+  });
+});
+
+test('a notice names several keys by their kinds', async () => {
+  const { store } = await start(stored, ({ failingReads }) =>
+    Object.keys(stored).forEach(key => failingReads.add(key)),
+  );
+  expect(noticeIn(store)).toBe('Couldn’t read the saved settings, battles and technologies.');
+});
+
 describe('after a failed read', () => {
-  const land = battleTypeChosen({ editionId: 'anniv50', battleType: 'land' });
   const changes = [
     [
       'techs:anniv50',
       toggleRadar,
       [...parsed['techs:anniv50'], { countryId: 'usa', techIds: ['radar'] }],
     ],
-    ['setup:anniv50', land, { battleType: 'land', attacker: parsed['setup:anniv50'].attacker }],
     ['settings', editionChosen('revised'), { ...parsed.settings, activeEdition: 'revised' }],
   ];
 
@@ -281,7 +307,7 @@ test('the app starts in a valid state from arbitrary, truncated and altered JSON
         expect(EDITION_IDS).toContain(settings.activeEdition);
         expect([0, 1, 2]).toContain(settings.decimals);
         for (const id of EDITION_IDS) {
-          const entry = setups.entries[id];
+          const { entry } = setups.forms[id];
           const [attacker, defender] = [entry.attacker, entry.defender].map(side => ({
             ...side,
             units: { ...side.units, infantry: 1, fighter: 1 },

@@ -12,7 +12,7 @@ const SETUP_DEBOUNCE_MS = 300;
 export function storedValues({ settings, setups, techs }: RootState): StoredValues {
   const values: StoredValues = { settings };
   EDITION_IDS.forEach(id => {
-    values[`setup:${id}`] = setups.entries[id];
+    values[`setup:${id}`] = setups.forms[id].entry;
     values[`techs:${id}`] = techs[id];
   });
   return values;
@@ -20,6 +20,10 @@ export function storedValues({ settings, setups, techs }: RootState): StoredValu
 
 function needsWritingAtOnce(state: RootState, before: RootState): boolean {
   return state.settings !== before.settings || state.techs !== before.techs;
+}
+
+function hasEditedBattle({ setups }: RootState, before: RootState): boolean {
+  return EDITION_IDS.some(id => setups.forms[id].entry !== before.setups.forms[id].entry);
 }
 
 export function listenForPersistence(
@@ -54,7 +58,7 @@ export function listenForPersistence(
   startListening({
     predicate: (action, state, before) =>
       !storageRead.match(action) &&
-      (needsWritingAtOnce(state, before) || state.setups.entries !== before.setups.entries),
+      (needsWritingAtOnce(state, before) || hasEditedBattle(state, before)),
     effect: async (_, { cancelActiveListeners, delay, getOriginalState }) => {
       cancelActiveListeners();
       if (!needsWritingAtOnce(getState(), getOriginalState())) {

@@ -1,5 +1,10 @@
+import { current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import type { CountField, EditionId, Entry } from '../types';
+import type { Carried } from '../helpers/carriedAircraft';
+import { isSameEntry, isSameField, orderInForce } from '../helpers/entry';
+import { isSameOrder } from '../helpers/lossOrder';
+import { EDITIONS } from '../services/editions';
+import type { CountField, EditionId, Entry, Role } from '../types';
 
 /** The text last typed into a count. If it is refused, it stays to be explained. */
 export interface Typing {
@@ -10,14 +15,46 @@ export interface Typing {
   isFinished: boolean;
 }
 
+/** A change that Undo can take back. */
+export interface Step {
+  actionType: string;
+  name: string;
+  before: { entry: Entry; carried: Carried };
+}
+
+/** An offer that was closed. It comes back once that side has other types, or another order. */
+export interface Dismissal {
+  topic: 'usualPlace' | 'advice';
+  role: Role;
+}
+
+/** One edition's battle. Only its entry is stored. */
+export interface Form {
+  entry: Entry;
+  carried: Carried;
+  history: Step[];
+  dismissals: Dismissal[];
+  isTouched: boolean;
+  /** A stored battle that was read only after the player had begun another. */
+  setAside: Entry | null;
+}
+
 export interface SetupsState {
-  /** The only part that is stored. */
-  entries: Record<EditionId, Entry>;
+  forms: Record<EditionId, Form>;
   typing: Typing | null;
-  /** The last edit, if it is one that can be taken back. */
-  undo: { done: string; before: Entry } | null;
-  /** Whether the aircraft on the form came along from the other battle type, untouched since. */
-  hasCarriedAircraft: boolean;
+  /** The count whose further changes belong to the last step. */
+  run: CountField | null;
+  /** What the last change did, where the form doesn't make that plain. */
+  note: string | null;
+}
+
+/** What an edit says of itself. */
+export interface Change {
+  /** Follows "Undone:". */
+  name: string;
+  note?: string;
+  field?: CountField;
+  typing?: Typing;
 }
 
 type EditPayload<T> = T & { editionId: EditionId };
@@ -30,26 +67,56 @@ export interface Edit<T> {
   ): void;
 }
 
-/** What an edit sees beside the entry: the slice, and what the edit before it left. */
-interface EditContext extends Pick<SetupsState, 'typing' | 'undo'> {
-  state: SetupsState;
+function renewOffers(form: Form, before: Entry): void {
+  const edition = EDITIONS[before.editionId];
+  form.dismissals = form.dismissals.filter(({ role }) =>
+    isSameOrder(orderInForce(edition, before, role), orderInForce(edition, form.entry, role)),
+  );
 }
 
 /**
- * A change to one edition's entry, which ends any typing and the chance to undo. The action carries
- * the time, so that reducers need no clock.
+ * A change to one edition's battle. It ends any typing, and joins the history unless it changes
+ * nothing. The action carries the time, so that reducers need no clock.
  */
 export function edit<T = object>(
-  change: (entry: Entry, payload: T, context: EditContext) => void,
+  apply: (form: Form, payload: T, typing: Typing | null) => Change,
 ): Edit<T> {
   return {
     prepare: payload => ({ payload, meta: { time: new Date().toISOString() } }),
-    reducer(state, { payload, meta }) {
-      const entry = state.entries[payload.editionId];
-      const { typing, undo } = state;
-      state.typing = state.undo = null;
-      change(entry, payload, { state, typing, undo });
-      entry.updatedAt = meta.time;
+    reducer(state, { type, payload, meta }) {
+      const form = state.forms[payload.editionId];
+      const { entry, carried } = current(form);
+      const { name, note = null, field = null, typing = null } = apply(form, payload, state.typing);
+      state.typing = typing;
+      if (isSameEntry(entry, form.entry)) {
+        form.entry = entry;
+        return;
+      }
+      const run = field && state.run && isSameField(field, state.run) ? form.history.pop() : null;
+      const step = run ?? { actionType: type, name, before: { entry, carried } };
+      const isBackAtStart = isSameEntry(step.before.entry, form.entry);
+      if (isBackAtStart) {
+        form.entry = step.before.entry;
+      } else {
+        form.entry = { ...form.entry, updatedAt: meta.time };
+        form.history.push(step);
+      }
+      form.isTouched = true;
+      renewOffers(form, entry);
+      state.run = isBackAtStart ? null : field;
+      state.note = note;
     },
   };
+}
+
+export function undo(state: SetupsState, editionId: EditionId): void {
+  const form = state.forms[editionId];
+  const step = form.history.pop();
+  if (step) {
+    const { entry } = form;
+    Object.assign(form, step.before);
+    renewOffers(form, entry);
+    state.typing = state.run = null;
+    state.note = `Undone: ${step.name}.`;
+  }
 }

@@ -12,7 +12,7 @@ export interface StorageState {
 
 const initialState: StorageState = {
   isOpen: false,
-  faults: { unsaved: [], unread: [], repaired: [] },
+  faults: { unsaved: [], unread: [], repaired: [], newer: [] },
 };
 
 export const storageSlice = createSlice({

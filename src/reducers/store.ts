@@ -4,11 +4,12 @@ import type { KeyValueStorage } from '../services/storage';
 import { storageRead } from './appEvents';
 import { calcSlice, calculationFinished, whatIfsFinished } from './calc';
 import { listenForCalculations } from './calcListener';
-import { journalSlice, replay, STORED_SLICES } from './journal';
+import { journalSlice, MERGED_SLICES, replay } from './journal';
 import { listenForPersistence } from './persistListener';
+import { setupsSlice } from './setups';
 import { storageSlice } from './storage';
 
-const slices = combineSlices(...STORED_SLICES, calcSlice, storageSlice, journalSlice);
+const slices = combineSlices(...MERGED_SLICES, setupsSlice, calcSlice, storageSlice, journalSlice);
 
 export type RootState = ReturnType<typeof slices>;
 export type AppDispatch = Dispatch;

@@ -1,30 +1,28 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfferBar } from '../components/OfferBar';
 import { Screen } from '../components/Screen';
 import { BattleChoice } from '../components/setup/BattleChoice';
 import { BattleOptions } from '../components/setup/BattleOptions';
-import { CalculateBar } from '../components/setup/CalculateBar';
+import { Combatants, Support } from '../components/setup/Forces';
 import { FormBody } from '../components/setup/FormBody';
+import type { FormHandle } from '../components/setup/FormBody';
 import { LossOrderButton } from '../components/setup/LossOrderButton';
-import { SideColumns } from '../components/setup/SideColumns';
-import { SideHeader } from '../components/setup/SideHeader';
+import { SetupFooter } from '../components/setup/SetupFooter';
+import { SideGrid } from '../components/setup/SideGrid';
 import { TechChips } from '../components/setup/TechChips';
-import { UnitList } from '../components/setup/UnitList';
-import { hasAnythingToClear } from '../helpers/entry';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
-import { selectOffer } from '../reducers/offers';
 import { selectEditionId } from '../reducers/settings';
-import { selectEntry, setupCleared } from '../reducers/setups';
+import { setupCleared } from '../reducers/setups';
+import type { Role } from '../types';
 import type { ScreenProps } from './routes';
 
 export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): ReactElement {
   const dispatch = useAppDispatch();
   const editionId = useAppSelector(selectEditionId);
-  const canClear = useAppSelector(state => hasAnythingToClear(selectEntry(state)));
+  const form = useRef<FormHandle>(null);
   // The keyboard covers the home bar, so the room kept for that may go under it.
   const keyboardOffset = useHeaderHeight() - useSafeAreaInsets().bottom;
   const [timesCleared, setTimesCleared] = useState(0);
@@ -33,10 +31,18 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
 
   function clear(): void {
     setTimesCleared(timesCleared + 1);
-    // A second Clear must not replace the battle that Undo would bring back.
-    if (canClear) {
-      dispatch(setupCleared({ editionId }));
-    }
+    dispatch(setupCleared({ editionId }));
+  }
+
+  function showOptions(): void {
+    Keyboard.dismiss();
+    form.current?.showOptions();
+  }
+
+  function lossOrderButton(role: Role): ReactElement {
+    return (
+      <LossOrderButton role={role} onPress={() => navigation.navigate('LossOrder', { role })} />
+    );
   }
 
   function openTechnology(): void {
@@ -51,30 +57,30 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
       style={styles.fill}
     >
       <Screen
-        notice={<OfferBar select={selectOffer} />}
-        footer={<CalculateBar onClear={clear} onCalculate={() => navigation.navigate('Results')} />}
+        hasOffers
+        footer={
+          <SetupFooter
+            onShowOptions={showOptions}
+            onClear={clear}
+            onCalculate={() => navigation.navigate('Results')}
+          />
+        }
       >
-        {/* A new key starts a new form: at the top, with no field in focus. */}
-        <FormBody key={`${editionId} ${timesCleared}`}>
+        <FormBody
+          // A new key starts a new form: at the top, with no field in focus.
+          key={`${editionId} ${timesCleared}`}
+          ref={form}
+          options={
+            <>
+              <Support />
+              <SideGrid rows={[lossOrderButton]} />
+              <BattleOptions onOpenTechnology={openTechnology} />
+              <TechChips onPress={openTechnology} />
+            </>
+          }
+        >
           <BattleChoice />
-          <SideColumns>
-            {role => (
-              <>
-                <SideHeader role={role} />
-                <UnitList role={role} />
-              </>
-            )}
-          </SideColumns>
-          <SideColumns>
-            {role => (
-              <LossOrderButton
-                role={role}
-                onPress={() => navigation.navigate('LossOrder', { role })}
-              />
-            )}
-          </SideColumns>
-          <BattleOptions onOpenTechnology={openTechnology} />
-          <TechChips onPress={openTechnology} />
+          <Combatants />
         </FormBody>
       </Screen>
     </KeyboardAvoidingView>

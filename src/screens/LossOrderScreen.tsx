@@ -11,16 +11,17 @@ import { Note } from '../components/Note';
 import { ButtonRow, Screen } from '../components/Screen';
 import { SideBand } from '../components/SideBand';
 import { countryNameOf, holdsBackGroundUnit, lossOrderOf, movableTypesOf } from '../helpers/battle';
-import { battleOf, withRanking } from '../helpers/entry';
-import { idsOf, isAlwaysLast, isDefaultOrder, rearranged } from '../helpers/lossOrder';
+import { battleOf, rankingOf } from '../helpers/entry';
+import { idsOf, isAlwaysLast, isDefaultOrder, weakestFirst } from '../helpers/lossOrder';
 import { moveItem } from '../helpers/moveItem';
+import { withDraft } from '../helpers/orderDraft';
+import type { Draft } from '../helpers/orderDraft';
 import { SPACE } from '../helpers/theme';
-import { weakestFirstRanking } from '../helpers/whatIfs';
 import { selectBattle } from '../reducers/battleSelectors';
 import { battlePreviewed } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
-import { lossOrderSaved, selectEntry, selectRanking } from '../reducers/setups';
-import type { UnitId } from '../types';
+import { lossOrderSaved, selectEntry } from '../reducers/setups';
+import type { Unit } from '../types';
 import type { ScreenProps } from './routes';
 
 export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>): ReactElement {
@@ -28,12 +29,13 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
   const dispatch = useAppDispatch();
   const { edition, research } = useAppSelector(selectBattle);
   const entry = useAppSelector(selectEntry);
-  const [ranking, setRanking] = useState(useAppSelector(state => selectRanking(state, role)));
+  const [draft, setDraft] = useState<Draft>({ isReset: false, list: null });
   const drag = useRef<Move | null>(null);
-  const battle = useMemo(
-    () => battleOf(edition, withRanking(entry, role, ranking), research),
-    [edition, entry, role, ranking, research],
+  const edited = useMemo(
+    () => withDraft(edition, entry, role, draft),
+    [edition, entry, role, draft],
   );
+  const battle = useMemo(() => battleOf(edition, edited, research), [edition, edited, research]);
   const { editionId, battleType } = battle.setup;
   const inForce = lossOrderOf(battle, role);
   const movable = movableTypesOf(battle, role);
@@ -48,13 +50,19 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
     [dispatch],
   );
 
-  function rankingAfter({ from, to }: Move): UnitId[] {
-    return rearranged(ranking, idsOf(moveItem(movable, from, to)));
+  function listing(units: Unit[]): Draft {
+    return { ...draft, list: idsOf(units) };
+  }
+
+  function moving({ from, to }: Move): Draft {
+    return listing(moveItem(movable, from, to));
   }
 
   function save(): void {
-    const saved = rankingAfter(drag.current ?? { from: 0, to: 0 });
-    dispatch(lossOrderSaved({ editionId, role, battleType, ranking: saved }));
+    const saved = drag.current ? withDraft(edition, entry, role, moving(drag.current)) : edited;
+    if (saved !== entry) {
+      dispatch(lossOrderSaved({ editionId, role, ranking: rankingOf(saved, role) }));
+    }
     navigation.goBack();
   }
 
@@ -64,10 +72,10 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
         <>
           <LiveOdds battle={battle} whenSlow="This battle takes longer. Save, and tap Calculate." />
           <ButtonRow>
-            <Button label="Reset" onPress={() => setRanking([])} />
+            <Button label="Reset" onPress={() => setDraft({ isReset: true, list: null })} />
             <Button
               label="Weakest first"
-              onPress={() => setRanking(weakestFirstRanking(battle, role, ranking))}
+              onPress={() => setDraft(listing(weakestFirst(movable, role)))}
             />
             <Button label="Save" variant="primary" onPress={save} />
           </ButtonRow>
@@ -78,7 +86,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
         role={role}
         units={movable}
         drag={drag}
-        onMove={move => setRanking(rankingAfter(move))}
+        onMove={move => setDraft(moving(move))}
         header={
           <View style={styles.text}>
             <SideBand
@@ -103,7 +111,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
               <LossOrderRow key={unit.id} role={role} unit={unit} />
             ))}
             <Label variant="small" muted style={styles.text}>
-              {isDefaultOrder(edition, ranking)
+              {isDefaultOrder(edition, rankingOf(edited, role))
                 ? 'By default, the cheapest type is lost first.'
                 : 'A type keeps its place while it is absent, and new types are lost last. Reset brings back the default order.'}
             </Label>

@@ -4,7 +4,6 @@ import { shallowEqual } from 'react-redux';
 import { Announcement } from '../components/Announcement';
 import { Button } from '../components/Button';
 import { Heading, Label } from '../components/Label';
-import { OfferBar } from '../components/OfferBar';
 import { BattleSummary } from '../components/results/BattleSummary';
 import { Busy } from '../components/results/Busy';
 import { ResultDetails } from '../components/results/ResultDetails';
@@ -12,7 +11,6 @@ import { Screen, ScrollBody } from '../components/Screen';
 import { selectBattle } from '../reducers/battleSelectors';
 import { resultsClosed, resultsOpened, selectCalculation } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
-import { selectUndoOffer } from '../reducers/offers';
 import type { ScreenProps } from './routes';
 
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElement {
@@ -32,7 +30,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
   }, [dispatch]);
 
   return (
-    <Screen notice={<OfferBar select={selectUndoOffer} />}>
+    <Screen>
       <ScrollBody>
         <BattleSummary battle={battle} />
         {shown.isBusy && <Busy battle={battle} onCancel={() => navigation.goBack()} />}

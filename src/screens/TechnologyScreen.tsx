@@ -5,7 +5,7 @@ import { Button } from '../components/Button';
 import { CountryTechs } from '../components/CountryTechs';
 import { Dialog } from '../components/Dialog';
 import { Label } from '../components/Label';
-import { Screen, ScrollBody } from '../components/Screen';
+import { ButtonRow, Screen, ScrollBody } from '../components/Screen';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { selectEdition } from '../reducers/settings';
 import { selectResearch, techsReset } from '../reducers/techs';
@@ -24,7 +24,14 @@ export function TechnologyScreen(): ReactElement {
   }
 
   return (
-    <Screen>
+    // In the footer, the button lies where the question's Cancel opens, however the list is scrolled.
+    <Screen
+      footer={
+        <ButtonRow>
+          <Button label="Reset all" disabled={!hasTechs} onPress={() => setConfirming(true)} />
+        </ButtonRow>
+      }
+    >
       <ScrollBody>
         <Label variant="small" muted>
           A country’s technologies apply to every battle that it fights. Changes are saved at once.
@@ -34,7 +41,6 @@ export function TechnologyScreen(): ReactElement {
             <CountryTechs key={country.id} country={country} />
           ))}
         </View>
-        <Button label="Reset all" disabled={!hasTechs} onPress={() => setConfirming(true)} />
       </ScrollBody>
       {isConfirming && (
         <Dialog title="Reset all technologies?" onCancel={() => setConfirming(false)}>

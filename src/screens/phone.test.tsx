@@ -134,8 +134,8 @@ describe('a screen reader', () => {
     expect(announced()).toEqual([
       expect.stringMatching(/^Clears the sea zone \d+\.\d\d%$/),
       '122 is over 99. Kept 1.',
-      'Battle cleared.',
       'Add a unit to each side.',
+      'Battle cleared, and custom loss orders reset.',
     ]);
   });
 

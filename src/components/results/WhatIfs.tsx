@@ -6,10 +6,12 @@ import type { SolvedWhatIf } from '../../helpers/whatIfs';
 import { selectWhatIfs } from '../../reducers/battleSelectors';
 import { selectCalculation } from '../../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import { selectWhatIfUndo } from '../../reducers/offers';
 import { selectDecimals } from '../../reducers/settings';
 import { tacticApplied } from '../../reducers/setups';
 import type { Battle } from '../../types';
 import { Heading, Label, useTightRoom } from '../Label';
+import { OfferBar } from '../OfferBar';
 import { useTheme } from '../themed';
 import { Touchable } from '../Touchable';
 
@@ -45,7 +47,8 @@ export function WhatIfs({ battle, goal }: { battle: Battle; goal: string }): Rea
   const minHeight = useTightRoom(HEIGHT);
   const hasAny = useAppSelector(state => selectWhatIfs(state).length > 0);
   const whatIfs = useAppSelector(state => selectCalculation(state, battle).whatIfs);
-  if (!hasAny) {
+  const undo = useAppSelector(selectWhatIfUndo);
+  if (!hasAny && !undo) {
     return null;
   }
   return (
@@ -56,6 +59,7 @@ export function WhatIfs({ battle, goal }: { battle: Battle; goal: string }): Rea
           {goal}. Tap to apply.
         </Label>
       </Heading>
+      {undo && <OfferBar offer={undo} />}
       <View style={[styles.cards, { minHeight }]}>
         {whatIfs?.map(whatIf => (
           <Card key={whatIf.battle.key} {...whatIf} />

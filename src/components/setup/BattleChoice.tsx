@@ -29,11 +29,7 @@ export function BattleChoice(): ReactElement {
           onChoose={type => dispatch(battleTypeChosen({ editionId, battleType: type }))}
         />
       </View>
-      <Button
-        label="Swap sides"
-        style={styles.swap}
-        onPress={() => dispatch(sidesSwapped({ editionId }))}
-      />
+      <Button label="Swap sides" onPress={() => dispatch(sidesSwapped({ editionId }))} />
     </View>
   );
 }
@@ -41,5 +37,4 @@ export function BattleChoice(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.l },
   types: { flexGrow: 1, flexBasis: 150 },
-  swap: { minHeight: 44 },
 });

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_ROUNDS } from '../../helpers/limits';
+import { relevantTechs } from '../../helpers/relevantTechs';
 import { allowsMustTake } from '../../helpers/roster';
-import { selectTechs } from '../../reducers/battleSelectors';
+import { selectBattle } from '../../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import {
@@ -36,7 +37,9 @@ export function BattleOptions({
   const battleType = useAppSelector(selectBattleType);
   const maxRounds = useAppSelector(state => selectEntry(state).maxRounds);
   const mustTake = useAppSelector(state => selectEntry(state).mustTake);
-  const techCount = useAppSelector(state => ROLES.flatMap(role => selectTechs(state, role)).length);
+  const techCount = useAppSelector(
+    state => ROLES.flatMap(role => relevantTechs(selectBattle(state), role)).length,
+  );
   const [isPicking, setPicking] = useState(false);
   return (
     <View>

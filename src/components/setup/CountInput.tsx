@@ -4,9 +4,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import type { GestureResponderEvent, TextInputInstance } from 'react-native';
 import { TOUCH_TARGET, TYPE } from '../../helpers/theme';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
-import { selectIsRefused, selectTypedText } from '../../reducers/offers';
 import { selectEditionId } from '../../reducers/settings';
 import { countTyped, typingFinished } from '../../reducers/setups';
+import { selectIsRefused, selectTypedText } from '../../reducers/typing';
 import type { CountField } from '../../types';
 import { useTapGuard } from '../tapGuard';
 import { useTheme } from '../themed';
@@ -21,7 +21,7 @@ export function CountInput({ field, label, count }: Props): ReactElement {
   const theme = useTheme();
   const dispatch = useAppDispatch();
   const editionId = useAppSelector(selectEditionId);
-  const text = useAppSelector(state => selectTypedText(state, field)) ?? String(count);
+  const typedText = useAppSelector(state => selectTypedText(state, field));
   const isRefused = useAppSelector(state => selectIsRefused(state, field));
   const input = useRef<TextInputInstance>(null);
   const [hasFocus, setFocus] = useState(false);
@@ -38,6 +38,14 @@ export function CountInput({ field, label, count }: Props): ReactElement {
     [hasFocus, dispatch],
   );
 
+  // A count that wasn't just typed is replaced by the next key, also after a step or an Undo.
+  // `selectTextOnFocus` covers only the focus, and iOS skips it when its own focus comes first.
+  useEffect(() => {
+    if (hasFocus && typedText === null) {
+      input.current?.setSelection(0, String(count).length);
+    }
+  }, [hasFocus, typedText, count]);
+
   /** The platform gives a field the focus whatever the responder says, so it is undone below. */
   function noteTouch(event: GestureResponderEvent): boolean {
     wasTouchedByStray.current = guard.isStray(event);
@@ -50,8 +58,6 @@ export function CountInput({ field, label, count }: Props): ReactElement {
       input.current?.blur();
     } else {
       setFocus(true);
-      // iOS skips `selectTextOnFocus` when its own focus comes first.
-      input.current?.setSelection(0, text.length);
     }
   }
 
@@ -64,14 +70,14 @@ export function CountInput({ field, label, count }: Props): ReactElement {
       <TextInput
         ref={input}
         aria-label={`${label} count`}
-        value={text}
+        value={typedText ?? String(count)}
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus
         disableFullscreenUI
         maxFontSizeMultiplier={2}
         onFocus={focus}
-        onChangeText={typed => dispatch(countTyped({ editionId, field, text: typed }))}
+        onChangeText={text => dispatch(countTyped({ editionId, field, text }))}
         onBlur={() => setFocus(false)}
         style={[
           styles.input,

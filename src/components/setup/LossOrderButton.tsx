@@ -52,7 +52,7 @@ export function LossOrderButton({
 
 const useStyles = themed(theme =>
   StyleSheet.create({
-    button: { padding: SPACE.s, gap: 2 },
+    button: { flexGrow: 1, justifyContent: 'flex-start', padding: SPACE.s, gap: 2 },
     title: { flexDirection: 'row', alignItems: 'center' },
     name: { flex: 1 },
     custom: { alignSelf: 'flex-start', paddingHorizontal: SPACE.xs, backgroundColor: theme.signal },

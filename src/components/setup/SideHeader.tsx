@@ -60,7 +60,7 @@ export function SideHeader({ role }: { role: Role }): ReactElement {
   const country = useAppSelector(state => selectCountryName(state, role));
   const [isPicking, setPicking] = useState(false);
   return (
-    <View testID={`${role}-header`}>
+    <View testID={`${role}-header`} style={styles.header}>
       <UnitTotal role={role} />
       <Touchable
         label={`${ROLE_NAMES[role]} country: ${country}`}
@@ -78,6 +78,7 @@ export function SideHeader({ role }: { role: Role }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  country: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.s },
+  header: { flexGrow: 1 },
+  country: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.s },
   name: { flex: 1 },
 });

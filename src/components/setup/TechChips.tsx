@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { relevantTechs } from '../../helpers/relevantTechs';
 import { SPACE } from '../../helpers/theme';
-import { selectCountryName, selectTechs } from '../../reducers/battleSelectors';
+import { selectBattle, selectCountryName, selectTechs } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import { ROLES } from '../../types';
 import type { Role } from '../../types';
@@ -14,20 +16,26 @@ interface Props {
 }
 
 function SideChips({ role, onPress }: Props & { role: Role }): ReactElement[] {
-  const { ink, tint } = useTheme()[role];
+  const theme = useTheme();
   const country = useAppSelector(state => selectCountryName(state, role));
-  return useAppSelector(state => selectTechs(state, role)).map(({ id, name }) => (
-    <Touchable
-      key={id}
-      label={`${country}: ${name}`}
-      onPress={onPress}
-      style={[styles.chip, { backgroundColor: tint }]}
-    >
-      <Label variant="label" color={ink}>
-        {country}: {name}
-      </Label>
-    </Touchable>
-  ));
+  const applied = useAppSelector(state => relevantTechs(selectBattle(state), role), shallowEqual);
+  return useAppSelector(state => selectTechs(state, role)).map(tech => {
+    const isApplied = applied.includes(tech);
+    const { ink, tint } = isApplied ? theme[role] : { ink: theme.muted, tint: theme.panel };
+    const label = `${country}: ${tech.name}${isApplied ? '' : ' (no effect here)'}`;
+    return (
+      <Touchable
+        key={tech.id}
+        label={label}
+        onPress={onPress}
+        style={[styles.chip, { backgroundColor: tint }]}
+      >
+        <Label variant={isApplied ? 'label' : 'small'} color={ink}>
+          {label}
+        </Label>
+      </Touchable>
+    );
+  });
 }
 
 export function TechChips({ onPress }: Props): ReactElement {

@@ -11,8 +11,9 @@ import { useTheme } from '../themed';
 import { UnitName } from '../UnitName';
 import { CountStepper } from './CountStepper';
 
-/** Under this width a row has room for its value, but not for the word before it. */
+/** Under this width a row has no room for the whole word. A bare value would read as a count. */
 const NARROW_WINDOW = 375;
+const ABBREVIATED_LENGTH = 3;
 
 interface Props {
   role: Role;
@@ -25,11 +26,11 @@ export const UnitRow = memo(function UnitRowView({ role, group, unit }: Props): 
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW;
   const colors = useTheme()[role];
   return (
-    <View testID={`${role}-${unit.id}`}>
+    <View testID={`${role}-${unit.id}`} style={styles.row}>
       <View style={styles.names}>
         <UnitName role={role} unit={unit} />
         <Label variant="caption" muted style={styles.shrinks}>
-          {isNarrow ? '' : `${VALUE_NAMES[role]} `}
+          {isNarrow ? VALUE_NAMES[role].slice(0, ABBREVIATED_LENGTH) : VALUE_NAMES[role]}{' '}
           <Label variant="label" color={colors.ink}>
             {value}
           </Label>
@@ -44,6 +45,7 @@ export const UnitRow = memo(function UnitRowView({ role, group, unit }: Props): 
 });
 
 const styles = StyleSheet.create({
+  row: { flexGrow: 1, justifyContent: 'space-between' },
   names: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,8 +6,11 @@ const SENTENCES: Record<FaultKind, (data: string) => string> = {
   unsaved: data => `Couldn’t save the ${data}.`,
   unread: data => `Couldn’t read the saved ${data}.`,
   repaired: data => `Reset damaged data in the ${data}.`,
+  newer: data => `A newer app saved the ${data}. An edit replaces that.`,
 };
 
-export function describeFaults(kind: FaultKind, keys: StorageKey[]): string {
-  return SENTENCES[kind](formatList(keys.map(key => FORMATS[key].name)));
+/** Several keys are named by their kinds, which keeps the notice to two lines. */
+export function describeFaults(fault: FaultKind, keys: StorageKey[]): string {
+  const names = keys.map(key => FORMATS[key][keys.length > 1 ? 'kind' : 'name']);
+  return SENTENCES[fault](formatList([...new Set(names)]));
 }

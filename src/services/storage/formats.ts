@@ -2,29 +2,38 @@ import { EDITIONS } from '../editions';
 import { migrateSetup } from './migrate';
 import { DEFAULT_SETTINGS, validateSettings } from './settings';
 import { defaultEntry, SETUP_VERSION, validateSetup } from './setup';
+import { fieldsOf } from './stored';
 import type { StorageKey, StoredValue, Validated } from './stored';
 import { validateTechs } from './techs';
 
 interface Format {
-  /** What the player knows the data as. */
+  /** What the player knows the data as, by itself and among others of its kind. */
   name: string;
+  kind: string;
   fresh: StoredValue;
   validate: (stored: unknown) => Validated<StoredValue>;
   version?: number;
 }
 
 export const FORMATS: Record<StorageKey, Format> = {
-  settings: { name: 'settings', fresh: DEFAULT_SETTINGS, validate: validateSettings },
+  settings: {
+    name: 'settings',
+    kind: 'settings',
+    fresh: DEFAULT_SETTINGS,
+    validate: validateSettings,
+  },
 };
 Object.values(EDITIONS).forEach(edition => {
   FORMATS[`setup:${edition.id}`] = {
     name: `${edition.name} battle`,
+    kind: 'battles',
     fresh: defaultEntry(edition.id),
     validate: stored => validateSetup(edition, migrateSetup(edition, stored)),
     version: SETUP_VERSION,
   };
   FORMATS[`techs:${edition.id}`] = {
     name: `${edition.name} technologies`,
+    kind: 'technologies',
     fresh: [],
     validate: stored => validateTechs(edition, stored),
   };
@@ -46,7 +55,17 @@ function parse(text: string): unknown {
   }
 }
 
-export function decode(key: StorageKey, text: string | null): Validated<StoredValue> {
+export interface Decoded extends Validated<StoredValue> {
+  /** A later release wrote it. That is no damage, though this one can't use it. */
+  isNewer: boolean;
+}
+
+export function decode(key: StorageKey, text: string | null): Decoded {
   const { fresh, validate } = FORMATS[key];
-  return text === null ? { value: fresh, isRepaired: false } : validate(parse(text));
+  const stored = text === null ? null : parse(text);
+  const { version } = fieldsOf(stored);
+  const isNewer = typeof version === 'number' && version > SETUP_VERSION;
+  return text === null || isNewer
+    ? { value: fresh, isRepaired: false, isNewer }
+    : { ...validate(stored), isNewer };
 }

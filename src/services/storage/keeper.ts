@@ -7,7 +7,7 @@ const PATIENCE_MS = 2000;
 /** What the keeper needs of the app. */
 export interface KeptApp {
   values(): StoredValues;
-  /** Must put the player's changes on top of what was read before it returns. */
+  /** Must settle what was read with the player's changes before it returns. */
   onRead(values: Partial<StoredValues>): void;
   onFault(fault: Fault): void;
   onMended(fault: Fault): void;
@@ -46,13 +46,18 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
     if (isRead) {
       return;
     }
-    const { value, isRepaired } = decode(key, text);
+    const { value, isRepaired, isNewer } = decode(key, text);
     isRead = true;
     stored = isRepaired ? null : encode(key, value);
     app.onRead({ [key]: value } as Partial<StoredValues>);
     app.onMended({ kind: 'unread', key });
     if (isRepaired) {
       app.onFault({ kind: 'repaired', key });
+    }
+    if (isNewer) {
+      // As if the app's value were stored already, so that only the next edit is written.
+      stored = wanted();
+      app.onFault({ kind: 'newer', key });
     }
     save();
   }
@@ -68,6 +73,7 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
     }
     if (stored !== null) {
       app.onMended({ kind: 'unsaved', key });
+      app.onMended({ kind: 'newer', key });
     }
   }
 

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { selectBattle, selectMissingForces } from '../../reducers/battleSelectors';
+import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import { selectEditionId } from '../../reducers/settings';
+import { editUndone, selectCanUndo } from '../../reducers/setups';
+import { selectIsTypingRefusedText } from '../../reducers/typing';
+import { Button } from '../Button';
+import { LiveOdds } from '../LiveOdds';
+import { ButtonRow } from '../Screen';
+import { OfferPlace } from './OfferPlace';
+
+interface Props {
+  onShowOptions: () => void;
+  onClear: () => void;
+  onCalculate: () => void;
+}
+
+function SetupOdds({ onShowOptions }: Pick<Props, 'onShowOptions'>): ReactElement {
+  const battle = useAppSelector(selectBattle);
+  return (
+    <LiveOdds
+      battle={battle}
+      whenSlow="This battle takes longer. Tap Calculate."
+      onShowOptions={onShowOptions}
+    />
+  );
+}
+
+export function SetupFooter({ onShowOptions, onClear, onCalculate }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const editionId = useAppSelector(selectEditionId);
+  const canUndo = useAppSelector(selectCanUndo);
+  const isReady = useAppSelector(state => selectMissingForces(state) === null);
+  const isTypingRefusedText = useAppSelector(selectIsTypingRefusedText);
+  return (
+    <>
+      <SetupOdds onShowOptions={onShowOptions} />
+      <OfferPlace />
+      <ButtonRow>
+        <Button label="Clear" onPress={onClear} />
+        <Button
+          label="Undo"
+          disabled={!canUndo}
+          onPress={() => dispatch(editUndone({ editionId }))}
+        />
+        <Button
+          label="Calculate"
+          variant="primary"
+          disabled={!isReady}
+          // Odds for a count that the player didn't mean would hide the message about it.
+          onPress={isTypingRefusedText ? () => Keyboard.dismiss() : onCalculate}
+        />
+      </ButtonRow>
+    </>
+  );
+}
