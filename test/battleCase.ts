@@ -29,6 +29,7 @@ export interface BattleCase {
   attacker: CaseSide;
   defender: CaseSide;
   maxRounds?: number;
+  aircraftRetreat?: boolean;
   mustTake?: boolean;
   expected?: Partial<Result>;
 }
@@ -47,6 +48,7 @@ export function inputOf(battle: BattleCase): [BattleSetup, CountryTech[]] {
       attacker: side(battle.attacker, 'germany'),
       defender: side(battle.defender, 'ussr'),
       maxRounds: battle.maxRounds ?? null,
+      aircraftRetreat: battle.aircraftRetreat,
       mustTake: battle.mustTake ?? false,
       updatedAt: new Date(0).toISOString(),
     },
@@ -60,9 +62,10 @@ export function inputOf(battle: BattleCase): [BattleSetup, CountryTech[]] {
 /** The case as the screens see it. */
 export function battleFrom(battle: BattleCase): Battle {
   const [setup, research] = inputOf(battle);
+  const { aircraftRetreat = false } = setup;
   const sides = byRole(role => {
     const { countryId, units, lossOrder } = setup[role];
     return { countryId, units, bombarding: units, lossOrders: { land: lossOrder, sea: lossOrder } };
   });
-  return battleOf(EDITIONS[battle.edition], { ...setup, ...sides }, research);
+  return battleOf(EDITIONS[battle.edition], { ...setup, ...sides, aircraftRetreat }, research);
 }

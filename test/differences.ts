@@ -1,4 +1,6 @@
-const forceName = ({ units }) => JSON.stringify(Object.entries(units).sort());
+/** Names an outcome by its force, and an ending by its reason and what it leaves. */
+const nameOf = ({ units, reason, attacker, defender }) =>
+  JSON.stringify(units ? Object.entries(units).sort() : [reason, attacker, defender]);
 
 function toleranceOf(field) {
   if (field.startsWith('ipc')) {
@@ -9,13 +11,14 @@ function toleranceOf(field) {
 
 /** Each number to check, by name. An outcome that a list leaves out has no chance. */
 function numbersOf(result, fields) {
-  return new Map(
-    fields.flatMap(field =>
-      Array.isArray(result[field])
-        ? result[field].map(outcome => [`${field} ${forceName(outcome)}`, outcome.p])
-        : [[field, result[field]]],
-    ),
+  const numbers = new Map();
+  const add = (name, number) => numbers.set(name, (numbers.get(name) ?? 0) + number);
+  fields.forEach(field =>
+    Array.isArray(result[field])
+      ? result[field].forEach(item => add(`${field} ${nameOf(item)}`, item.p))
+      : add(field, result[field]),
   );
+  return numbers;
 }
 
 /** Every number in the fields of `expected`, beside the one in `result`. */

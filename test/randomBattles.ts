@@ -57,6 +57,8 @@ export function randomBattles(
       type,
       attacker: randomSide(random, edition, type, 'attacker', size()),
       defender: randomSide(random, edition, type, 'defender', size()),
+      // Not drawn at random, so that a seed's other values stay what the benchmarks have timed.
+      aircraftRetreat: index % 7 === 6,
       mustTake: random() < 0.3,
       maxRounds: random() < 0.25 ? 1 + Math.floor(random() ** 2 * 20) : undefined,
     };

@@ -1,45 +1,76 @@
 // The rules page, played out literally: every roll of every round, with nothing pruned or shared.
 // It uses edition data, and nothing else of the app's.
 import { EDITIONS } from '../src/services/editions';
+import type {
+  BattleType,
+  Chances,
+  Edition,
+  EditionRules,
+  EndReason,
+  Ending,
+  Outcome,
+  Result,
+  Special,
+  Tech,
+  TechEffect,
+  Unit,
+  UnitCounts,
+  UnitKind,
+  UnitType,
+} from '../src/types';
+import type { BattleCase } from './battleCase';
 
-const has = (unit, special) => unit.special.includes(special);
-const isAircraft = unit => unit.domain === 'air';
-const isGround = unit => unit.domain === 'land';
-const isSubmarine = unit => has(unit, 'cannotHitAir');
-const sum = numbers => numbers.reduce((total, number) => total + number, 0);
-const times = (count, item) => Array.from({ length: count ?? 0 }, () => ({ ...item }));
+type Piece = Unit & { value: number; dice: number; isSpare?: boolean };
+/** One entry for each hit that a side can take, in the order that it takes them. */
+type Force = Piece[];
+type Pair = [attacker: Force, defender: Force];
+type HitKind = 'submarine' | 'blind' | 'any';
+type Hits = Record<HitKind, number>;
+type Die = { chance: number; kind: HitKind };
+/** Things that may happen, each with its chance. */
+type Cases<T> = [item: T, p: number][];
+
+const has = (unit: UnitType, special: Special): boolean => unit.special.includes(special);
+const isAircraft = (unit: UnitType): boolean => unit.domain === 'air';
+const isGround = (unit: UnitType): boolean => unit.domain === 'land';
+const isSubmarine = (unit: UnitType): boolean => has(unit, 'cannotHitAir');
+const isSurfaceShip = (unit: UnitType): boolean => unit.domain === 'sea' && !isSubmarine(unit);
+const isTransport = (unit: UnitType): boolean => unit.domain === 'sea' && !unit.canAttack;
+const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
+const times = <T>(count: number | undefined, item: T): T[] =>
+  Array.from({ length: count ?? 0 }, () => ({ ...item }));
+const dieOf = (value: number, kind: HitKind): Die => ({ chance: Math.min(value, 6) / 6, kind });
 
 // Units and technologies
 
-function withTechs(type, techs) {
-  const unit = { ...type, printedCost: type.cost, attackDice: 1 };
-  unit.supports = has(type, 'artillerySupport') ? 1 : 0;
+function withTechs(type: UnitType, techs: Tech[]): Unit {
+  const supports = has(type, 'artillerySupport') ? 1 : 0;
+  const unit = { ...type, printedCost: type.cost, attackDice: 1, supports };
   for (const { effect, targets, value } of techs.flatMap(tech => [tech, ...(tech.also ?? [])])) {
     if (targets.includes(type.id)) {
-      const changes = {
+      const changes: Record<TechEffect['effect'], Partial<Unit>> = {
         attackBonus: { attack: unit.attack + value },
         defenseBonus: { defense: unit.defense + value },
         costReduction: { cost: unit.cost - value },
         diceRoll: { attackDice: value },
         artillerySupport: { supports: value },
+        aaImmune: { special: [...unit.special, 'aaImmune'] },
+        bombard: { special: [...unit.special, 'bombard'] },
       };
-      Object.assign(unit, changes[effect] ?? { special: [...unit.special, effect] });
+      Object.assign(unit, changes[effect]);
     }
   }
   return unit;
 }
 
-function fightsIn(type, attacks, unit) {
+function fightsIn(type: BattleType, attacks: boolean, unit: Unit): boolean {
   if (isAircraft(unit)) {
     return type === 'land' || attacks || !has(unit, 'cannotDefendAtSea');
   }
   return unit.domain === type && !has(unit, 'aa');
 }
 
-/**
- * A force is a list with one entry for each hit that it can take, in the order that it takes them.
- */
-function lineUp(types, battle, attacks) {
+function lineUp(types: Unit[], battle: BattleCase, attacks: boolean): Force {
   const { units, lossOrder = [] } = attacks ? battle.attacker : battle.defender;
   const byCost = types
     .filter(unit => fightsIn(battle.type, attacks, unit))
@@ -60,27 +91,27 @@ function lineUp(types, battle, attacks) {
     }),
   );
   if (attacks && battle.mustTake && line.some(isGround)) {
-    line.push(...line.splice(line.findLastIndex(isGround), 1));
+    line.push(...line.splice(line.map(isGround).lastIndexOf(true), 1));
   }
   const spares = line.filter(unit => unit.hitsToKill === 2);
   return [...spares.map(unit => ({ ...unit, isSpare: true, value: 0 })), ...line];
 }
 
-const nameOf = force => force.map(unit => (unit.isSpare ? '+' : unit.id)).join();
+const nameOf = (force: Force): string => force.map(unit => (unit.isSpare ? '+' : unit.id)).join();
 
 // Dice and hits
 
-const hasDestroyer = force => force.some(unit => has(unit, 'antiSubmarine'));
+const hasDestroyer = (force: Force): boolean => force.some(unit => has(unit, 'antiSubmarine'));
 
-function kindOfHit(unit, force) {
+function kindOfHit(unit: Piece, force: Force): HitKind {
   if (isSubmarine(unit)) {
     return 'submarine';
   }
   return has(unit, 'needsDestroyer') && !hasDestroyer(force) ? 'blind' : 'any';
 }
 
-function canHit(force, targets) {
-  const mayTake = {
+function canHit(force: Force, targets: Force): boolean {
+  const mayTake: Record<HitKind, (unit: Piece) => boolean> = {
     submarine: unit => !isAircraft(unit),
     blind: unit => !isSubmarine(unit),
     any: () => true,
@@ -88,17 +119,17 @@ function canHit(force, targets) {
   return force.some(unit => unit.value > 0 && targets.some(mayTake[kindOfHit(unit, force)]));
 }
 
-function diceOf(force, isRolling) {
+function diceOf(force: Force, isRolling: (unit: Piece) => boolean): Die[] {
   let support = sum(force.map(unit => unit.supports));
   return force.filter(isRolling).flatMap(unit => {
     const bonus = has(unit, 'supportable') && support-- > 0 ? 1 : 0;
-    return times(unit.dice, { value: unit.value + bonus, kind: kindOfHit(unit, force) });
+    return times(unit.dice, dieOf(unit.value + bonus, kindOfHit(unit, force)));
   });
 }
 
 /** Adds up the chances of the cases that have the same name. */
-function merged(cases, name) {
-  const byName = new Map();
+function merged<T>(cases: Cases<T>, name: (item: T) => string): Cases<T> {
+  const byName = new Map<string, Cases<T>[number]>();
   for (const [item, p] of cases.filter(([, chance]) => chance > 0)) {
     byName.set(name(item), [item, p + (byName.get(name(item))?.[1] ?? 0)]);
   }
@@ -106,22 +137,24 @@ function merged(cases, name) {
 }
 
 /** Every number of hits of each kind, with its chance. */
-function roll(dice) {
-  return dice.reduce(
-    (cases, { value, kind }) =>
+function roll(dice: Die[]): Cases<Hits> {
+  return dice.reduce<Cases<Hits>>(
+    (cases, { chance, kind }) =>
       merged(
-        cases.flatMap(([hits, p]) => [
-          [hits, p * (1 - Math.min(value, 6) / 6)],
-          [{ ...hits, [kind]: hits[kind] + 1 }, (p * Math.min(value, 6)) / 6],
-        ]),
+        cases.flatMap(
+          ([hits, p]): Cases<Hits> => [
+            [hits, p * (1 - chance)],
+            [{ ...hits, [kind]: hits[kind] + 1 }, p * chance],
+          ],
+        ),
         JSON.stringify,
       ),
     [[{ submarine: 0, blind: 0, any: 0 }, 1]],
   );
 }
 
-function takeHits(force, { submarine, blind, any }) {
-  const taken = [];
+function takeHits(force: Force, { submarine, blind, any }: Hits): Force {
+  const taken: Force = [];
   return force.filter(unit => {
     const tried = [...taken, unit];
     const fits =
@@ -132,50 +165,64 @@ function takeHits(force, { submarine, blind, any }) {
   });
 }
 
-const underFire = (force, dice) =>
+const underFire = (force: Force, dice: Die[]): Cases<Force> =>
   merged(
     roll(dice).map(([hits, p]) => [takeHits(force, hits), p]),
     nameOf,
   );
 
-const pairs = (attackers, defenders) =>
-  attackers.flatMap(([a, p]) => defenders.map(([d, q]) => [[a, d], p * q]));
+const pairs = (attackers: Cases<Force>, defenders: Cases<Force>): Cases<Pair> =>
+  attackers.flatMap(([a, p]): Cases<Pair> => defenders.map(([d, q]) => [[a, d], p * q]));
 
-const pairName = ([a, d]) => `${nameOf(a)}|${nameOf(d)}`;
+const pairName = ([a, d]: Pair): string => `${nameOf(a)}|${nameOf(d)}`;
 
 // A battle
 
-function afterAaFire(rules, attacker, gun) {
-  const isTarget = unit => isAircraft(unit) && !has(unit, 'aaImmune');
-  const targets = gun ? attacker.filter(isTarget) : [];
+function afterAaFire(rules: EditionRules, attacker: Force, gun: Unit | undefined): Cases<Force> {
+  if (!gun) {
+    return [[attacker, 1]];
+  }
+  const isTarget = (unit: Piece): boolean => isAircraft(unit) && !has(unit, 'aaImmune');
+  const targets = attacker.filter(isTarget);
   const groups = rules.aaVictims === 'lossOrder' ? [targets] : targets.map(unit => [unit]);
-  return groups.reduce(
+  return groups.reduce<Cases<Force>>(
     (cases, group) =>
-      cases.flatMap(([force, p]) =>
-        roll(group.map(() => ({ value: gun.defense, kind: 'any' }))).map(([hits, q]) => [
-          force.filter(unit => !group.slice(0, hits.any).includes(unit)),
-          p * q,
-        ]),
+      cases.flatMap(
+        ([force, p]): Cases<Force> =>
+          roll(group.map(() => dieOf(gun.defense, 'any'))).map(([hits, q]) => [
+            force.filter(unit => !group.slice(0, hits.any).includes(unit)),
+            p * q,
+          ]),
       ),
     [[attacker, 1]],
   );
 }
 
-function bombardmentDice(rules, types, { type, attacker: { units } }, attacker) {
+function bombardmentDice(
+  rules: EditionRules,
+  types: Unit[],
+  { type, attacker: { units } }: BattleCase,
+  attacker: Force,
+): Die[] {
   const landing = attacker.filter(isGround).length;
   const ships = types
     .filter(unit => type === 'land' && landing > 0 && has(unit, 'bombard'))
-    .flatMap(unit => times(units[unit.id], { value: unit.attack, kind: 'any' }))
-    .sort((a, b) => b.value - a.value);
+    .flatMap(unit => times(units[unit.id], dieOf(unit.attack, 'any')))
+    .sort((a, b) => b.chance - a.chance);
   return rules.bombardmentLimitedByLanding ? ships.slice(0, landing) : ships;
 }
 
 /** The pairs of forces that one round may leave. */
-function playRound(rules, attacker, defender, bombardment) {
+function playRound(
+  rules: EditionRules,
+  [attacker, defender]: Pair,
+  bombardment: Die[],
+): Cases<Pair> {
   const attackerStrikes = !hasDestroyer(defender);
   const defenderStrikes = rules.defenderStrikesFirst && !hasDestroyer(attacker);
-  const strike = (force, strikes) => diceOf(force, unit => strikes && has(unit, 'firstStrike'));
-  const rest = (before, force, struck) => [
+  const strike = (force: Force, strikes: boolean): Die[] =>
+    diceOf(force, unit => strikes && has(unit, 'firstStrike'));
+  const rest = (before: Force, force: Force, struck: boolean): Die[] => [
     ...diceOf(force, unit => !has(unit, 'firstStrike')),
     ...strike(rules.struckSubmarinesFire ? before : force, !struck),
   ];
@@ -184,54 +231,107 @@ function playRound(rules, attacker, defender, bombardment) {
     underFire(defender, strike(attacker, attackerStrikes)),
   );
   return merged(
-    afterStrike.flatMap(([[a, d], p]) =>
-      pairs(
-        underFire(a, rest(defender, d, defenderStrikes)),
-        underFire(d, [...rest(attacker, a, attackerStrikes), ...bombardment]),
-      ).map(([pair, q]) => [pair, p * q]),
+    afterStrike.flatMap(
+      ([[a, d], p]): Cases<Pair> =>
+        pairs(
+          underFire(a, rest(defender, d, defenderStrikes)),
+          underFire(d, [...rest(attacker, a, attackerStrikes), ...bombardment]),
+        ).map(([pair, q]) => [pair, p * q]),
     ),
     pairName,
   );
 }
 
-function withoutDoomedTransports(attacker, defender) {
+function withoutDoomedTransports(attacker: Force, defender: Force): Force {
   const transports = defender.filter(unit => has(unit, 'defenseless'));
   return canHit(attacker, transports) && !canHit(defender, attacker)
     ? defender.filter(unit => !transports.includes(unit))
     : defender;
 }
 
-/** The result's fields that the battle counts toward if it ends here, or null if it goes on. */
-function endOf(attacker, defender, rounds, maxRounds) {
+/** Why the battle ends here, or null if it goes on. */
+function endOf(battle: BattleCase, [attacker, defender]: Pair, rounds: number): EndReason | null {
   if (attacker.length === 0) {
-    return defender.length === 0 ? ['pDraw'] : ['pDefender'];
+    return defender.length === 0 ? 'bothDestroyed' : 'attackerDestroyed';
   }
-  if (attacker.every(unit => !unit.canAttack)) {
-    const isAlone = defender.length === 0 ? ['pTransportsAlone'] : [];
-    const isLost = defender.some(unit => unit.defense > 0) ? ['pEscortLost'] : [];
-    return ['pDraw', 'pOnlyTransports', ...isAlone, ...isLost];
+  if (attacker.every(isTransport)) {
+    return 'onlyTransports';
   }
   if (defender.length === 0) {
-    return attacker.some(isGround) ? ['pAttacker', 'pCapture'] : ['pAttacker'];
+    return 'defenderDestroyed';
   }
-  const slipAway = rounds > 0 && attacker.every(isAircraft) && defender.every(isSubmarine);
-  if (!canHit(attacker, defender) || slipAway) {
-    return ['pDraw', 'pStalemate'];
+  if (!canHit(attacker, defender)) {
+    return 'outOfReach';
   }
-  return rounds === maxRounds ? ['pDefender', 'pRetreat'] : null;
+  const isDownToAircraft = rounds > 0 && attacker.every(isAircraft);
+  if (isDownToAircraft && defender.every(isSubmarine)) {
+    return 'submarinesSlipAway';
+  }
+  if (rounds === battle.maxRounds) {
+    return 'roundLimit';
+  }
+  return isDownToAircraft && battle.type === 'land' && battle.aircraftRetreat
+    ? 'aircraftLeave'
+    : null;
 }
 
 // The result
 
-function outcomesOf(ends, start) {
-  const real = force => force.filter(unit => !unit.isSpare);
-  const total = (force, field) => sum(force.map(unit => unit[field]));
+/** The chances that an ending counts toward. */
+function fieldsOf(reason: EndReason, [attacker, defender]: Pair): (keyof Chances | false)[] {
+  switch (reason) {
+    case 'defenderDestroyed':
+      return ['pAttacker', attacker.some(isGround) && 'pCapture'];
+    case 'attackerDestroyed':
+      return ['pDefender'];
+    case 'roundLimit':
+    case 'aircraftLeave':
+      return ['pDefender', 'pRetreat'];
+    case 'bothDestroyed':
+      return ['pDraw'];
+    case 'onlyTransports':
+      return [
+        'pDraw',
+        'pOnlyTransports',
+        defender.length === 0 && 'pTransportsAlone',
+        defender.some(unit => unit.defense > 0) && 'pEscortLost',
+      ];
+    case 'outOfReach':
+    case 'submarinesSlipAway':
+      return ['pDraw', 'pStalemate'];
+  }
+}
+
+function clearingFieldsOf(start: Pair, [attacker, defender]: Pair): (keyof Chances | false)[] {
+  const transports = start[0].filter(isTransport).length;
+  const isAllInTheWay = transports > 0 || !start[1].some(isSurfaceShip);
+  const hasEveryTransport = transports > 0 && attacker.filter(isTransport).length === transports;
+  return attacker.length > 0 && !defender.some(unit => isAllInTheWay || isSurfaceShip(unit))
+    ? ['pCleared', hasEveryTransport && 'pClearedWithTransports']
+    : [];
+}
+
+function kindsIn(force: Force): UnitKind[] {
+  const tests: [UnitKind, (unit: Piece) => boolean][] = [
+    ['ground', isGround],
+    ['aircraft', isAircraft],
+    ['submarines', isSubmarine],
+    ['warships', unit => isSurfaceShip(unit) && !isTransport(unit)],
+    ['transports', isTransport],
+  ];
+  return tests.filter(([, test]) => force.some(test)).map(([kind]) => kind);
+}
+
+function outcomesOf(ends: Cases<Force>, start: Force): { outcomes: Outcome[]; ipcLoss: number } {
+  const real = (force: Force): Force => force.filter(unit => !unit.isSpare);
+  const total = (force: Force, field: 'cost' | 'printedCost'): number =>
+    sum(force.map(unit => unit[field]));
   const cases = merged(
     ends.map(([force, p]) => [real(force), p]),
     nameOf,
   ).sort(([a], [b]) => a.length - b.length || total(a, 'printedCost') - total(b, 'printedCost'));
-  const count = force =>
-    force.reduce((units, { id }) => ({ ...units, [id]: (units[id] ?? 0) + 1 }), {});
+  const count = (force: Force): UnitCounts =>
+    force.reduce<UnitCounts>((units, { id }) => ({ ...units, [id]: (units[id] ?? 0) + 1 }), {});
   return {
     outcomes: cases.map(([force, p]) => ({ units: count(force), p })),
     ipcLoss: sum(
@@ -240,20 +340,29 @@ function outcomesOf(ends, start) {
   };
 }
 
-export const CHANCES = [
-  'pAttacker',
-  'pDefender',
-  'pDraw',
-  'pRetreat',
-  'pCapture',
-  'pOnlyTransports',
-  'pStalemate',
-  'pTransportsAlone',
-  'pEscortLost',
-];
+const NO_CHANCES: Chances = {
+  pAttacker: 0,
+  pDefender: 0,
+  pDraw: 0,
+  pRetreat: 0,
+  pCapture: 0,
+  pOnlyTransports: 0,
+  pStalemate: 0,
+  pTransportsAlone: 0,
+  pEscortLost: 0,
+  pCleared: 0,
+  pClearedWithTransports: 0,
+};
 
-/** Solves a fixture's battle. The result has every field but `mostLikely`. */
-export function solveByTheBook(battle, edition = EDITIONS[battle.edition]) {
+interface BookResult extends Omit<Result, 'mostLikely' | 'endings'> {
+  /** One for each pair of forces that the battle may end with. */
+  endings: Pick<Ending, 'reason' | 'attacker' | 'defender' | 'p'>[];
+}
+
+export function solveByTheBook(
+  battle: BattleCase,
+  edition: Edition = EDITIONS[battle.edition],
+): BookResult {
   const { rules } = edition;
   const maxRounds = battle.maxRounds ?? null;
   const [attackerTypes, defenderTypes] = [battle.attacker, battle.defender].map(({ techs = [] }) =>
@@ -272,16 +381,16 @@ export function solveByTheBook(battle, edition = EDITIONS[battle.edition]) {
   const ships = bombardmentDice(rules, attackerTypes, battle, attacker);
   const afterAa = merged(afterAaFire(rules, attacker, gun), nameOf);
   const result = {
-    ...Object.fromEntries(CHANCES.map(field => [field, 0])),
+    ...NO_CHANCES,
     expectedRounds: 0,
     expectedAaLosses: sum(afterAa.map(([force, p]) => p * (attacker.length - force.length))),
   };
 
   // States wait by rounds fought and then by size. Without a limit, all later rounds count as 1.
-  const waiting = [];
+  const waiting: Map<string, { rounds: number; pair: Pair; p: number }>[] = [];
   const fullSize = attacker.length + defender.length;
-  const enter = (rounds, [a, d], p) => {
-    const pair = [a, withoutDoomedTransports(a, d)];
+  const enter = (rounds: number, [a, d]: Pair, p: number): void => {
+    const pair: Pair = [a, withoutDoomedTransports(a, d)];
     const turn = rounds * (fullSize + 1) + fullSize - a.length - pair[1].length;
     const states = (waiting[turn] ??= new Map());
     states.set(pairName(pair), { rounds, pair, p: p + (states.get(pairName(pair))?.p ?? 0) });
@@ -290,22 +399,26 @@ export function solveByTheBook(battle, edition = EDITIONS[battle.edition]) {
     ([pair, p]) => enter(0, pair, p),
   );
 
-  const ends = [];
+  const ends: Cases<Pair> = [];
+  const endings: BookResult['endings'] = [];
   for (let turn = 0; turn < waiting.length; turn++) {
     for (const { rounds, pair, p } of waiting[turn]?.values() ?? []) {
-      const fields = endOf(...pair, rounds, maxRounds);
-      if (fields) {
-        fields.forEach(field => (result[field] += p));
+      const reason = endOf(battle, pair, rounds);
+      if (reason) {
+        const clearing = battle.type === 'sea' ? clearingFieldsOf([attacker, defender], pair) : [];
+        [...fieldsOf(reason, pair), ...clearing].forEach(field => field && (result[field] += p));
+        endings.push({ reason, attacker: kindsIn(pair[0]), defender: kindsIn(pair[1]), p });
         ends.push([pair, p]);
         continue;
       }
       const next = maxRounds === null ? 1 : rounds + 1;
       const cases = playRound(
         rules,
-        ...pair,
+        pair,
         rounds === 0 && rules.bombardmentVictimsFireBack ? ships : [],
       );
-      const repeats = ([left]) => next === rounds && pairName(left) === pairName(pair);
+      const repeats = ([left]: Cases<Pair>[number]): boolean =>
+        next === rounds && pairName(left) === pairName(pair);
       const fought = p / (1 - sum(cases.filter(repeats).map(([, q]) => q)));
       result.expectedRounds += fought;
       cases.filter(item => !repeats(item)).forEach(([left, q]) => enter(next, left, fought * q));
@@ -320,6 +433,7 @@ export function solveByTheBook(battle, edition = EDITIONS[battle.edition]) {
   );
   return {
     ...result,
+    endings,
     ipcLossAttacker: attackers.ipcLoss,
     ipcLossDefender: defenders.ipcLoss,
     attackerOutcomes: attackers.outcomes,

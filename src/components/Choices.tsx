@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 export interface Choice<T> {
   value: T;
   label: string;
+  /** The columns that it takes up, if more than one. */
+  span?: number;
 }
 
 interface Props<T> {
@@ -34,7 +36,10 @@ export function Choices<T>({
         return (
           <View
             key={choice.label}
-            style={[styles.cell, { minWidth: `${Math.floor(1000 / columns) / 10}%` }]}
+            style={[
+              styles.cell,
+              { minWidth: `${Math.floor((1000 * (choice.span ?? 1)) / columns) / 10}%` },
+            ]}
           >
             <Touchable
               role="radio"
@@ -56,6 +61,6 @@ export function Choices<T>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', margin: -1 },
-  cell: { padding: 1 },
+  cell: { maxWidth: '100%', padding: 1 },
   choice: { alignItems: 'center', paddingHorizontal: SPACE.xs },
 });

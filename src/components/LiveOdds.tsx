@@ -1,53 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GOAL_LABELS, goalOf } from '../helpers/headline';
-import { describeOdds } from '../helpers/odds';
 import { missingForces } from '../helpers/roster';
 import { describeBriefly } from '../helpers/summary';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
 import { selectCalculation } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
-import { selectDecimals } from '../reducers/settings';
 import type { Battle } from '../types';
 import { Announcement } from './Announcement';
 import { Icon } from './Icon';
 import { Label, useTightRoom } from './Label';
-import { OddsBar } from './OddsBar';
+import { LiveFigures } from './LiveFigures';
 import { useTheme } from './themed';
 import { Touchable } from './Touchable';
 
 /** Room for the figures or a message, and for two lines of conditions. */
 const ODDS_HEIGHT = 50;
 const CONDITIONS_HEIGHT = 30;
-
-function Figures({ battle }: { battle: Battle }): ReactElement {
-  const { ink } = useTheme().attacker;
-  const decimals = useAppSelector(selectDecimals);
-  const result = useAppSelector(state => selectCalculation(state, battle).result);
-  const odds = result && describeOdds(battle, result, decimals);
-  const label = GOAL_LABELS[goalOf(battle)];
-  return (
-    <>
-      {odds && <Announcement text={`${label} ${odds.headline.percent}`} />}
-      <View accessible style={styles.figures}>
-        <Label tight variant="label" color={ink} style={styles.name}>
-          {label}
-        </Label>
-        <Label tight testID="live-percent" variant="figure" color={ink}>
-          {odds?.headline.percent ?? '…'}
-        </Label>
-        <View style={styles.net}>
-          {odds && (
-            <Label tight testID="live-net" variant="label">
-              {odds.netIpc} IPC
-            </Label>
-          )}
-        </View>
-      </View>
-      <OddsBar bar={odds?.bar ?? []} height={4} />
-    </>
-  );
-}
 
 interface Props {
   battle: Battle;
@@ -89,7 +57,7 @@ export function LiveOdds({ battle, whenSlow, onShowOptions }: Props): ReactEleme
     <View testID="live-odds">
       <View style={[styles.odds, { minHeight }]}>
         {message === null ? (
-          <Figures battle={battle} />
+          <LiveFigures battle={battle} />
         ) : (
           <>
             <Announcement text={message} />
@@ -109,9 +77,6 @@ const REACH = TOUCH_TARGET - CONDITIONS_HEIGHT;
 
 const styles = StyleSheet.create({
   odds: { justifyContent: 'center' },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
-  net: { minWidth: 72, alignItems: 'flex-end' },
   reach: { marginTop: -REACH, paddingTop: REACH },
   conditions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   conditionsText: { flex: 1, lineHeight: 14 },

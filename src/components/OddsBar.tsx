@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Leaning } from '../helpers/endings';
+import type { Leaning } from '../helpers/leanings';
 import type { Odds } from '../helpers/odds';
 import type { Theme } from '../helpers/theme';
 import { useTheme } from './themed';

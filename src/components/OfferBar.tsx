@@ -20,6 +20,7 @@ export function OfferBar({ offer }: { offer: Offer }): ReactElement {
   const [backgroundColor, color] = {
     fault: [theme.signal, theme.onSignal],
     offer: [theme.ink, theme.ground],
+    advice: [theme.signalTint, theme.ink],
     remark: [theme.panel, theme.ink],
   }[tone];
 

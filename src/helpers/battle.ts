@@ -1,6 +1,6 @@
-import type { Battle, Role, Unit } from '../types';
+import type { Battle, Role, Unit, UnitKind } from '../types';
 import { isAlwaysLast, isDefaultOrder, unitsInOrder } from './lossOrder';
-import { countGroundUnits, countUnits } from './roster';
+import { countGroundUnits, countUnits, kindOf } from './roster';
 
 export function countryNameOf({ edition, setup }: Battle, role: Role): string {
   const { countryId } = setup[role];
@@ -23,6 +23,19 @@ export function movableTypesOf(battle: Battle, role: Role): Unit[] {
 
 export function hasUnit(battle: Battle, role: Role, test: (unit: Unit) => boolean): boolean {
   return lossOrderOf(battle, role).some(test);
+}
+
+/** The kinds of unit that one side brings. */
+export function kindsOf(battle: Battle, role: Role): UnitKind[] {
+  return [...new Set(lossOrderOf(battle, role).map(kindOf))];
+}
+
+export function isOnly(kind: UnitKind, kinds: UnitKind[]): boolean {
+  return kinds.length === 1 && kinds[0] === kind;
+}
+
+export function hasTransports(battle: Battle): boolean {
+  return kindsOf(battle, 'attacker').includes('transports');
 }
 
 export function hasAaGun({ rosters, setup }: Battle): boolean {

@@ -1,92 +1,84 @@
-import type { Battle, Result, Role, UnitType } from '../types';
-import { hasUnit } from './battle';
-import { goalOf } from './headline';
+import { END_REASONS } from '../types';
+import type { Battle, Ending, EndReason, Result, Verdict } from '../types';
+import { canCapture, hasTransports, isOnly, kindsOf, unitTotalOf } from './battle';
+import { leaningOf } from './leanings';
+import type { Leaning } from './leanings';
 import { ACCURACY } from './limits';
-import { isSubmarine } from './roster';
 
-/** The spec's three results. */
-export const VERDICTS = ['attacker', 'defender', 'draw'] as const;
-export type Verdict = (typeof VERDICTS)[number];
-
-/** Whom an ending favours, from the attacker's end of the odds bar to the defender's. */
-export const LEANINGS = ['attacker', 'toAttacker', 'even', 'toDefender', 'defender'] as const;
-export type Leaning = (typeof LEANINGS)[number];
-
-/** One way for the battle to end, named by what happened. */
-export interface Ending {
+/** The endings that a player would tell of in the same words. */
+export interface NamedEnding {
   verdict: Verdict;
   leaning: Leaning;
-  /** Null where the verdict says it all. */
-  label: string | null;
+  label: string;
   chance: number;
 }
 
-type Part = [leaning: Leaning, label: string | null, chance: number];
+type Naming = (battle: Battle, ending: Ending) => string;
 
-function isAircraft(unit: UnitType): boolean {
-  return unit.domain === 'air';
+/** Aircraft that outlive their fleet have lost, though nothing can hit them any more. */
+function hasLostItsFleet(battle: Battle, { isCleared, attacker }: Ending): boolean {
+  const broughtShips = !isOnly('aircraft', kindsOf(battle, 'attacker'));
+  return broughtShips && !hasTransports(battle) && !isCleared && isOnly('aircraft', attacker);
 }
 
-function stalemateLabel(battle: Battle): string {
-  const has = (role: Role, test: (unit: UnitType) => boolean): boolean =>
-    hasUnit(battle, role, test);
-  const submarinesMayStay = has('attacker', isAircraft) && has('defender', isSubmarine);
-  const aircraftMayStay = has('attacker', isSubmarine) && has('defender', isAircraft);
-  if (submarinesMayStay && aircraftMayStay) {
-    return 'Only submarines or aircraft left, out of reach';
-  }
-  if (aircraftMayStay) {
-    return 'Only aircraft left, which submarines can’t hit';
-  }
-  return has('attacker', ({ special }) => special.includes('needsDestroyer'))
-    ? 'Only submarines left, which aircraft can’t hit'
-    : 'Only submarines left, and they slip away';
+function beyondReach(label: (ending: Ending) => string): Naming {
+  return (battle, ending) =>
+    hasLostItsFleet(battle, ending) ? 'Ships sunk, the defender keeps the zone' : label(ending);
 }
 
-function attackerParts(battle: Battle, { pAttacker, pCapture }: Result): Part[] {
-  return battle.setup.battleType === 'sea'
-    ? [['attacker', null, pAttacker]]
-    : [
-        ['attacker', null, pCapture],
-        [
-          goalOf(battle) === 'win' ? 'attacker' : 'toAttacker',
-          'Only aircraft left: territory not taken',
-          pAttacker - pCapture,
-        ],
-      ];
-}
+const NAMINGS: Record<EndReason, Naming> = {
+  defenderDestroyed({ setup }, { attacker }) {
+    if (setup.battleType === 'sea') {
+      return 'Defender destroyed';
+    }
+    return attacker.includes('ground')
+      ? 'Territory taken'
+      : 'Only aircraft left: territory not taken';
+  },
+  attackerDestroyed: (_, { defender, canDefenderFire }) =>
+    isOnly('transports', defender) && !canDefenderFire
+      ? 'Attacker destroyed, the defender has only transports'
+      : 'Attacker destroyed',
+  roundLimit: ({ setup: { maxRounds } }, { isCleared }) =>
+    `${
+      isCleared ? 'Defender’s surface ships sunk, attacker' : 'Attacker'
+    } retreats after round ${maxRounds}`,
+  aircraftLeave: battle =>
+    canCapture(battle)
+      ? 'Ground units lost, the aircraft leave'
+      : 'The aircraft leave after round 1',
+  bothDestroyed: battle =>
+    unitTotalOf(battle, 'defender') === 0 ? 'Aircraft shot down' : 'Both sides destroyed',
+  onlyTransports(battle, { defender, canDefenderFire }) {
+    if (defender.length === 0) {
+      return 'Defender destroyed, the attacker has only transports';
+    }
+    const escort = isOnly('transports', kindsOf(battle, 'attacker')) ? 'No escort' : 'Escort lost';
+    return canDefenderFire
+      ? `${escort}, the defender keeps the zone`
+      : 'Only transports left on both sides';
+  },
+  outOfReach: beyondReach(({ defender }) =>
+    isOnly('aircraft', defender)
+      ? 'Defender has only aircraft, which submarines can’t hit'
+      : 'Defender has only submarines, which aircraft can’t hit',
+  ),
+  submarinesSlipAway: beyondReach(() => 'Defender has only submarines, which slip away'),
+};
 
-function defenderParts({ setup: { maxRounds } }: Battle, { pDefender, pRetreat }: Result): Part[] {
-  return [
-    ['defender', maxRounds === null ? null : 'Attacker destroyed', pDefender - pRetreat],
-    ['toDefender', `Attacker retreats after round ${maxRounds}`, pRetreat],
-  ];
-}
-
-function drawParts(battle: Battle, result: Result): Part[] {
-  const { pDraw, pOnlyTransports, pTransportsAlone, pEscortLost, pStalemate } = result;
-  const zoneCleared = goalOf(battle) === 'clear' ? 'toAttacker' : 'even';
-  const escort = hasUnit(battle, 'attacker', unit => unit.canAttack) ? 'Escort lost' : 'No escort';
-  return [
-    [zoneCleared, stalemateLabel(battle), pStalemate],
-    [zoneCleared, 'Defender destroyed, attacker’s transports left', pTransportsAlone],
-    ['even', 'Both sides destroyed', pDraw - pOnlyTransports - pStalemate],
-    [
-      'even',
-      'Only transports left on both sides',
-      pOnlyTransports - pTransportsAlone - pEscortLost,
-    ],
-    ['toDefender', `${escort}: defender keeps the zone`, pEscortLost],
-  ];
-}
-
-const PARTS = { attacker: attackerParts, defender: defenderParts, draw: drawParts };
-
-/** Every ending that can happen. Their chances add up to 1. */
-export function endingsOf(battle: Battle, result: Result): Ending[] {
-  return VERDICTS.flatMap(verdict =>
-    PARTS[verdict](battle, result)
-      .map(([leaning, label, chance]) => ({ verdict, leaning, label, chance }))
-      .filter(({ chance }) => chance > ACCURACY),
-  );
+/** Every ending that can happen, likeliest first. Their chances add up to 1. */
+export function namedEndingsOf(battle: Battle, { endings }: Result): NamedEnding[] {
+  const named: NamedEnding[] = [];
+  endings.forEach(ending => {
+    const verdict = END_REASONS[ending.reason];
+    const leaning = leaningOf(battle, ending);
+    const label = NAMINGS[ending.reason](battle, ending);
+    const same = named.find(other => other.label === label && other.leaning === leaning);
+    if (same) {
+      same.chance += ending.p;
+    } else {
+      named.push({ verdict, leaning, label, chance: ending.p });
+    }
+  });
+  return named.filter(({ chance }) => chance > ACCURACY).sort((a, b) => b.chance - a.chance);
 }

@@ -13,7 +13,7 @@ import type {
   UnitId,
 } from '../types';
 import { idsOf, lossOrderInForce, orDefault } from './lossOrder';
-import { allowsMustTake, byRole, countsOf, rostersOf } from './roster';
+import { hasGroundOptions, byRole, countsOf, rostersOf } from './roster';
 import { techsOf } from './techs';
 
 /** Where the counts of a side's support are kept. An AA gun is never in a fleet's way. */
@@ -35,6 +35,7 @@ export function isSameField(a: CountField, b: CountField): boolean {
 }
 
 function contentOf(entry: Entry): string {
+  const { battleType, maxRounds, aircraftRetreat, mustTake } = entry;
   const listed = (counts: UnitCounts): unknown =>
     Object.entries(counts)
       .filter(([, count]) => count > 0)
@@ -43,7 +44,7 @@ function contentOf(entry: Entry): string {
     const { countryId, units, bombarding, lossOrders } = entry[role];
     return [countryId, listed(units), listed(bombarding), lossOrders.land, lossOrders.sea];
   });
-  return JSON.stringify([entry.battleType, entry.maxRounds, entry.mustTake, sides]);
+  return JSON.stringify([battleType, maxRounds, aircraftRetreat, mustTake, sides]);
 }
 
 /** Whether they differ in nothing but the time of the last edit. */
@@ -78,8 +79,9 @@ export function battleOf(edition: Edition, entry: Entry, research: CountryTech[]
     };
     return { countryId: side.countryId, units, lossOrder: orderInForce(edition, entry, role) };
   });
-  const mustTake = entry.mustTake && allowsMustTake(battleType);
-  const fought = { editionId, battleType, ...sides, maxRounds, mustTake };
+  const mustTake = entry.mustTake && hasGroundOptions(battleType);
+  const aircraftRetreat = entry.aircraftRetreat && hasGroundOptions(battleType);
+  const fought = { editionId, battleType, ...sides, maxRounds, aircraftRetreat, mustTake };
   const techs = byRole(role =>
     techsOf(edition, research, entry[role].countryId).map(({ id }) => id),
   );

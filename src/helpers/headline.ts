@@ -1,35 +1,43 @@
 import type { Battle, Result } from '../types';
-import { canCapture, hasUnit } from './battle';
-import { isSubmarine } from './roster';
+import { canCapture, kindsOf } from './battle';
+import { isSurfaceShip, mustSinkEverything } from './roster';
 
 /** What the attacker is after. */
-export type Goal = 'capture' | 'clear' | 'win';
+export type Goal = 'capture' | 'win' | 'clear' | 'clearSurface';
 
 export const GOAL_LABELS: Record<Goal, string> = {
   capture: 'Takes the territory',
-  clear: 'Clears the sea zone',
   win: 'Attacker wins',
+  clear: 'Clears the sea zone',
+  clearSurface: 'Clears the surface ships',
 };
 
+export const TRANSPORTS_LABEL = 'With every transport';
+
 export function goalOf(battle: Battle): Goal {
-  if (canCapture(battle)) {
-    return 'capture';
+  if (battle.setup.battleType === 'land') {
+    return canCapture(battle) ? 'capture' : 'win';
   }
-  return hasUnit(battle, 'defender', unit => unit.domain === 'sea' && !isSubmarine(unit))
+  const defender = kindsOf(battle, 'defender');
+  return mustSinkEverything(kindsOf(battle, 'attacker'), defender) || defender.every(isSurfaceShip)
     ? 'clear'
-    : 'win';
+    : 'clearSurface';
 }
 
 export function headlineChance(battle: Battle, result: Result): number {
-  return {
-    capture: result.pCapture,
-    clear: result.pAttacker + result.pStalemate + result.pTransportsAlone,
-    win: result.pAttacker,
-  }[goalOf(battle)];
+  const { pCapture, pAttacker, pCleared } = result;
+  return { capture: pCapture, win: pAttacker, clear: pCleared, clearSurface: pCleared }[
+    goalOf(battle)
+  ];
 }
 
-/** What the attacker destroys less what it loses, signed and to one decimal. */
-export function formatNetIpc({ ipcLossAttacker, ipcLossDefender }: Result): string {
-  const net = Number((ipcLossDefender - ipcLossAttacker).toFixed(1));
+/** What the attacker destroys less what it loses. */
+export function netIpcOf({ ipcLossAttacker, ipcLossDefender }: Result): number {
+  return ipcLossDefender - ipcLossAttacker;
+}
+
+/** Signed, and to one decimal. */
+export function formatNetIpc(result: Result): string {
+  const net = Number(netIpcOf(result).toFixed(1));
   return `${net > 0 ? '+' : ''}${net.toFixed(1)}`;
 }

@@ -2,7 +2,9 @@ import { battleFrom } from '../../test/battleCase';
 import { fought, README_FORCES } from '../../test/examples';
 import { randomBattles } from '../../test/randomBattles';
 import { solveBattle } from '../services/engine';
+import { namedEndingsOf } from './endings';
 import { headlineChance } from './headline';
+import { holdsChance } from './leanings';
 import { describeOdds } from './odds';
 
 function oddsOf(...args) {
@@ -31,66 +33,95 @@ test('aircraft alone win, and are said to take nothing', () => {
   ]);
 });
 
+const FLEET = { transport: 4, destroyer: 1, battleship: 1, fighter: 1 };
+const RAIDERS = { submarine: 2, destroyer: 1, transport: 1 };
+
+// prettier-ignore
 test.each([
-  [
-    { fighter: 2, bomber: 1 },
-    { cruiser: 1, submarine: 1, transport: 1 },
-    '99.8%',
-    ['Only submarines left, which aircraft can’t hit 99.8% toAttacker'],
-  ],
-  [
-    { destroyer: 1, transport: 1 },
-    { battleship: 1 },
-    '6.1%',
-    ['Escort lost: defender keeps the zone 93.9% toDefender'],
-  ],
-  [
-    { destroyer: 1, transport: 2 },
-    { destroyer: 1 },
-    '60.0%',
-    [
-      'Escort lost: defender keeps the zone 40.0% toDefender',
-      'Defender destroyed, attacker’s transports left 20.0% toAttacker',
-    ],
-  ],
-  [
-    { cruiser: 1, transport: 1 },
-    { cruiser: 1, transport: 1 },
-    '33.3%',
-    [
-      'Only transports left on both sides 33.3% even',
-      'Escort lost: defender keeps the zone 33.3% toDefender',
-    ],
-  ],
-  [
-    { transport: 1 },
-    { destroyer: 1 },
-    '0.0%',
-    ['No escort: defender keeps the zone 100.0% toDefender'],
-  ],
-])('at sea, %j v %j clears the zone %s', (attackers, defenders, percent, parts) => {
-  const odds = oddsOf('anniv50', 'sea', attackers, defenders);
-  expect(read(odds.headline)).toBe(`Clears the sea zone ${percent}`);
-  expect(partsOf(odds)).toEqual(expect.arrayContaining(parts));
+  ['anniv50', { carrier: 1, fighter: 2 }, { submarine: 4 }, 'Clears the sea zone 0.3%', '99.7%',
+    'Ships sunk, the defender keeps the zone 99.7% toDefender'],
+  ['anniv50', { destroyer: 1, transport: 2, fighter: 1 }, { submarine: 6 }, 'Clears the sea zone 2.2%', '97.8%',
+    expect.stringMatching(/^Defender has only submarines, which aircraft can’t hit .* toDefender$/)],
+  ['anniv50', { cruiser: 1, fighter: 2, transport: 2 }, { submarine: 3, destroyer: 1 }, 'Clears the sea zone 15.2%', expect.any(String),
+    'Defender has only submarines, which aircraft can’t hit 80.3% toDefender'],
+  ['anniv50', { destroyer: 1, transport: 1 }, { submarine: 1 }, 'Clears the sea zone 75.0%', '25.0%',
+    'Defender destroyed, the attacker has only transports 12.5% toAttacker'],
+  ['anniv50', { fighter: 2, bomber: 1 }, { cruiser: 1, submarine: 1, transport: 1 }, 'Clears the surface ships 99.8%', expect.any(String),
+    'Defender has only submarines, which aircraft can’t hit 99.8% toAttacker'],
+  ['anniv50', { destroyer: 1, transport: 1 }, { battleship: 1 }, 'Clears the sea zone 6.1%', '93.9%',
+    'Escort lost, the defender keeps the zone 93.9% toDefender'],
+  ['anniv50', { cruiser: 1, transport: 1 }, { cruiser: 1, transport: 1 }, 'Clears the sea zone 33.3%', '33.3%',
+    'Only transports left on both sides 33.3% even'],
+  ['anniv50', { cruiser: 1 }, { cruiser: 1, transport: 1 }, 'Clears the sea zone 33.3%', '33.3%',
+    'Attacker destroyed, the defender has only transports 33.3% even'],
+  ['anniv50', { transport: 1 }, { destroyer: 1 }, 'Clears the sea zone 0.0%', '100.0%',
+    'No escort, the defender keeps the zone 100.0% toDefender'],
+  ['revised', { fighter: 2 }, { submarine: 2 }, 'Clears the sea zone 25.0%', '0.0%',
+    'Defender has only submarines, which slip away 75.0% even'],
+  ['revised', { submarine: 1 }, { fighter: 1 }, 'Clears the sea zone 0.0%', '100.0%',
+    'Defender has only aircraft, which submarines can’t hit 100.0% toDefender'],
+])('in %s, %j v %j: %s', (edition, attackers, defenders, headline, holds, part) => {
+  const odds = oddsOf(edition, 'sea', attackers, defenders);
+  expect([read(odds.headline), odds.holds]).toEqual([headline, holds]);
+  expect(partsOf(odds)).toContainEqual(part);
+});
+
+test('surface ships that are sunk before a retreat count in the headline', () => {
+  const odds = oddsOf(
+    'revised',
+    'sea',
+    { battleship: 2 },
+    { transport: 1, submarine: 3 },
+    { maxRounds: 1 },
+  );
+  expect(read(odds.headline)).toBe('Clears the surface ships 87.7%');
+  expect(partsOf(odds)).toContain(
+    'Defender’s surface ships sunk, attacker retreats after round 1 87.7% toAttacker',
+  );
+});
+
+test('transports have a figure of their own', () => {
+  expect(oddsOf('revised', 'sea', FLEET, RAIDERS)).toMatchObject({
+    headline: { percent: '99.3%' },
+    withTransports: '20.3%',
+  });
+  expect(oddsOf('revised', 'sea', { destroyer: 1 }, RAIDERS).withTransports).toBeNull();
+});
+
+test('a lone AA gun is not said to be destroyed', () => {
+  expect(partsOf(oddsOf('anniv50', 'land', { fighter: 1 }, { aaGun: 1 }))).toContain(
+    'Aircraft shot down 16.7% toDefender',
+  );
+});
+
+test('the defender holds a territory that isn’t taken', () => {
+  const odds = oddsOf('revised', 'land', { infantry: 8, tank: 3, fighter: 2 }, { infantry: 17 });
+  expect([odds.holds, odds.verdicts[1].percent]).toEqual(['96.3%', '93.5%']);
 });
 
 test.each([
+  [{ infantry: 2, fighter: 1 }, { infantry: 2 }, '58.6%', '0.0', '+1.0'],
+  [{ infantry: 2, fighter: 2 }, { infantry: 3 }, '42.4%', '-0.4', '+1.6'],
   [
-    { fighter: 2 },
-    { submarine: 2 },
-    '25.0%',
-    'Only submarines left, and they slip away 75.0% even',
+    { infantry: 6, artillery: 1, tank: 3, fighter: 2 },
+    { infantry: 9, tank: 2 },
+    '56.7%',
+    '-2.0',
+    '+0.8',
   ],
-  [
-    { submarine: 1 },
-    { fighter: 1 },
-    '0.0%',
-    'Only aircraft left, which submarines can’t hit 100.0% even',
-  ],
-])('with no surface ship to clear, %j v %j wins %s', (attackers, defenders, percent, part) => {
-  const odds = oddsOf('revised', 'sea', attackers, defenders);
-  expect([read(odds.headline), ...partsOf(odds)]).toEqual([`Attacker wins ${percent}`, part]);
-});
+])(
+  'aircraft that leave %j v %j change the trade, not the capture',
+  (attackers, defenders, percent, ...nets) => {
+    const both = [false, true].map(aircraftRetreat =>
+      oddsOf('revised', 'land', attackers, defenders, { aircraftRetreat }),
+    );
+    expect(both).toMatchObject(nets.map(netIpc => ({ headline: { percent }, netIpc })));
+    expect(both[1].verdicts[1].label).toBe('Defender holds (attacker retreats)');
+    expect(partsOf(both[1])).toContainEqual(
+      expect.stringMatching(/^Ground units lost, the aircraft leave/),
+    );
+  },
+);
 
 test('a round limit keeps the spec’s label, and tells a rout from a retreat', () => {
   const odds = oddsOf(
@@ -114,8 +145,9 @@ test('the net is what is destroyed less what is lost, and zero has no sign', () 
 
 test('one event shows one number, also in whole percents', () => {
   const { battle, result } = fought('revised', 'land', { tank: 1 }, { tank: 1 });
-  const { headline, verdicts, formatChance } = describeOdds(battle, result, 0);
+  const { headline, holds, verdicts, formatChance } = describeOdds(battle, result, 0);
   expect(verdicts.map(({ percent }) => percent)).toEqual(['34%', '33%', '33%']);
+  expect(holds).toBe('66%');
   expect([
     headline.percent,
     formatChance(result.attackerOutcomes[1].p, 'attacker'),
@@ -124,12 +156,42 @@ test('one event shows one number, also in whole percents', () => {
   ]).toEqual(['34%', '34%', '33%', '33%']);
 });
 
-test('the bar is full, and at sea the attacker’s end of it is the headline', () => {
-  randomBattles(9, 120, 'sea', 1, 5).forEach(random => {
-    const battle = battleFrom(random);
-    const result = solveBattle(battle.setup, battle.research);
-    const chances = describeOdds(battle, result, 1).bar.map(({ chance }) => chance);
-    expect(chances.reduce((sum, chance) => sum + chance)).toBeCloseTo(1, 5);
-    expect(chances[0] + chances[1]).toBeCloseTo(headlineChance(battle, result), 5);
-  });
+const NAMED_UNITS = {
+  submarines: /^submarine$/,
+  aircraft: /^(fighter|bomber)$/,
+  transports: /^transport$/,
+  escort: /^transport$/,
+  'ground units': /^(infantry|artillery|tank)$/,
+  ships: /^(transport|submarine|destroyer|cruiser|carrier|battleship)$/,
+};
+
+test('the named endings are all there is, and speak only of units in the battle', () => {
+  const labels = new Set();
+  [...randomBattles(9, 600, 'sea', 1, 5), ...randomBattles(10, 200, 'land', 1, 4)].forEach(
+    random => {
+      const battle = battleFrom(random);
+      const result = solveBattle(battle.setup, battle.research);
+      const endings = namedEndingsOf(battle, result);
+      const chanceOf = (...leanings) =>
+        endings.reduce((sum, it) => sum + (leanings.includes(it.leaning) ? it.chance : 0), 0);
+      expect(endings.reduce((sum, { chance }) => sum + chance, 0)).toBeCloseTo(1, 5);
+      if (random.type === 'sea') {
+        expect(chanceOf('attacker', 'toAttacker')).toBeCloseTo(headlineChance(battle, result), 5);
+        expect(chanceOf('defender', 'toDefender')).toBeCloseTo(holdsChance(battle, result), 5);
+      }
+      expect(new Set(endings.map(({ label }) => label)).size).toBe(endings.length);
+      const present = [...battle.setup.attacker.lossOrder, ...battle.setup.defender.lossOrder];
+      endings.forEach(({ label }) => {
+        labels.add(label.replace(/\d+/, 'N'));
+        const strangers = Object.entries(NAMED_UNITS).filter(
+          ([word, ids]) => label.toLowerCase().includes(word) && !present.some(id => ids.test(id)),
+        );
+        expect({ label, strangers }).toEqual({
+          label: expect.not.stringMatching(/null|undefined/),
+          strangers: [],
+        });
+      });
+    },
+  );
+  expect(labels.size).toBeGreaterThan(15);
 });

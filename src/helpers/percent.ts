@@ -19,26 +19,41 @@ function formatSteps(steps: number, chance: number, decimals: Decimals): string 
   return steps === whole && chance < 1 - ACCURACY ? `>${text(whole - 1)}` : text(steps);
 }
 
-export function formatPercent(chance: number, decimals: Decimals): string {
-  return formatSteps(Math.round((chance + NOISE) * stepsInWhole(decimals)), chance, decimals);
+function stepsOf(chance: number, decimals: Decimals): number {
+  return Math.round((chance + NOISE) * stepsInWhole(decimals));
 }
 
-/**
- * Formats chances that make up a whole. Whole percents go by largest remainder, since rounding each
- * by itself could miss 100 by a full point.
- */
-export function formatShares(chances: number[], decimals: Decimals): string[] {
-  if (decimals > 0) {
-    return chances.map(chance => formatPercent(chance, decimals));
-  }
+export function formatPercent(chance: number, decimals: Decimals): string {
+  return formatSteps(stepsOf(chance, decimals), chance, decimals);
+}
+
+/** Rounding each by itself could miss 100 by a full point, so they go by largest remainder. */
+function wholePercentsOf(chances: number[]): number[] {
   const shares = chances.map((chance, index) => {
     const percent = (chance + NOISE) * 100;
-    return { chance, index, steps: Math.floor(percent), remainder: percent % 1 };
+    return { index, steps: Math.floor(percent), remainder: percent % 1 };
   });
   const missing = 100 - shares.reduce((total, { steps }) => total + steps, 0);
   [...shares]
     .sort((a, b) => Math.round((b.remainder - a.remainder) / (100 * NOISE)) || a.index - b.index)
     .slice(0, missing)
     .forEach(share => share.steps++);
-  return shares.map(({ steps, chance }) => formatSteps(steps, chance, decimals));
+  return shares.map(({ steps }) => steps);
+}
+
+function roundShares(chances: number[], decimals: Decimals): number[] {
+  return decimals > 0 ? chances.map(chance => stepsOf(chance, decimals)) : wholePercentsOf(chances);
+}
+
+/** Formats chances that make up a whole. */
+export function formatShares(chances: number[], decimals: Decimals): string[] {
+  return roundShares(chances, decimals).map((steps, index) =>
+    formatSteps(steps, chances[index], decimals),
+  );
+}
+
+/** What is left of 100% beside the first of such chances, as that is shown. */
+export function formatRestOfFirst(chances: number[], decimals: Decimals): string {
+  const steps = stepsInWhole(decimals) - roundShares(chances, decimals)[0];
+  return formatSteps(steps, 1 - chances[0], decimals);
 }

@@ -1,8 +1,11 @@
+import { likeliestSizeOf } from './survivors';
 import type { Column } from './survivors';
 
-/** "None left" is drawn broken once it is this many times as likely as any other column. */
-const DWARFING_RATIO = 2.5;
-/** The share of the height that the others then get, which leaves room for its label. */
+/** Survivors that are rarer than this are drawn to scale, and the plot opens on "none left". */
+const LEAST_REST = 0.05;
+/** A break has to make the other columns this many times as tall to be worth it. */
+const LEAST_MAGNIFICATION = 2;
+/** The most of the height that they then get, which keeps the broken column the tallest. */
 const HEIGHT_BESIDE_BROKEN = 0.8;
 const TICK_STEPS = [1, 2, 5, 10, 20, 50, 100, 200];
 
@@ -12,13 +15,21 @@ export interface PlotScale {
   isBroken: boolean;
 }
 
+/**
+ * "None left" is drawn broken where it dwarfs the rest. The tallest other column then stands no
+ * higher beside it than all of them together would to scale.
+ */
 export function plotScaleOf([none, ...others]: Column[]): PlotScale {
-  const highest = Math.max(...others.map(({ chance }) => chance));
-  const isBroken = highest > 0 && none.chance > DWARFING_RATIO * highest;
-  return {
-    highest: isBroken ? highest / HEIGHT_BESIDE_BROKEN : Math.max(highest, none.chance),
-    isBroken,
-  };
+  const tallest = Math.max(0, ...others.map(({ chance }) => chance));
+  const rest = 1 - none.chance;
+  const magnified = tallest / Math.min(HEIGHT_BESIDE_BROKEN, rest / none.chance);
+  const isBroken = rest >= LEAST_REST && none.chance >= LEAST_MAGNIFICATION * magnified;
+  return { highest: isBroken ? magnified : Math.max(tallest, none.chance), isBroken };
+}
+
+/** The number of units whose column is selected at first. */
+export function openingSizeOf(columns: Column[]): number {
+  return 1 - columns[0].chance < LEAST_REST ? 0 : likeliestSizeOf(columns);
 }
 
 /** A column's layers from the bottom up, as chances. Outcomes under `least` share the top one. */

@@ -8,6 +8,7 @@ import type {
   Roster,
   Tech,
   UnitCounts,
+  UnitKind,
   UnitType,
 } from '../types';
 import { applyEffects, effectsOf, techsOf } from './techs';
@@ -57,12 +58,34 @@ export function isSubmarine(unit: UnitType): boolean {
   return unit.special.includes('cannotHitAir');
 }
 
+export function kindOf(unit: UnitType): UnitKind {
+  if (unit.domain !== 'sea') {
+    return unit.domain === 'air' ? 'aircraft' : 'ground';
+  }
+  if (isSubmarine(unit)) {
+    return 'submarines';
+  }
+  return unit.canAttack ? 'warships' : 'transports';
+}
+
+export function isSurfaceShip(kind: UnitKind): boolean {
+  return kind === 'warships' || kind === 'transports';
+}
+
+/**
+ * Whether a sea zone is clear only once the defender has nothing left, given what each side brought.
+ * Otherwise it is enough to sink the surface ships. Submarines and aircraft can sink a transport.
+ */
+export function mustSinkEverything(attacker: UnitKind[], defender: UnitKind[]): boolean {
+  return attacker.includes('transports') || !defender.some(isSurfaceShip);
+}
+
 export function isAaTarget(unit: UnitType): boolean {
   return unit.domain === 'air' && !unit.special.includes('aaImmune');
 }
 
-/** Only land can be taken. */
-export function allowsMustTake(battleType: BattleType): boolean {
+/** Must-take and the retreat of aircraft are about ground units, and so count only on land. */
+export function hasGroundOptions(battleType: BattleType): boolean {
   return battleType === 'land';
 }
 

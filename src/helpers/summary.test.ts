@@ -31,6 +31,31 @@ test('the footer names what is in force', () => {
   );
 });
 
+test.each([
+  [{ cruiser: 1 }, 'Submarines are taken to stay and fight'],
+  [{ cruiser: 1, destroyer: 1 }, ''],
+])('against %j, the defender’s summary says %j', (attackers, conditions) => {
+  const atSea = fought('anniv50', 'sea', attackers, { submarine: 1 }).battle;
+  expect(describeSide(atSea, 'defender').conditions).toBe(conditions);
+});
+
+test.each([
+  ['land', '1 v 1 · Aircraft leave', 'Aircraft leave when only they are left'],
+  ['sea', '1 attacking, 1 defending', ''],
+])('the retreat of aircraft is named only where it counts: %s', (type, footer, summary) => {
+  const leaving = fought(
+    'revised',
+    type,
+    { fighter: 1 },
+    { fighter: 1 },
+    { aircraftRetreat: true },
+  ).battle;
+  expect([describeBriefly(leaving), describeSide(leaving, 'attacker').conditions]).toEqual([
+    footer,
+    summary,
+  ]);
+});
+
 test('a technology that is left out changes nothing', () => {
   const resultOf = ({ setup, research }) => solveBattle(setup, research);
   [...randomBattles(7, 150, 'land', 1, 5), ...randomBattles(8, 60, 'sea', 1, 4)].forEach(random => {

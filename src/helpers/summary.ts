@@ -1,16 +1,31 @@
 import { ROLES } from '../types';
 import type { Battle, Role } from '../types';
-import { hasAaGun, hasCustomOrder, holdsBackGroundUnit, lossOrderOf, unitTotalOf } from './battle';
+import {
+  hasAaGun,
+  hasCustomOrder,
+  hasUnit,
+  holdsBackGroundUnit,
+  lossOrderOf,
+  unitTotalOf,
+} from './battle';
 import { formatForce, formatQuantity, inSentence } from './format';
 import { LARGE_FORCE } from './limits';
 import { relevantTechs } from './relevantTechs';
-import { bombardingShips, countsOf, countUnits } from './roster';
+import { bombardingShips, countsOf, countUnits, isSubmarine } from './roster';
 
 /** About two lines of a small phone. Beyond that, ships and technologies are counted, not named. */
 const LONGEST_NAMING = 76;
 
 function roundLimitOf({ setup: { maxRounds } }: Battle): string | false {
   return maxRounds !== null && `Max ${formatQuantity(maxRounds, 'round')}`;
+}
+
+/** A player who may submerge should know that the odds are for one who doesn't. */
+function maySubmerge(battle: Battle): boolean {
+  return (
+    hasUnit(battle, 'defender', isSubmarine) &&
+    !hasUnit(battle, 'attacker', ({ special }) => special.includes('antiSubmarine'))
+  );
 }
 
 function joined(parts: (string | false)[]): string {
@@ -33,9 +48,11 @@ export function describeSide(battle: Battle, role: Role): { force: string; condi
     conditions: joined([
       Object.keys(ships).length > 0 && `Shore bombardment: ${formatForce(edition, ships)}`,
       isAttacker && roundLimitOf(battle),
+      isAttacker && setup.aircraftRetreat === true && 'Aircraft leave when only they are left',
       holdsBackGroundUnit(battle, role) && 'Must take',
       hasCustomOrder(battle, role) && `Custom order: ${order.join(', ')}`,
       ...relevantTechs(battle, role).map(({ name }) => name),
+      !isAttacker && maySubmerge(battle) && 'Submarines are taken to stay and fight',
     ]),
   };
 }
@@ -53,6 +70,7 @@ export function describeBriefly(battle: Battle): string {
       shipCount > 0 && `${shipNames} bombarding`,
       hasAaGun(battle) && 'AA gun',
       roundLimitOf(battle),
+      setup.aircraftRetreat === true && 'Aircraft leave',
       holdsBackGroundUnit(battle, 'attacker') && 'Must take',
       customs > 0 && (customs > 1 ? 'Custom orders' : 'Custom order'),
       ...techNames,

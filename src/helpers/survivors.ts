@@ -1,5 +1,5 @@
 import type { Outcome, UnitCounts, UnitType } from '../types';
-import { unitsLeft } from './outcomes';
+import { likeliestIndex, unitsLeft } from './outcomes';
 
 export interface TypeSurvival {
   unit: UnitType;
@@ -49,6 +49,12 @@ export function columnsOf(outcomes: Outcome[], total: number): Column[] {
   });
   columns.reduceRight((more, column) => (column.atLeast = more + column.chance), 0);
   return columns;
+}
+
+/** The likeliest number of units above 0, or 0 if nothing can survive. */
+export function likeliestSizeOf([, ...others]: Column[]): number {
+  const index = likeliestIndex(others.map(({ chance }) => ({ p: chance })));
+  return others[index]?.chance > 0 ? index + 1 : 0;
 }
 
 export function likeliestFirst(outcomes: Outcome[]): Outcome[] {

@@ -1,58 +1,76 @@
 import { ROLES } from '../types';
-import type { Battle, Edition, Entry, Result, Role, UnitId } from '../types';
-import { movableTypesOf } from './battle';
+import type { Battle, Edition, Entry, Role, UnitId } from '../types';
+import { canCapture, lossOrderOf, movableTypesOf } from './battle';
 import { battleOf, withRanking } from './entry';
 import { ROLE_NAMES } from './format';
-import { headlineChance } from './headline';
 import { idsOf, weakestFirst } from './lossOrder';
 
-/** A what-if is worth showing if it moves the headline this far. */
-const LEAST_GAIN = 0.01;
-
-/** A choice that one side could make: must-take, or else another ranking. */
-export interface Tactic {
-  label: string;
-  role: Role;
-  ranking: UnitId[] | null;
-}
+/** A choice that one side could make: an option to switch on, or a loss order. */
+export type Tactic = { label: string; detail: string; role: Role } & (
+  | { option: 'mustTake' | 'aircraftRetreat' }
+  | { ranking: UnitId[] }
+);
 
 export interface WhatIf {
   tactic: Tactic;
   battle: Battle;
 }
 
-export interface SolvedWhatIf extends WhatIf {
-  result: Result;
+export const MUST_TAKE: Tactic = {
+  label: 'Must take',
+  detail: 'One ground unit is kept until last',
+  role: 'attacker',
+  option: 'mustTake',
+};
+
+export const AIRCRAFT_LEAVE: Tactic = {
+  label: 'Aircraft leave',
+  detail: 'Retreat when only aircraft are left',
+  role: 'attacker',
+  option: 'aircraftRetreat',
+};
+
+export function withTactic(edition: Edition, entry: Entry, tactic: Tactic): Entry {
+  return 'option' in tactic
+    ? { ...entry, [tactic.option]: true }
+    : withRanking(edition, entry, tactic.role, tactic.ranking);
 }
 
-export function withTactic(edition: Edition, entry: Entry, { role, ranking }: Tactic): Entry {
-  return ranking ? withRanking(edition, entry, role, ranking) : { ...entry, mustTake: true };
+/** Both options matter only where aircraft may outlive the ground units. */
+function optionsOf(battle: Battle): Tactic[] {
+  const { mustTake, maxRounds } = battle.setup;
+  if (lossOrderOf(battle, 'attacker').pop()?.domain !== 'air' || (mustTake && canCapture(battle))) {
+    return [];
+  }
+  // A round limit is the same choice in the Max rounds list, and the player has made it.
+  return [...(canCapture(battle) ? [MUST_TAKE] : []), ...(maxRounds ? [] : [AIRCRAFT_LEAVE])];
+}
+
+function ordersOf(battle: Battle): Tactic[] {
+  const attackers = movableTypesOf(battle, 'attacker');
+  return [
+    {
+      label: 'Transports last',
+      detail: 'The attacker loses its escort first',
+      role: 'attacker',
+      ranking: idsOf([...attackers].sort((a, b) => Number(b.canAttack) - Number(a.canAttack))),
+    },
+    ...ROLES.map(role => ({
+      label: `${ROLE_NAMES[role]}’s weakest first`,
+      detail: `The lowest ${role === 'attacker' ? 'attack' : 'defense'} is lost first`,
+      role,
+      ranking: idsOf(weakestFirst(movableTypesOf(battle, role), role)),
+    })),
+  ];
 }
 
 /** The tactics that would make this a different battle. */
 export function whatIfsOf(battle: Battle, entry: Entry): WhatIf[] {
-  const tactics: Tactic[] = ROLES.map(role => ({
-    label: `${ROLE_NAMES[role]}’s weakest first`,
-    role,
-    ranking: idsOf(weakestFirst(movableTypesOf(battle, role), role)),
-  }));
-  const domains = new Set(movableTypesOf(battle, 'attacker').map(({ domain }) => domain));
-  if (domains.has('land') && domains.size > 1) {
-    tactics.unshift({ label: 'Must take', role: 'attacker', ranking: null });
-  }
-  return tactics
+  const { edition, research, key } = battle;
+  return [...optionsOf(battle), ...ordersOf(battle)]
     .map(tactic => ({
       tactic,
-      battle: battleOf(battle.edition, withTactic(battle.edition, entry, tactic), battle.research),
+      battle: battleOf(edition, withTactic(edition, entry, tactic), research),
     }))
-    .filter(whatIf => whatIf.battle.key !== battle.key);
-}
-
-/** Whether it helps the side whose choice it is. */
-export function isWorthShowing(
-  { tactic, battle, result }: SolvedWhatIf,
-  asEntered: Result,
-): boolean {
-  const shift = headlineChance(battle, result) - headlineChance(battle, asEntered);
-  return (tactic.role === 'attacker' ? shift : -shift) >= LEAST_GAIN;
+    .filter(whatIf => whatIf.battle.key !== key);
 }

@@ -1,6 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import type { SolvedWhatIf } from '../helpers/whatIfs';
+import { withinBounds } from '../helpers/answers';
+import type { Answer } from '../helpers/answers';
 import type { Battle, Result } from '../types';
 import { appBackgrounded, appForegrounded, appStarted } from './appEvents';
 import type { RootState } from './store';
@@ -10,15 +11,9 @@ const UNASKED_LIMIT_MS = 3000;
 const BUSY_AFTER_MS = 200;
 const OVERDUE_AFTER_MS = 30_000;
 
-/** The one calculation, which follows the battle in view. */
-export interface Calculation {
-  /** The key of its battle. */
-  key: string | null;
-  status: 'idle' | 'running' | 'paused' | 'done' | 'cancelled' | 'failed';
-  result: Result | null;
-  failure: string | null;
-  /** Those worth showing, or null until they are worked out. */
-  whatIfs: SolvedWhatIf[] | null;
+/** The engine's work for the battle in view: its odds, and then its what-ifs. */
+interface Work {
+  status: 'idle' | 'running' | 'paused' | 'cancelled';
   /** From 0 to 1. */
   progress: number;
   /** Neither time counts the background. */
@@ -28,7 +23,11 @@ export interface Calculation {
   isBusy: boolean;
 }
 
-export interface CalcState extends Calculation {
+export interface CalcState extends Work {
+  /** The key of the battle in view. */
+  key: string | null;
+  /** Recent ones, the last used first. */
+  answers: Answer[];
   /** Whether Results is open. */
   isRequested: boolean;
   isInBackground: boolean;
@@ -36,29 +35,16 @@ export interface CalcState extends Calculation {
   preview: Battle | null;
 }
 
-const NO_CALCULATION: Calculation = {
-  key: null,
-  status: 'idle',
-  result: null,
-  failure: null,
-  whatIfs: null,
-  progress: 0,
-  elapsedMs: 0,
-  waitedMs: 0,
-  isBusy: false,
-};
+const NO_WORK: Work = { status: 'idle', progress: 0, elapsedMs: 0, waitedMs: 0, isBusy: false };
 
 const initialState: CalcState = {
-  ...NO_CALCULATION,
+  ...NO_WORK,
+  key: null,
+  answers: [],
   isRequested: false,
   isInBackground: false,
   preview: null,
 };
-
-/** Events of a calculation that is no longer running are ignored. */
-function whileRunning(state: CalcState, change: Partial<CalcState>): CalcState {
-  return state.status === 'running' ? { ...state, ...change } : state;
-}
 
 export const calcSlice = createSlice({
   name: 'calc',
@@ -69,20 +55,26 @@ export const calcSlice = createSlice({
     },
     battleChanged(state, { payload }: PayloadAction<{ key: string; isReady: boolean }>) {
       const { key, isReady } = payload;
-      const result = state.whatIfs?.find(({ battle }) => battle.key === key)?.result ?? null;
-      const unsolved = isReady ? 'running' : 'idle';
-      Object.assign(state, NO_CALCULATION, { key, result, status: result ? 'done' : unsolved });
+      const { answers } = current(state);
+      Object.assign(state, NO_WORK, { key, status: isReady ? 'running' : 'idle' });
+      state.answers = [
+        ...answers.filter(answer => answer.key === key),
+        ...answers.filter(answer => answer.key !== key),
+      ];
     },
     resultsOpened(state) {
       Object.assign(state, { isRequested: true, waitedMs: 0, isBusy: false });
-      if (state.status === 'paused' || state.status === 'cancelled') {
+      if (state.status !== 'idle') {
         state.status = 'running';
       }
     },
-    resultsClosed: state => ({
-      ...whileRunning(state, { status: 'cancelled', progress: 0, elapsedMs: 0 }),
-      isRequested: false,
-    }),
+    resultsClosed(state) {
+      const { status, key, answers } = current(state);
+      if (status === 'running' && !answers.some(answer => answer.key === key)) {
+        Object.assign(state, NO_WORK, { status: 'cancelled' });
+      }
+      state.isRequested = false;
+    },
     timePassed(state, { payload }: PayloadAction<{ ms: number; progress: number }>) {
       const { ms, progress } = payload;
       state.progress = Math.max(state.progress, progress);
@@ -97,12 +89,9 @@ export const calcSlice = createSlice({
     waitingContinued(state) {
       state.waitedMs = 0;
     },
-    calculationFinished: (state, { payload: result }: PayloadAction<Result>) =>
-      whileRunning(state, { status: 'done', result }),
-    calculationFailed: (state, { payload: failure }: PayloadAction<string>) =>
-      whileRunning(state, { status: 'failed', failure }),
-    whatIfsFinished(state, { payload }: PayloadAction<SolvedWhatIf[]>) {
-      state.whatIfs = payload;
+    battleAnswered(state, { payload }: PayloadAction<{ answer: Answer; keysInUse: string[] }>) {
+      state.answers = withinBounds([payload.answer, ...current(state).answers], payload.keysInUse);
+      state.elapsedMs = 0;
     },
   },
   extraReducers: builder =>
@@ -119,14 +108,26 @@ export const {
   resultsClosed,
   timePassed,
   waitingContinued,
-  calculationFinished,
-  calculationFailed,
-  whatIfsFinished,
+  battleAnswered,
 } = calcSlice.actions;
 
-/** The only way in for a view, so that none can show the figures of another battle. */
-export function selectCalculation({ calc }: RootState, battle: Battle): Calculation {
-  return calc.key === battle.key ? calc : NO_CALCULATION;
+export interface Calculation extends Omit<Work, 'status'> {
+  status: Work['status'] | 'done' | 'failed';
+  result: Result | null;
+  failure: string | null;
+}
+
+export function selectAnswer({ calc }: RootState, { key }: Battle): Answer | undefined {
+  return calc.answers.find(answer => answer.key === key);
+}
+
+/** A view asks by battle, so that none can show the figures of another. */
+export function selectCalculation(state: RootState, battle: Battle): Calculation {
+  const answer = selectAnswer(state, battle);
+  if (answer) {
+    return { ...NO_WORK, ...answer, status: answer.result ? 'done' : 'failed' };
+  }
+  return { ...(state.calc.key === battle.key ? state.calc : NO_WORK), result: null, failure: null };
 }
 
 export function isOverdue({ waitedMs }: Calculation): boolean {

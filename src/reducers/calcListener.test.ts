@@ -1,12 +1,10 @@
 import fc from 'fast-check';
 import { slowEngine } from '../../test/slowEngine';
 import { setCounts, startedStore, wait } from '../../test/startedStore';
-import { describeOdds } from '../helpers/odds';
 import * as engine from '../services/engine';
 import { appBackgrounded, appForegrounded } from './appEvents';
-import { selectBattle } from './battleSelectors';
+import { selectBattle, selectWhatIfs } from './battleSelectors';
 import {
-  calculationFinished,
   isOverdue,
   resultsClosed,
   resultsOpened,
@@ -16,11 +14,11 @@ import {
 import { editionChosen } from './settings';
 import {
   battleTypeChosen,
-  lossOrderSaved,
+  editUndone,
   maxRoundsChosen,
   mustTakeSwitched,
   sidesSwapped,
-  tacticApplied,
+  unitCountChanged,
 } from './setups';
 import { techSwitched } from './techs';
 
@@ -28,6 +26,13 @@ const editionId = 'revised';
 let store;
 const battle = () => selectBattle(store.getState());
 const calc = () => selectCalculation(store.getState(), battle());
+
+const tanks = count =>
+  unitCountChanged({
+    editionId,
+    field: { role: 'attacker', group: 'units', unitId: 'tank' },
+    count,
+  });
 
 function enter(attackers = { tank: 1 }, defenders = { infantry: 1 }) {
   setCounts(store, 'attacker', attackers);
@@ -110,9 +115,23 @@ test.each([
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('a result that arrives when nothing is running is ignored', () => {
-  store.dispatch(calculationFinished({ pAttacker: 1 }));
-  expect(calc()).toMatchObject({ status: 'idle', result: null });
+test.each([
+  ['Undo', [editUndone({ editionId })]],
+  ['+ and then −', [tanks(2), tanks(1)]],
+  ['a second swap', [sidesSwapped({ editionId }), sidesSwapped({ editionId })]],
+])('after %s, a battle seen before answers at once', async (name, actions) => {
+  const { runs } = slowEngine(1000);
+  enter();
+  await wait(1100);
+  const { result } = calc();
+  store.dispatch(resultsOpened());
+  for (const action of name === 'Undo' ? [tanks(5), ...actions] : actions) {
+    await wait(1100);
+    store.dispatch(action);
+  }
+  expect(calc().result).toBe(result);
+  await wait(1100);
+  expect(runs).toHaveLength(2);
 });
 
 test('a refusal by the engine is a failure with its reason', async () => {
@@ -122,57 +141,6 @@ test('a refusal by the engine is a failure with its reason', async () => {
   await wait(100);
   expect(calc()).toMatchObject({ status: 'failed', failure: expect.stringMatching(/^Too large/) });
 });
-
-test.each([
-  [
-    'revised',
-    { infantry: 2, fighter: 2 },
-    { infantry: 3 },
-    [],
-    '42.4% -0.4',
-    ['Must take 78.3% -4.2'],
-  ],
-  [
-    'anniv50',
-    { infantry: 6, tank: 4 },
-    { infantry: 5, fighter: 2, bomber: 2 },
-    [],
-    '68.7% +22.5',
-    ['Defender’s weakest first 50.5% +18.9'],
-  ],
-  [
-    'revised',
-    { infantry: 6, tank: 3, bomber: 1 },
-    { infantry: 9 },
-    ['bomber', 'tank', 'infantry'],
-    '40.3% -22.2',
-    ['Attacker’s weakest first 75.2% +1.7'],
-  ],
-  ['revised', { infantry: 9, fighter: 1 }, { infantry: 1 }, [], '100.0% +1.9', []],
-])(
-  'what-ifs in %s for %j v %j',
-  async (edition, attackers, defenders, ranking, entered, advice) => {
-    const read = solved => {
-      const { headline, netIpc } = describeOdds(solved.battle, solved.result, 1);
-      return `${headline.percent} ${netIpc}`;
-    };
-    store.dispatch(editionChosen(edition));
-    enter(attackers, defenders);
-    store.dispatch(lossOrderSaved({ editionId: edition, role: 'attacker', ranking }));
-    await wait(100);
-    expect(read({ battle: battle(), result: calc().result })).toBe(entered);
-    expect(calc().whatIfs).toBeNull();
-
-    store.dispatch(resultsOpened());
-    await wait(100);
-    const { whatIfs } = calc();
-    expect(whatIfs.map(whatIf => `${whatIf.tactic.label} ${read(whatIf)}`)).toEqual(advice);
-    whatIfs.forEach(({ tactic, result }) => {
-      store.dispatch(tacticApplied({ editionId: edition, tactic }));
-      expect(calc().result).toBe(result);
-    });
-  },
-);
 
 test('rapid edits, switches and Calculates never show a figure for another setup', async () => {
   slowEngine(30);
@@ -213,8 +181,11 @@ test('rapid edits, switches and Calculates never show a figure for another setup
       store = await startedStore();
       const shown = [];
       store.subscribe(() => {
-        const { result, whatIfs } = calc();
-        shown.push(...(result ? [{ battle: battle(), result }] : []), ...(whatIfs ?? []));
+        const state = store.getState();
+        [battle(), ...selectWhatIfs(state).map(whatIf => whatIf.battle)].forEach(inView => {
+          const { result } = selectCalculation(state, inView);
+          shown.push(...(result ? [{ battle: inView, result }] : []));
+        });
       });
       enter({ infantry: 1, bomber: 1 }, { fighter: 1 });
       for (const run of steps) {

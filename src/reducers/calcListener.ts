@@ -1,55 +1,48 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
+import { mayBeAdvised } from '../helpers/advice';
+import type { Answer } from '../helpers/answers';
 import { missingForces } from '../helpers/roster';
-import { isWorthShowing } from '../helpers/whatIfs';
-import type { SolvedWhatIf } from '../helpers/whatIfs';
-import { BattleTooLargeError, battleSteps } from '../services/engine';
+import { battleSteps } from '../services/engine';
 import { runInSlices } from '../services/runInSlices';
-import type { Battle, Result } from '../types';
+import type { Battle } from '../types';
 import { selectBattle, selectWhatIfs } from './battleSelectors';
-import {
-  battleChanged,
-  calculationFailed,
-  calculationFinished,
-  timePassed,
-  whatIfsFinished,
-} from './calc';
+import { battleAnswered, battleChanged, selectAnswer, timePassed } from './calc';
 import type { AppDispatch, RootState, StartListening } from './store';
 
 const TICK_MS = 100;
+/** The footer's advice waits for this long a gap between taps. */
+const ADVICE_AFTER_MS = 250;
 
 type Api = ListenerEffectAPI<RootState, AppDispatch>;
-type Steps = ReturnType<typeof battleSteps>;
+
+interface Job {
+  key: string;
+  steps: ReturnType<typeof battleSteps>;
+}
 
 function selectBattleInView(state: RootState): Battle {
   return state.calc.preview ?? selectBattle(state);
 }
 
-/** What the engine should be doing. */
-function selectWork({ calc }: RootState): 'odds' | 'whatIfs' | null {
-  if (calc.isInBackground) {
-    return null;
+/** The battle that the engine should be working out. */
+function selectNextBattle(state: RootState): Battle | undefined {
+  const { status, key, isInBackground, isRequested, preview } = state.calc;
+  const inView = selectBattleInView(state);
+  if (isInBackground || status !== 'running' || key !== inView.key) {
+    return undefined;
   }
-  if (calc.status === 'running') {
-    return 'odds';
+  const answer = selectAnswer(state, inView);
+  if (!answer) {
+    return inView;
   }
-  return calc.result && calc.isRequested && !calc.whatIfs ? 'whatIfs' : null;
-}
-
-function stepsOf({ setup, research }: Battle): Steps {
-  return battleSteps(setup, research);
+  const whatIfs = answer.result && !preview ? selectWhatIfs(state) : [];
+  return whatIfs.find(
+    whatIf => (isRequested || mayBeAdvised(whatIf)) && !selectAnswer(state, whatIf.battle),
+  )?.battle;
 }
 
 /** Throws once the listener is cancelled. */
-async function solve(
-  steps: Steps,
-  { pause, signal }: Api,
-  onPause?: (progress: number) => void,
-): Promise<Result> {
-  // Freezing the top spares the store a walk through what may be thousands of outcomes.
-  return Object.freeze((await pause(runInSlices(steps, signal, onPause))) as Result);
-}
-
-async function workOutOdds(steps: Steps, api: Api): Promise<void> {
+async function answerOf({ key, steps }: Job, api: Api): Promise<Answer> {
   let progress = 0;
   // The fork ends with this effect, so its clock runs only while the engine does.
   api.fork(async ({ delay }) => {
@@ -59,33 +52,17 @@ async function workOutOdds(steps: Steps, api: Api): Promise<void> {
       api.dispatch(timePassed({ ms: Date.now() - start, progress }));
     }
   });
-  try {
-    api.dispatch(calculationFinished(await solve(steps, api, share => (progress = share))));
-  } catch (error) {
-    if (!api.signal.aborted) {
-      api.dispatch(calculationFailed((error as Error).message));
-    }
-  }
-}
-
-async function workOutWhatIfs(asEntered: Result, api: Api): Promise<void> {
-  const solved: SolvedWhatIf[] = [];
-  for (const whatIf of selectWhatIfs(api.getState())) {
-    try {
-      solved.push({ ...whatIf, result: await solve(stepsOf(whatIf.battle), api) });
-    } catch (error) {
-      // Another loss order can make a battle too large, and is then no advice.
-      if (!(error instanceof BattleTooLargeError)) {
-        throw error;
-      }
-    }
-  }
-  api.dispatch(whatIfsFinished(solved.filter(whatIf => isWorthShowing(whatIf, asEntered))));
+  const answer = runInSlices(steps, api.signal, share => (progress = share)).then(
+    result => ({ key, result, failure: null }),
+    (error: Error) => ({ key, result: null, failure: error.message }),
+  );
+  // Freezing the top spares the store a walk through what may be thousands of outcomes.
+  return Object.freeze(await api.pause(answer));
 }
 
 export function listenForCalculations(startListening: StartListening): void {
-  /** The unfinished work, kept through a pause so that Calculate carries on with it. */
-  let steps: Steps | null = null;
+  /** Kept through a pause, so that Calculate carries on with it. */
+  let unfinished: Job | null = null;
 
   startListening({
     predicate: (_, state) =>
@@ -98,20 +75,27 @@ export function listenForCalculations(startListening: StartListening): void {
 
   startListening({
     predicate: (action, state, before) =>
-      battleChanged.match(action) || selectWork(state) !== selectWork(before),
+      battleChanged.match(action) || selectNextBattle(state)?.key !== selectNextBattle(before)?.key,
     effect: async (action, api) => {
       api.cancelActiveListeners();
       const state = api.getState();
-      const { status, result } = state.calc;
-      if (battleChanged.match(action) || !(status === 'running' || status === 'paused')) {
-        steps = null;
+      const battle = selectNextBattle(state);
+      if (battleChanged.match(action) || state.calc.status === 'cancelled') {
+        unfinished = null;
       }
-      const work = selectWork(state);
-      if (work === 'odds') {
-        await workOutOdds((steps ??= stepsOf(selectBattleInView(state))), api);
-      } else if (work === 'whatIfs' && result) {
-        await workOutWhatIfs(result, api);
+      if (!battle) {
+        return;
       }
+      if (battle.key !== state.calc.key && !state.calc.isRequested) {
+        await api.condition((_, later) => later.calc.isRequested, ADVICE_AFTER_MS);
+      }
+      if (unfinished?.key !== battle.key) {
+        unfinished = { key: battle.key, steps: battleSteps(battle.setup, battle.research) };
+      }
+      const answer = await answerOf(unfinished, api);
+      unfinished = null;
+      const inUse = [selectBattleInView(state), ...selectWhatIfs(state).map(it => it.battle)];
+      api.dispatch(battleAnswered({ answer, keysInUse: inUse.map(({ key }) => key) }));
     },
   });
 }

@@ -1,11 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
+import type { SolvedWhatIf } from '../helpers/advice';
 import { describeCarried } from '../helpers/carriedAircraft';
 import { rankingOf } from '../helpers/entry';
+import { describeOdds } from '../helpers/odds';
 import { slownessWarning } from '../helpers/summary';
 import { usualPlaceOf } from '../helpers/usualPlace';
-import type { Battle, Role } from '../types';
+import type { Battle, Decimals, Role } from '../types';
+import { selectAdvice } from './advice';
 import { selectBattle } from './battleSelectors';
+import { selectDecimals } from './settings';
 import type { Dismissal, Form } from './setupEdit';
 import {
   carriedAircraftKept,
@@ -27,7 +31,7 @@ import { selectRefusal } from './typing';
 /** A line for the player, with at most one action. */
 export interface Offer {
   text: string;
-  tone: 'fault' | 'offer' | 'remark';
+  tone: 'fault' | 'offer' | 'advice' | 'remark';
   /** The action is made at the tap, since edits carry the time. */
   accept?: { label: string; action: () => UnknownAction };
   /** Never changes the battle. */
@@ -67,11 +71,11 @@ function restoreOffer({ entry: { editionId }, setAside, history }: Form): Offer 
 function dismissible(
   { entry: { editionId }, dismissals }: Form,
   { topic, role }: Dismissal,
-  offer: Pick<Offer, 'text' | 'accept'>,
+  offer: Omit<Offer, 'dismiss'>,
 ): Offer | null {
   return dismissals.some(other => other.topic === topic && other.role === role)
     ? null
-    : { ...offer, tone: 'offer', dismiss: offerDismissed({ editionId, topic, role }) };
+    : { ...offer, dismiss: offerDismissed({ editionId, topic, role }) };
 }
 
 function usualPlaceOffer(battle: Battle, form: Form, role: Role): Offer | null {
@@ -83,7 +87,7 @@ function usualPlaceOffer(battle: Battle, form: Form, role: Role): Offer | null {
   const action = (): UnknownAction =>
     lossOrderSaved({ editionId: battle.edition.id, role, ranking });
   const accept = { label: 'Usual place', action };
-  return dismissible(form, { topic: 'usualPlace', role }, { text, accept });
+  return dismissible(form, { topic: 'usualPlace', role }, { text, tone: 'offer', accept });
 }
 
 function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | null {
@@ -99,15 +103,31 @@ function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | n
       };
 }
 
+function adviceOffer(form: Form, advice: SolvedWhatIf, decimals: Decimals): Offer | null {
+  const { tactic, battle, result } = advice;
+  const { headline, netIpc } = describeOdds(battle, result, decimals);
+  const action = (): UnknownAction => tacticApplied({ editionId: battle.edition.id, tactic });
+  return dismissible(
+    form,
+    { topic: 'advice', role: tactic.role },
+    {
+      text: `“${tactic.label}” would make it ${headline.percent} and ${netIpc} IPC.`,
+      tone: 'advice',
+      accept: { label: 'Apply', action },
+    },
+  );
+}
+
 /** The most urgent of those that stay until they are answered. */
 const selectStandingOffer = createSelector(
-  [selectStorageOffer, selectBattle, selectForm],
-  (storageOffer, battle, form): Offer | null =>
+  [selectStorageOffer, selectBattle, selectForm, selectAdvice, selectDecimals],
+  (storageOffer, battle, form, advice, decimals): Offer | null =>
     storageOffer ??
     restoreOffer(form) ??
     usualPlaceOffer(battle, form, 'attacker') ??
     usualPlaceOffer(battle, form, 'defender') ??
-    aircraftOffer(battle, form),
+    aircraftOffer(battle, form) ??
+    (advice && adviceOffer(form, advice, decimals)),
 );
 
 /** What the one place in Battle Setup's footer shows. */

@@ -116,10 +116,13 @@ export const setupsSlice = createSlice({
       form.entry = withRanking(EDITIONS[form.entry.editionId], current(form.entry), role, ranking);
       return { name: `the ${role}’s loss order` };
     }),
-    maxRoundsChosen: edit<{ maxRounds: number | null }>(({ entry }, { maxRounds }) => {
-      entry.maxRounds = maxRounds;
-      return { name: 'Max rounds' };
-    }),
+    /** The two are one choice in one list. */
+    maxRoundsChosen: edit<{ maxRounds: number | null; aircraftRetreat?: boolean }>(
+      ({ entry }, { maxRounds, aircraftRetreat = false }) => {
+        Object.assign(entry, { maxRounds, aircraftRetreat });
+        return { name: 'Max rounds' };
+      },
+    ),
     mustTakeSwitched: edit<{ isOn: boolean }>(({ entry }, { isOn }) => {
       entry.mustTake = isOn;
       return { name: `Must take, back to ${isOn ? 'off' : 'on'}` };
@@ -139,7 +142,7 @@ export const setupsSlice = createSlice({
       const hadOrder = rankings.some(ranking => ranking.length > 0);
       ROLES.forEach(role => (entry[role] = emptySide(entry[role].countryId)));
       entry.maxRounds = null;
-      entry.mustTake = false;
+      entry.aircraftRetreat = entry.mustTake = false;
       form.carried = NONE_CARRIED;
       const note = hadOrder ? 'Battle cleared, and custom loss orders reset.' : 'Battle cleared.';
       return { name: 'Clear', note };

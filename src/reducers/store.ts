@@ -2,7 +2,7 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import type { Dispatch, Store, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../services/storage';
 import { storageRead } from './appEvents';
-import { calcSlice, calculationFinished, whatIfsFinished } from './calc';
+import { battleAnswered, calcSlice } from './calc';
 import { listenForCalculations } from './calcListener';
 import { journalSlice, MERGED_SLICES, replay } from './journal';
 import { listenForPersistence } from './persistListener';
@@ -31,7 +31,7 @@ export function createStore(storage: KeyValueStorage): Store<RootState> {
         immutableCheck: { ignoredPaths },
         serializableCheck: {
           ignoredPaths,
-          ignoredActions: [calculationFinished.type, whatIfsFinished.type],
+          ignoredActions: [battleAnswered.type],
         },
       }).prepend(listeners.middleware),
   });

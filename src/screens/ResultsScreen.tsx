@@ -46,7 +46,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
             />
           </>
         )}
-        {shown.result && <ResultDetails key={battle.key} battle={battle} result={shown.result} />}
+        {shown.result && <ResultDetails battle={battle} result={shown.result} />}
       </ScrollBody>
     </Screen>
   );

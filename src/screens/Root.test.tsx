@@ -44,11 +44,11 @@ test('a what-if is applied with a tap, and can be undone', async () => {
   await openBattle({ Infantry: 2, Fighter: 2 }, { Infantry: 3 });
   await press('Calculate');
   await pass(100);
-  await press('Apply Must take: Takes the territory 78.3%, net -4.2 IPC');
+  await press('Apply Must take: Takes the territory 78.3%, net -4.2 IPC. Helps the attacker: odds');
   expect(screen.getByTestId('headline')).toHaveTextContent(/78\.3%/);
   expect(screen.getByTestId('summary')).toHaveTextContent(/Must take/);
   await press('Undo');
-  await pass(100);
+  expect(screen.getByText('Undone: Must take.')).toBeOnTheScreen();
   expect(screen.getByTestId('headline')).toHaveTextContent(/42\.4%/);
 });
 

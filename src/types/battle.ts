@@ -23,6 +23,8 @@ export interface BattleSetup {
   defender: Side;
   /** `null` fights to the end. */
   maxRounds: number | null;
+  /** On land, the attacker retreats once it has only aircraft. Off where it is missing. */
+  aircraftRetreat?: boolean;
   mustTake: boolean;
   updatedAt: string;
 }

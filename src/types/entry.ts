@@ -12,7 +12,7 @@ export interface SideEntry {
 }
 
 /** All that the player has entered for one edition, on land and at sea. */
-export interface Entry extends Omit<BattleSetup, Role>, Record<Role, SideEntry> {}
+export interface Entry extends Required<Omit<BattleSetup, Role>>, Record<Role, SideEntry> {}
 
 /** One count on the form. */
 export interface CountField {

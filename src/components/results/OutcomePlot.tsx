@@ -1,20 +1,18 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { unitTotalOf } from '../../helpers/battle';
 import { formatQuantity, ROLE_NAMES } from '../../helpers/format';
-import { plotScaleOf } from '../../helpers/plotScale';
-import { columnsOf } from '../../helpers/survivors';
+import { openingSizeOf, plotScaleOf } from '../../helpers/plotScale';
+import type { Column } from '../../helpers/survivors';
 import { MAX_CONTENT_WIDTH, SPACE } from '../../helpers/theme';
-import type { Outcome } from '../../types';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
 import { Touchable } from '../Touchable';
 import { ColumnReadout } from './ColumnReadout';
 import { PlotAxis } from './PlotAxis';
-import { PlotColumn } from './PlotColumn';
+import { barInsetOf, PlotColumn } from './PlotColumn';
 import type { SideProps } from './side';
 
 /** A finger that has gone this far sideways selects, and one that has gone up or down scrolls. */
@@ -22,9 +20,7 @@ const DRAG_SLOP: [number, number] = [-8, 8];
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props extends SideProps {
-  outcomes: Outcome[];
-  /** The number of units whose column is selected at first. */
-  openOn: number;
+  columns: Column[];
 }
 
 /** Worked out, not measured, so that the columns are right in their first frame. */
@@ -38,13 +34,12 @@ function usePlotFrame(): { left: number; width: number } {
   };
 }
 
-export function OutcomePlot({ outcomes, openOn, ...side }: Props): ReactElement {
-  const { role, battle, format } = side;
+export function OutcomePlot({ columns, ...side }: Props): ReactElement {
+  const { role, format } = side;
   const { ink } = useTheme()[role];
-  const total = unitTotalOf(battle, role);
-  const columns = useMemo(() => columnsOf(outcomes, total), [outcomes, total]);
+  const total = columns.length - 1;
   const { highest, isBroken } = plotScaleOf(columns);
-  const [selected, setSelected] = useState(openOn);
+  const [selected, setSelected] = useState(() => openingSizeOf(columns));
   const frame = usePlotFrame();
   const columnWidth = frame.width / columns.length;
 
@@ -68,6 +63,17 @@ export function OutcomePlot({ outcomes, openOn, ...side }: Props): ReactElement 
 
   return (
     <View style={styles.plot}>
+      {isBroken && (
+        <Label
+          tight
+          testID="none-left"
+          variant="label"
+          color={ink}
+          style={[styles.brokenLabel, { marginLeft: barInsetOf(columnWidth) }]}
+        >
+          None left {format(columns[0].chance)}
+        </Label>
+      )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Touchable
           role="slider"
@@ -95,16 +101,6 @@ export function OutcomePlot({ outcomes, openOn, ...side }: Props): ReactElement 
               isSelected={size === selected}
             />
           ))}
-          {isBroken && (
-            <Label
-              variant="label"
-              color={ink}
-              tight
-              style={[styles.brokenLabel, { left: columnWidth + SPACE.s }]}
-            >
-              None left {format(columns[0].chance)}
-            </Label>
-          )}
         </Touchable>
       </GestureDetector>
       <PlotAxis total={total} width={frame.width} />
@@ -116,5 +112,5 @@ export function OutcomePlot({ outcomes, openOn, ...side }: Props): ReactElement 
 const styles = StyleSheet.create({
   plot: { marginTop: SPACE.xs },
   columns: { flexDirection: 'row' },
-  brokenLabel: { position: 'absolute', top: SPACE.xs, right: 0 },
+  brokenLabel: { alignSelf: 'flex-start' },
 });

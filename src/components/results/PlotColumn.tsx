@@ -23,6 +23,11 @@ interface Props {
   isSelected: boolean;
 }
 
+/** How far a bar starts from its column's edge. */
+export function barInsetOf(width: number): number {
+  return Math.max(0, width - MAX_WIDTH) / 2;
+}
+
 export const PlotColumn = memo(function ColumnView(props: Props): ReactElement {
   const { column, width, highest, color, isSelected } = props;
   const styles = useStyles();

@@ -11,9 +11,10 @@ import { ROLES } from '../../types';
 import type { Battle, Result } from '../../types';
 import { Label } from '../Label';
 import { Figure } from './Figure';
+import { Headline } from './Headline';
 import { IpcRow } from './IpcRow';
-import { OddsPanel } from './OddsPanel';
 import { SideResult } from './SideResult';
+import { Verdicts } from './Verdicts';
 import { WhatIfs } from './WhatIfs';
 
 interface Props {
@@ -27,9 +28,10 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
   const showsSides = useDeferredValue(true, false);
   return (
     <>
-      <OddsPanel odds={odds} />
+      <Headline odds={odds} battleType={battle.setup.battleType} />
       <IpcRow result={result} />
-      <WhatIfs battle={battle} goal={odds.headline.label} />
+      <Verdicts odds={odds} />
+      <WhatIfs asEntered={{ battle, result }} odds={odds} />
       <View style={styles.figures}>
         <Figure label="Expected length" value={formatQuantity(result.expectedRounds, 'round')} />
         {hasAaGun(battle) && (
@@ -47,7 +49,7 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
       {showsSides &&
         ROLES.map(role => (
           <SideResult
-            key={role}
+            key={`${role} ${battle.key}`}
             role={role}
             battle={battle}
             result={result}

@@ -1,8 +1,10 @@
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countryNameOf } from '../../helpers/battle';
-import { formatForce } from '../../helpers/format';
-import { likeliestSurvivorsIndex, unitsLeft } from '../../helpers/outcomes';
+import { countryNameOf, unitTotalOf } from '../../helpers/battle';
+import { formatForce, formatQuantity } from '../../helpers/format';
+import { likeliestIndex } from '../../helpers/outcomes';
+import { columnsOf, likeliestSizeOf } from '../../helpers/survivors';
 import { SPACE } from '../../helpers/theme';
 import type { Outcome, Result } from '../../types';
 import { Label } from '../Label';
@@ -16,7 +18,11 @@ export function SideResult({ result, ...side }: SideProps & { result: Result }):
   const { role, battle, format } = side;
   const outcomes = result[`${role}Outcomes`];
   const mostLikely = result.mostLikely[role];
-  const likeliestSurvivors = outcomes[likeliestSurvivorsIndex(outcomes)];
+  const total = unitTotalOf(battle, role);
+  const columns = useMemo(() => columnsOf(outcomes, total), [outcomes, total]);
+  const size = likeliestSizeOf(columns);
+  const ofThatSize = columns[size].outcomes;
+  const typical = ofThatSize[likeliestIndex(ofThatSize)];
 
   function force(title: string, { units, p }: Outcome): ReactElement {
     return (
@@ -34,8 +40,9 @@ export function SideResult({ result, ...side }: SideProps & { result: Result }):
       <SideBand role={role} detail={`What ${countryNameOf(battle, role)} has left`} />
       <SurvivalTable {...side} outcomes={outcomes} />
       {force('Most likely survivors', mostLikely)}
-      {likeliestSurvivors !== mostLikely && force('Most likely if any survive', likeliestSurvivors)}
-      <OutcomePlot {...side} outcomes={outcomes} openOn={unitsLeft(likeliestSurvivors)} />
+      {typical !== mostLikely &&
+        force(`If any survive, most likely ${formatQuantity(size, 'unit')}, such as`, typical)}
+      <OutcomePlot {...side} columns={columns} />
     </View>
   );
 }

@@ -1,86 +1,64 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeOdds } from '../../helpers/odds';
-import { SPACE } from '../../helpers/theme';
-import type { SolvedWhatIf } from '../../helpers/whatIfs';
+import type { Solved } from '../../helpers/advice';
+import type { Odds } from '../../helpers/odds';
+import { SPACE, TOUCH_TARGET } from '../../helpers/theme';
 import { selectWhatIfs } from '../../reducers/battleSelectors';
-import { selectCalculation } from '../../reducers/calc';
-import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
+import { useAppSelector } from '../../reducers/hooks';
 import { selectWhatIfUndo } from '../../reducers/offers';
-import { selectDecimals } from '../../reducers/settings';
-import { tacticApplied } from '../../reducers/setups';
-import type { Battle } from '../../types';
 import { Heading, Label, useTightRoom } from '../Label';
 import { OfferBar } from '../OfferBar';
-import { useTheme } from '../themed';
-import { Touchable } from '../Touchable';
+import { themed } from '../themed';
+import { TacticFigures, WhatIfRow } from './WhatIfRow';
 
-/** Fits three cards side by side, each with a name of two lines, on the narrowest phone. */
-const HEIGHT = 80;
-
-function Card({ tactic, battle, result }: SolvedWhatIf): ReactElement {
-  const dispatch = useAppDispatch();
-  const { ink, tint } = useTheme()[tactic.role];
-  const { headline, netIpc } = describeOdds(battle, result, useAppSelector(selectDecimals));
-  return (
-    <Touchable
-      label={`Apply ${tactic.label}: ${headline.label} ${headline.percent}, net ${netIpc} IPC`}
-      onPress={() => dispatch(tacticApplied({ editionId: battle.edition.id, tactic }))}
-      style={[styles.card, { backgroundColor: tint, borderColor: ink }]}
-    >
-      <Label tight variant="caption" color={ink}>
-        {tactic.label}
-      </Label>
-      <Label tight variant="title">
-        {headline.percent}
-      </Label>
-      <Label tight variant="caption">
-        Net {netIpc}
-      </Label>
-    </Touchable>
-  );
-}
-
-/** Their room is kept from the first frame, so that nothing moves when they arrive. */
-export function WhatIfs({ battle, goal }: { battle: Battle; goal: string }): ReactElement | null {
-  const { panel } = useTheme();
-  const minHeight = useTightRoom(HEIGHT);
-  const hasAny = useAppSelector(state => selectWhatIfs(state).length > 0);
-  const whatIfs = useAppSelector(state => selectCalculation(state, battle).whatIfs);
+export function WhatIfs({
+  asEntered,
+  odds,
+}: {
+  asEntered: Solved;
+  odds: Odds;
+}): ReactElement | null {
+  const styles = useStyles();
+  const minHeight = useTightRoom(TOUCH_TARGET);
+  const whatIfs = useAppSelector(selectWhatIfs);
   const undo = useAppSelector(selectWhatIfUndo);
-  if (!hasAny && !undo) {
+  if (whatIfs.length === 0 && !undo) {
     return null;
   }
   return (
     <View testID="what-ifs" style={styles.section}>
-      <Heading variant="label">
-        What if?{' '}
-        <Label variant="small" muted>
-          {goal}. Tap to apply.
-        </Label>
-      </Heading>
-      {undo && <OfferBar offer={undo} />}
-      <View style={[styles.cards, { minHeight }]}>
-        {whatIfs?.map(whatIf => (
-          <Card key={whatIf.battle.key} {...whatIf} />
-        ))}
-        {!whatIfs?.length && (
-          <View style={[styles.empty, { backgroundColor: panel }]}>
-            <Label tight variant="small" muted>
-              {whatIfs
-                ? 'Neither side gains a point from must-take or from losing its weakest first.'
-                : 'Trying other ways to take casualties…'}
-            </Label>
-          </View>
+      <Heading>Other ways to fight this battle</Heading>
+      <View style={[styles.undo, { minHeight }]}>
+        {undo ? (
+          <OfferBar offer={undo} />
+        ) : (
+          <Label tight variant="small" muted>
+            Tap one to use it. A yellow edge marks those that help the side that chooses them.
+          </Label>
         )}
       </View>
+      <Label tight variant="caption" muted style={styles.columns}>
+        {odds.headline.label} · Attacker’s net IPC
+      </Label>
+      <View accessible testID="as-entered" style={styles.asEntered}>
+        <TacticFigures name="As it is now" battle={asEntered.battle} odds={odds} />
+      </View>
+      {whatIfs.map(whatIf => (
+        <WhatIfRow
+          key={whatIf.battle.key + whatIf.tactic.label}
+          {...whatIf}
+          asEntered={asEntered}
+        />
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: SPACE.xs },
-  cards: { flexDirection: 'row', gap: SPACE.xs },
-  card: { flex: 1, paddingHorizontal: 6, borderWidth: 2 },
-  empty: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.m },
-});
+const useStyles = themed(theme =>
+  StyleSheet.create({
+    section: { gap: 2 },
+    undo: { justifyContent: 'center' },
+    columns: { textAlign: 'right', paddingRight: SPACE.s },
+    asEntered: { padding: SPACE.s, paddingLeft: SPACE.m, backgroundColor: theme.panel },
+  }),
+);

@@ -1,10 +1,12 @@
 import { inputOf } from '../../../test/battleCase';
 import stored from '../../../test/fixtures/stored-format-1.json';
+import format2 from '../../../test/fixtures/stored-format-2.json';
+import format3 from '../../../test/fixtures/stored-format-3.json';
 import { randomBattles } from '../../../test/randomBattles';
 import { battleOf } from '../../helpers/entry';
 import { EDITIONS } from '../editions';
 import { solveBattle } from '../engine';
-import { decode } from './formats';
+import { decode, encode } from './formats';
 
 const migrated = setup => decode(`setup:${setup.editionId}`, JSON.stringify(setup)).value;
 
@@ -14,6 +16,18 @@ test.each(Object.entries(stored))('%s of format 1 opens whole', (key, text) => {
   expect(value).toMatchObject(
     JSON.parse(text, (name, part) => (name === 'lossOrder' ? undefined : part)),
   );
+});
+
+test.each([1, 2])('format %i opens with the aircraft fighting on', format => {
+  const items = Object.entries([stored, format2][format - 1]);
+  const setups = items.filter(([key]) => key.startsWith('setup:'));
+  expect(setups.map(item => decode(...item))).toMatchObject(
+    Array(3).fill({ isRepaired: false, value: { aircraftRetreat: false } }),
+  );
+});
+
+test.each(Object.entries(format3))('%s of format 3 opens whole, and is written so', (key, text) => {
+  expect(encode(key, decode(key, text).value)).toBe(text);
 });
 
 test('the one loss order becomes two, and a fleet at sea does not bombard', () => {
@@ -27,7 +41,7 @@ test('the battle on screen keeps its odds', () => {
   const battles = [...randomBattles(5, 90, 'land', 1, 8), ...randomBattles(6, 60, 'sea', 1, 6)];
   battles.forEach((battle, index) => {
     // Format 1 stored the engine's input as it is. An order may leave out types that came later.
-    const [setup, research] = inputOf(battle);
+    const [setup, research] = inputOf({ ...battle, aircraftRetreat: undefined });
     setup.attacker.lossOrder = setup.attacker.lossOrder.slice(index % 3);
     const now = battleOf(EDITIONS[setup.editionId], migrated(setup), research);
     expect(solveBattle(now.setup, research)).toEqual(solveBattle(setup, research));

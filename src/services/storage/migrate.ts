@@ -25,13 +25,21 @@ function sideFromFormat1(edition: Edition, role: Role, isOnLand: boolean, side: 
   };
 }
 
-/** Brings a stored setup up to the current format. It still has to pass validation. */
-export function migrateSetup(edition: Edition, stored: unknown): unknown {
-  const fields = fieldsOf(stored);
-  if ('version' in fields) {
-    return stored;
-  }
+type Fields = Record<string, unknown>;
+
+function fromFormat1(edition: Edition, fields: Fields): Fields {
   const isOnLand = fields.battleType === 'land';
   const sides = byRole(role => sideFromFormat1(edition, role, isOnLand, fields[role]));
   return { ...fields, ...sides, version: 2 };
+}
+
+function fromFormat2(fields: Fields): Fields {
+  return { ...fields, aircraftRetreat: false, version: 3 };
+}
+
+/** Brings a stored setup up to the current format. It still has to pass validation. */
+export function migrateSetup(edition: Edition, stored: unknown): unknown {
+  const fields = fieldsOf(stored);
+  const versioned = 'version' in fields ? fields : fromFormat1(edition, fields);
+  return versioned.version === 2 ? fromFormat2(versioned) : versioned;
 }

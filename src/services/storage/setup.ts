@@ -6,7 +6,7 @@ import type { Edition, EditionId, Entry, SideEntry, UnitCounts, UnitId } from '.
 import { fieldsOf, isDistinct, isIdOf, isRecord } from './stored';
 import type { Validated } from './stored';
 
-export const SETUP_VERSION = 2;
+export const SETUP_VERSION = 3;
 
 export function defaultEntry(editionId: EditionId): Entry {
   return {
@@ -15,6 +15,7 @@ export function defaultEntry(editionId: EditionId): Entry {
     attacker: emptySide('germany'),
     defender: emptySide('ussr'),
     maxRounds: null,
+    aircraftRetreat: false,
     mustTake: false,
     updatedAt: '1970-01-01T00:00:00.000Z',
   };
@@ -40,16 +41,18 @@ function isSide(edition: Edition, stored: unknown): stored is SideEntry {
 }
 
 export function validateSetup(edition: Edition, stored: unknown): Validated<Entry> {
-  const { version, editionId, battleType, attacker, defender, maxRounds, mustTake, updatedAt } =
-    fieldsOf(stored);
+  const { version, editionId, battleType, attacker, defender, ...rest } = fieldsOf(stored);
+  const { maxRounds, aircraftRetreat, mustTake, updatedAt } = rest;
   const isValid =
     version === SETUP_VERSION &&
     editionId === edition.id &&
     isSide(edition, attacker) &&
     isSide(edition, defender) &&
+    typeof aircraftRetreat === 'boolean' &&
     typeof mustTake === 'boolean' &&
     typeof updatedAt === 'string' &&
     setupProblem(edition, { battleType, attacker, defender, maxRounds }) === null;
-  const entry = { editionId, battleType, attacker, defender, maxRounds, mustTake, updatedAt };
+  const options = { maxRounds, aircraftRetreat, mustTake };
+  const entry = { editionId, battleType, attacker, defender, ...options, updatedAt };
   return { value: isValid ? (entry as Entry) : defaultEntry(edition.id), isRepaired: !isValid };
 }

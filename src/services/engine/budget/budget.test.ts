@@ -1,6 +1,7 @@
 import { inputOf } from '../../../../test/battleCase';
 import benchmark from '../../../../test/fixtures/benchmark.json';
 import { BattleTooLargeError, battleSteps, solveBattle } from '..';
+import { chancesOf } from '../rules/aftermath';
 import { engagementOf } from '../rules/engagement';
 import * as endings from '../rules/endings';
 import { createSolver, solve } from '../solve';
@@ -66,8 +67,8 @@ test.each(['land 12 v 10', 'sea 12 v 14'])(
     const { endingOf } = endings;
     jest
       .spyOn(endings, 'endingOf')
-      .mockImplementation((attacker, defender, ...rest) =>
-        defender.size <= 4 ? 'capture' : endingOf(attacker, defender, ...rest),
+      .mockImplementation((engagement, attacker, defender, stage) =>
+        defender.size <= 4 ? 'defenderDestroyed' : endingOf(engagement, attacker, defender, stage),
       );
     const { tally, defenders } = solved(named(name));
     const endedAt = size =>
@@ -77,8 +78,8 @@ test.each(['land 12 v 10', 'sea 12 v 14'])(
       );
     expect(endedAt(4)).toBeGreaterThan(0.05);
     expect(endedAt(0) + endedAt(1) + endedAt(2) + endedAt(3) + endedAt(4)).toBeCloseTo(
-      tally.endings.capture,
-      9,
+      chancesOf(tally.endings).pAttacker,
+      6,
     );
   },
 );

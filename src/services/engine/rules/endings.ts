@@ -1,57 +1,53 @@
+import type { EndReason } from '../../../types';
 import { afterLosing } from './casualties';
+import type { Engagement } from './engagement';
 import type { Force } from './force';
+import { KINDS } from './kinds';
 import type { Counts, Line } from './line';
-import { AIRCRAFT, NOTHING, SUBMARINES, SURFACE } from './targeting';
+import { AIRCRAFT, SUBMARINES, SURFACE } from './targeting';
 
-/** Each way for a battle to end, and the chances in a `Result` that it counts toward. */
-export const ENDINGS = {
-  capture: ['pAttacker', 'pCapture'],
-  winWithoutCapture: ['pAttacker'],
-  defenderWins: ['pDefender'],
-  retreat: ['pDefender', 'pRetreat'],
-  bothDestroyed: ['pDraw'],
-  stalemate: ['pDraw', 'pStalemate'],
-  transportsAlone: ['pDraw', 'pOnlyTransports', 'pTransportsAlone'],
-  escortLost: ['pDraw', 'pOnlyTransports', 'pEscortLost'],
-  transportsOnBothSides: ['pDraw', 'pOnlyTransports'],
-} as const;
+/**
+ * How far the battle has come. It is no number of rounds, since a battle without a limit plays all
+ * its later rounds as one.
+ */
+export type Stage = 'beforeRound1' | 'afterARound' | 'roundLimit';
 
-export type Ending = keyof typeof ENDINGS;
+const ONLY_TRANSPORTS = KINDS.transports;
 
 /**
  * What happens to two forces before a round: the battle ends, or the defender's transports are sunk
- * without a roll and this is asked again, or (null) the round is fought. Without a round limit,
- * `rounds` is 1 after any round.
+ * without a roll and this is asked again, or (null) the round is fought.
  */
 export function endingOf(
+  engagement: Engagement,
   attacker: Force,
   defender: Force,
-  rounds: number,
-  maxRounds: number | null,
-): Ending | 'transportsSunk' | null {
+  stage: Stage,
+): EndReason | 'transportsSunk' | null {
   if (defender.hasDefenseless && attacker.canHit & SURFACE && !(defender.canHit & attacker.holds)) {
     return 'transportsSunk';
   }
   if (attacker.size === 0) {
-    return defender.size === 0 ? 'bothDestroyed' : 'defenderWins';
+    return defender.size === 0 ? 'bothDestroyed' : 'attackerDestroyed';
   }
-  if (!attacker.canAttack) {
-    if (defender.size === 0) {
-      return 'transportsAlone';
-    }
-    return defender.canHit === NOTHING ? 'transportsOnBothSides' : 'escortLost';
+  if (attacker.kinds === ONLY_TRANSPORTS) {
+    return 'onlyTransports';
   }
   if (defender.size === 0) {
-    return attacker.hasGroundUnit ? 'capture' : 'winWithoutCapture';
+    return 'defenderDestroyed';
   }
   if (!(attacker.canHit & defender.holds)) {
-    return 'stalemate';
+    return 'outOfReach';
   }
-  // The submarines slip away.
-  if (rounds > 0 && attacker.holds === AIRCRAFT && defender.holds === SUBMARINES) {
-    return 'stalemate';
+  if (attacker.holds === AIRCRAFT && stage !== 'beforeRound1') {
+    if (defender.holds === SUBMARINES) {
+      return 'submarinesSlipAway';
+    }
+    if (engagement.aircraftRetreat && stage !== 'roundLimit') {
+      return 'aircraftLeave';
+    }
   }
-  return rounds === maxRounds ? 'retreat' : null;
+  return stage === 'roundLimit' ? 'roundLimit' : null;
 }
 
 export function afterTransportsSunk(line: Line, counts: Counts): Counts {

@@ -1,7 +1,7 @@
 import { lossOrderInForce, unitsInOrder, idsOf } from '../../../helpers/lossOrder';
-import { byRole, missingForces, rostersOf } from '../../../helpers/roster';
+import { byRole, hasGroundOptions, missingForces, rostersOf } from '../../../helpers/roster';
 import { setupProblem } from '../../../helpers/validity';
-import type { BattleSetup, CountryTech, EditionRules, Role } from '../../../types';
+import type { BattleSetup, BattleType, CountryTech, EditionRules, Role } from '../../../types';
 import { EDITION_IDS, EDITIONS } from '../../editions';
 import { InvalidSetupError } from '../errors';
 import { checkLine, checkUnit } from './assumptions';
@@ -13,7 +13,9 @@ import type { AaFire, Bombardment } from './openingFire';
 /** A setup with its technologies applied and its sides lined up. */
 export interface Engagement extends Record<Role, Line> {
   rules: EditionRules;
+  battleType: BattleType;
   maxRounds: number | null;
+  aircraftRetreat: boolean;
   aaFire: AaFire[];
   bombardment: Bombardment;
 }
@@ -25,7 +27,7 @@ function refuseIf(problem: string | null): void {
 }
 
 export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engagement {
-  const { editionId, battleType, maxRounds, mustTake } = setup;
+  const { editionId, battleType, maxRounds, mustTake, aircraftRetreat = false } = setup;
   refuseIf(EDITION_IDS.includes(editionId) ? null : `Unknown edition "${editionId}".`);
   const edition = EDITIONS[editionId];
   refuseIf(setupProblem(edition, setup));
@@ -46,7 +48,9 @@ export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engag
   const attacker = mustTake ? holdingBackGroundUnit(lines.attacker) : lines.attacker;
   return {
     rules: edition.rules,
+    battleType,
     maxRounds,
+    aircraftRetreat: aircraftRetreat && hasGroundOptions(battleType),
     attacker,
     defender: lines.defender,
     aaFire: aaFireOf(edition, rosters.defender, setup.defender.units, attacker),

@@ -1,3 +1,4 @@
+import type { Kinds } from './kinds';
 import type { Counts, Line } from './line';
 import { CAN_TAKE, NOTHING } from './targeting';
 import type { Classes, HitKind } from './targeting';
@@ -12,10 +13,9 @@ export interface Force {
   canHit: Classes;
   /** Its own classes, by the kind of hit that they score. */
   scoring: Record<HitKind, Classes>;
-  canAttack: boolean;
+  kinds: Kinds;
   hasDestroyer: boolean;
   hasDefenseless: boolean;
-  hasGroundUnit: boolean;
   hasFirstStrike: boolean;
 }
 
@@ -28,9 +28,8 @@ export function forceOf(line: Line, counts: Counts): Force {
   const scoring = { submarine: NOTHING, blind: NOTHING, plain: NOTHING };
   let size = 0;
   let holds = NOTHING;
-  let canAttack = false;
+  let kinds = 0;
   let hasDefenseless = false;
-  let hasGroundUnit = false;
   let hasFirstStrike = false;
   for (let index = 0; index < end; index++) {
     const count = counts[index];
@@ -38,9 +37,8 @@ export function forceOf(line: Line, counts: Counts): Force {
       const segment = line[index];
       size += count;
       holds |= segment.unitClass;
-      canAttack ||= segment.unit.canAttack;
+      kinds |= segment.kind;
       hasDefenseless ||= segment.isDefenseless;
-      hasGroundUnit ||= segment.isGroundUnit;
       hasFirstStrike ||= segment.hasFirstStrike;
       const armed = segment.value > 0 ? segment.unitClass : NOTHING;
       const kind = hasDestroyer ? segment.hitKindWithDestroyer : segment.hitKindAlone;
@@ -61,10 +59,9 @@ export function forceOf(line: Line, counts: Counts): Force {
     holds,
     canHit,
     scoring,
-    canAttack,
+    kinds,
     hasDestroyer,
     hasDefenseless,
-    hasGroundUnit,
     hasFirstStrike,
   };
 }

@@ -1,5 +1,7 @@
-import { combatValue } from '../../../helpers/roster';
+import { combatValue, kindOf } from '../../../helpers/roster';
 import type { Role, Unit, UnitCounts } from '../../../types';
+import { KINDS } from './kinds';
+import type { Kinds } from './kinds';
 import { classOf, hitKindOf } from './targeting';
 import type { Classes, HitKind } from './targeting';
 
@@ -10,6 +12,7 @@ export interface Segment {
   /** The extra hits of two-hit ships, which are not units and roll no dice. */
   isSpareHit: boolean;
   unitClass: Classes;
+  kind: Kinds;
   /** What each die hits on, and how many dice each unit rolls. */
   value: number;
   dice: number;
@@ -48,6 +51,7 @@ function segmentOf(unit: Unit, count: number, role: Role, isSpareHit: boolean): 
     count,
     isSpareHit,
     unitClass: classOf(unit),
+    kind: KINDS[kindOf(unit)],
     value: isSpareHit ? 0 : combatValue(unit, role),
     dice: attacks ? unit.attackDice : 1,
     hitKindAlone: hitKindOf(unit, false),

@@ -77,7 +77,8 @@ function startsLikeLaterRounds(
     bombardment.inRound1.every(({ dice }) => dice === 0) &&
     defenders.every(
       defender =>
-        endingOf(force, defender.force, 0, null) === endingOf(force, defender.force, 1, null),
+        endingOf(engagement, force, defender.force, 'beforeRound1') ===
+        endingOf(engagement, force, defender.force, 'afterARound'),
     )
   );
 }

@@ -1,12 +1,15 @@
+import type { Ending, EndReason } from '../../../types';
 import type { Spread } from '../chance/spread';
 import { afterTransportsSunk } from '../rules/endings';
-import type { Ending } from '../rules/endings';
+import type { Stage } from '../rules/endings';
+import type { Force } from '../rules/force';
 import { nodeOf } from '../state/army';
 import type { Node } from '../state/army';
 import { rowOf, vectorOf } from '../state/table';
 import type { Standing } from '../state/table';
 import { takeVector } from '../state/vectors';
 import type { Solver } from './solver';
+import { endingFor } from './tally';
 
 /**
  * One row, played against each defending force in turn. Losses only lead to later ones, so each is
@@ -19,10 +22,13 @@ export interface Scan {
   /** Rounds fought before and after this one. Without a limit, all later rounds count as 1. */
   rounds: number;
   nextRounds: number;
+  stage: Stage;
   ready: Spread;
   owing: Spread;
   /** Where a round leads in which the attacker isn't hit. It is `owing` if rounds repeat. */
   unhit: Spread;
+  /** The ending that the row came to last, against this force. The next is mostly the same. */
+  last: { ending: Ending; defender: Force } | null;
 }
 
 export function startScan(
@@ -37,18 +43,30 @@ export function startScan(
   const ready = (row.ready ??= takeVector(table.vectors));
   const owing = (row.owing ??= takeVector(table.vectors));
   const unhit = nextRounds === rounds ? owing : vectorOf(table, node, nextRounds, 'owing');
-  return { solver, standing, rounds, nextRounds, ready, owing, unhit };
+  const afterRound1 = rounds === solver.engagement.maxRounds ? 'roundLimit' : 'afterARound';
+  const stage = rounds === 0 ? 'beforeRound1' : afterRound1;
+  return {
+    solver,
+    standing,
+    rounds,
+    nextRounds,
+    stage,
+    ready,
+    owing,
+    unhit,
+    last: null,
+  };
 }
 
 /** Accounts for a pair that fights no round. */
 export function settle(
   scan: Scan,
   defender: Node,
-  ending: Ending | 'transportsSunk',
+  reason: EndReason | 'transportsSunk',
   chance: number,
 ): void {
   const { solver, standing } = scan;
-  if (ending === 'transportsSunk') {
+  if (reason === 'transportsSunk') {
     const army = solver.defender;
     const left = (solver.afterTransportsSunk[defender.id] ??= nodeOf(
       army,
@@ -56,9 +74,20 @@ export function settle(
     ));
     scan.ready.p[left.id] += chance;
   } else {
-    const { endings, defenders } = solver.tally;
-    endings[ending] = (endings[ending] ?? 0) + chance;
-    defenders[defender.id] += chance;
+    const { tally } = solver;
+    const { force } = defender;
+    let { last } = scan;
+    if (
+      last === null ||
+      last.ending.reason !== reason ||
+      last.defender.kinds !== force.kinds ||
+      last.defender.canHit !== force.canHit
+    ) {
+      const ending = endingFor(tally, solver.engagement, reason, standing.node.force, force);
+      last = scan.last = { ending, defender: force };
+    }
+    last.ending.p += chance;
+    tally.defenders[defender.id] += chance;
     standing.finalChance += chance;
   }
 }

@@ -5,7 +5,6 @@ import type { Memory } from '../budget/memory';
 import { createPacer } from '../budget/pacing';
 import type { IsDue, Steps } from '../budget/pacing';
 import type { Successors } from '../chance/rollThrough';
-import type { Ending } from '../rules/endings';
 import type { Engagement } from '../rules/engagement';
 import { sizeOf } from '../rules/line';
 import { SUBMARINES } from '../rules/targeting';
@@ -18,14 +17,8 @@ import { createTable } from '../state/table';
 import type { Table } from '../state/table';
 import { createVectors } from '../state/vectors';
 import { checkForces, forecastDrops } from './forecast';
-
-/** What a battle adds up as it is played. */
-export interface Tally {
-  endings: Partial<Record<Ending, number>>;
-  /** The chance of ending with each defending force. */
-  defenders: Float64Array;
-  expectedRounds: number;
-}
+import { createTally } from './tally';
+import type { Tally } from './tally';
 
 /** One battle's calculation. */
 export interface Solver {
@@ -108,7 +101,7 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
     afterTransportsSunk: new Array(defenders.length).fill(null),
     attackers,
     table: createTable(createVectors(defenders.length, memory)),
-    tally: { endings: {}, defenders: new Float64Array(defenders.length), expectedRounds: 0 },
+    tally: createTally(defenders.length),
     accuracy: createAccuracy(forecastDrops(engagement, attackers?.nodes.length, defenders.length)),
     memory,
     isDue,

@@ -21,9 +21,8 @@ export function playPlainRow(
   bombardment: Volley,
   fought: Spread,
 ): void {
-  const { solver, rounds, ready, unhit } = scan;
-  const { defenders, accuracy } = solver;
-  const { maxRounds } = solver.engagement;
+  const { solver, rounds, stage, ready, unhit } = scan;
+  const { engagement, defenders, accuracy } = solver;
   const { node } = scan.standing;
   const attacker = node.force;
   const volley = volleyOf(solver.attacker, node, EVERYTHING);
@@ -43,7 +42,7 @@ export function playPlainRow(
   for (let id = +Math.min(ready.lo, scan.owing.lo); id <= last; id++) {
     const chance = +readyChances[id] + owingChances[id] * (id === last ? 1 : attackMisses);
     const ending =
-      chance < least ? 'dropped' : endingOf(attacker, defenders[id].force, rounds, maxRounds);
+      chance < least ? 'dropped' : endingOf(engagement, attacker, defenders[id].force, stage);
     const misses = +defenseMisses[id];
     const times = ending === null ? +timesTaken(chance, repeatMisses * misses) : 0;
     roundsFought += times;

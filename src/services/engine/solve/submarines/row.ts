@@ -27,9 +27,10 @@ const CUTOFFS_PER_PAIR = 120;
 
 /** Plays a row's pairs, and leaves in `fights` the main fire that still has to be booked. */
 export function playPairs(scan: Scan, attack: Attack, account: Account, fights: Fights[]): Advance {
-  const { solver, rounds, ready, owing, unhit } = scan;
+  const { solver, rounds, stage, ready, owing, unhit } = scan;
   const { attacker: attackers, defender: defenders, accuracy, tally, table, successors } = solver;
-  const { rules, maxRounds } = solver.engagement;
+  const { engagement } = solver;
+  const { rules } = engagement;
   const attacker = account.node;
   const { force } = attacker;
   const scoring = scoringOf(solver, attacker);
@@ -87,7 +88,7 @@ export function playPairs(scan: Scan, attack: Attack, account: Account, fights: 
     const submarines = byAttacker ? 'alreadyStruck' : together;
 
     const starts = chance + struck * repeats;
-    const ending = endingOf(force, enemy, rounds, maxRounds);
+    const ending = endingOf(engagement, force, enemy, stage);
     let mainFires = struck;
     let dropped = 0;
     if (ending === null) {

@@ -7,7 +7,6 @@ import { leaningColor } from '../OddsBar';
 import { Flag } from '../SideBand';
 import { useTheme } from '../themed';
 import { Figure } from './Figure';
-import { Headline } from './Headline';
 
 function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactElement {
   const theme = useTheme();
@@ -40,10 +39,9 @@ function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactEleme
   );
 }
 
-export function OddsPanel({ odds }: { odds: Odds }): ReactElement {
+export function Verdicts({ odds }: { odds: Odds }): ReactElement {
   return (
     <View style={styles.panel}>
-      <Headline odds={odds} />
       {odds.verdicts.map(verdict => (
         <VerdictRow key={verdict.verdict} {...verdict} />
       ))}

@@ -1,0 +1,18 @@
+import { MOST_ANSWERS, MOST_OUTCOMES, withinBounds } from './answers';
+
+const answer = (key, outcomes) => ({
+  key,
+  result: { attackerOutcomes: Array(outcomes), defenderOutcomes: [] },
+});
+const keysOf = answers => answers.map(({ key }) => key).join('');
+
+test('the oldest answers go once there are too many outcomes, unless they are in use', () => {
+  const answers = [...'abcde'].map(key => answer(key, 0.4 * MOST_OUTCOMES));
+  expect(keysOf(withinBounds(answers, []))).toBe('ab');
+  expect(keysOf(withinBounds(answers, ['e']))).toBe('abe');
+});
+
+test('small answers are bounded by their number', () => {
+  const answers = Array.from({ length: 2 * MOST_ANSWERS }, (_, index) => answer(`${index}`, 1));
+  expect(withinBounds(answers, [])).toEqual(answers.slice(0, MOST_ANSWERS));
+});

@@ -1,0 +1,86 @@
+// What an ending means to the players, from the forces that it leaves.
+import { isSurfaceShip, mustSinkEverything } from '../../../helpers/roster';
+import { END_REASONS } from '../../../types';
+import type { Chances, Ending, EndReason, UnitKind } from '../../../types';
+import type { Engagement } from './engagement';
+import type { Force } from './force';
+import { KIND_SETS, KINDS, listKinds } from './kinds';
+import type { Line } from './line';
+import { NOTHING } from './targeting';
+
+function hasEveryTransport(line: Line, { kinds, counts }: Force): boolean {
+  return (
+    (kinds & KINDS.transports) !== 0 &&
+    line.every(({ kind, count }, index) => kind !== KINDS.transports || counts[index] === count)
+  );
+}
+
+function kindsBrought(line: Line): UnitKind[] {
+  return listKinds(line.reduce((kinds, { kind }) => kinds | kind, 0));
+}
+
+/** The same for any two pairs of forces that `describeEnding` can't tell apart. */
+export function aftermathKey(engagement: Engagement, attacker: Force, defender: Force): number {
+  const kinds = attacker.kinds * KIND_SETS + defender.kinds;
+  const isWhole = hasEveryTransport(engagement.attacker, attacker);
+  return 4 * kinds + (isWhole ? 2 : 0) + (defender.canHit === NOTHING ? 0 : 1);
+}
+
+/** An ending that has no chance yet. */
+export function describeEnding(
+  engagement: Engagement,
+  reason: EndReason,
+  attacker: Force,
+  defender: Force,
+): Ending {
+  const left = listKinds(defender.kinds);
+  const isBlocked = (): boolean =>
+    mustSinkEverything(kindsBrought(engagement.attacker), kindsBrought(engagement.defender))
+      ? left.length > 0
+      : left.some(isSurfaceShip);
+  return {
+    reason,
+    attacker: listKinds(attacker.kinds),
+    defender: left,
+    isCleared: engagement.battleType === 'sea' && attacker.size > 0 && !isBlocked(),
+    hasEveryTransport: hasEveryTransport(engagement.attacker, attacker),
+    canDefenderFire: defender.canHit !== NOTHING,
+    p: 0,
+  };
+}
+
+export function chancesOf(endings: Ending[]): Chances {
+  const chances: Chances = {
+    pAttacker: 0,
+    pDefender: 0,
+    pDraw: 0,
+    pRetreat: 0,
+    pCapture: 0,
+    pOnlyTransports: 0,
+    pTransportsAlone: 0,
+    pEscortLost: 0,
+    pStalemate: 0,
+    pCleared: 0,
+    pClearedWithTransports: 0,
+  };
+  endings.forEach(ending => {
+    const { reason, attacker, defender, isCleared, p } = ending;
+    const verdict = END_REASONS[reason];
+    if (verdict === undefined) {
+      throw new Error(`The ending "${reason}" is missing from END_REASONS.`);
+    }
+    const hasOnlyTransports = reason === 'onlyTransports';
+    chances.pAttacker += verdict === 'attacker' ? p : 0;
+    chances.pDefender += verdict === 'defender' ? p : 0;
+    chances.pDraw += verdict === 'draw' ? p : 0;
+    chances.pRetreat += verdict === 'defender' && attacker.length > 0 ? p : 0;
+    chances.pCapture += verdict === 'attacker' && attacker.includes('ground') ? p : 0;
+    chances.pOnlyTransports += hasOnlyTransports ? p : 0;
+    chances.pTransportsAlone += hasOnlyTransports && defender.length === 0 ? p : 0;
+    chances.pEscortLost += hasOnlyTransports && ending.canDefenderFire ? p : 0;
+    chances.pStalemate += reason === 'outOfReach' || reason === 'submarinesSlipAway' ? p : 0;
+    chances.pCleared += isCleared ? p : 0;
+    chances.pClearedWithTransports += isCleared && ending.hasEveryTransport ? p : 0;
+  });
+  return chances;
+}
