@@ -11,6 +11,8 @@ const TESTS = ['*.test.ts', '*.test.tsx'];
 
 /** And so may each folder of the engine. */
 const ENGINE_LAYERS = ['rules', 'chance', 'budget', 'state', 'solve'];
+/** `chance` is arithmetic alone. */
+const THE_GAME = ['**/rules', '**/editions', '**/helpers', '**/types'];
 
 const barring = (folder, group) => ({
   files: [`src/${folder}/**`],
@@ -40,6 +42,7 @@ const layerRules = [
     barring(`services/engine/${layer}`, [
       ...barredFrom('services'),
       ...after(ENGINE_LAYERS, layer),
+      ...(layer === 'chance' ? THE_GAME : []),
     ]),
   ),
 ];

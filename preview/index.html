@@ -21,10 +21,6 @@
       [data-testid^='drag-'] {
         touch-action: none;
       }
-      /* A browser has no font scale, so stack the two sides when their words no longer fit. */
-      [data-testid^='column-'] {
-        min-width: min-content;
-      }
       /* The navigator's web back button is smaller than a phone's own. */
       [aria-label$=', back'] {
         min-width: 44px;

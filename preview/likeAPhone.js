@@ -1,5 +1,5 @@
 // Gives the browser the few habits of a phone that the app relies on.
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 
 // A tap on a control leaves the keyboard up, as under `keyboardShouldPersistTaps`.
 document.addEventListener('mousedown', event => {
@@ -14,6 +14,12 @@ TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 Object.assign(HTMLInputElement.prototype, {
   setSelection: HTMLInputElement.prototype.setSelectionRange,
 });
+
+// The layout follows the system's text size, which a test can set as `window.fontScale`.
+const withFontScale = size => Object.assign(size, { fontScale: window.fontScale ?? 1 });
+const { get } = Dimensions;
+Dimensions.get = name => withFontScale(get(name));
+Dimensions.addEventListener('change', sizes => withFontScale(sizes.window));
 
 // A list doesn't start to scroll under a row that has been held until it lifts.
 document.addEventListener(

@@ -33,6 +33,7 @@ type Cases<T> = [item: T, p: number][];
 const has = (unit: UnitType, special: Special): boolean => unit.special.includes(special);
 const isAircraft = (unit: UnitType): boolean => unit.domain === 'air';
 const isGround = (unit: UnitType): boolean => unit.domain === 'land';
+const isAaGun = (unit: UnitType): boolean => unit.antiAircraft > 0;
 const isSubmarine = (unit: UnitType): boolean => has(unit, 'cannotHitAir');
 const isSurfaceShip = (unit: UnitType): boolean => unit.domain === 'sea' && !isSubmarine(unit);
 const isTransport = (unit: UnitType): boolean => unit.domain === 'sea' && !unit.canAttack;
@@ -51,6 +52,7 @@ function withTechs(type: UnitType, techs: Tech[]): Unit {
       const changes: Record<TechEffect['effect'], Partial<Unit>> = {
         attackBonus: { attack: unit.attack + value },
         defenseBonus: { defense: unit.defense + value },
+        aaBonus: { antiAircraft: unit.antiAircraft + value },
         costReduction: { cost: unit.cost - value },
         diceRoll: { attackDice: value },
         artillerySupport: { supports: value },
@@ -67,7 +69,7 @@ function fightsIn(type: BattleType, attacks: boolean, unit: Unit): boolean {
   if (isAircraft(unit)) {
     return type === 'land' || attacks || !has(unit, 'cannotDefendAtSea');
   }
-  return unit.domain === type && !has(unit, 'aa');
+  return unit.domain === type && !isAaGun(unit);
 }
 
 function lineUp(types: Unit[], battle: BattleCase, attacks: boolean): Force {
@@ -189,7 +191,7 @@ function afterAaFire(rules: EditionRules, attacker: Force, gun: Unit | undefined
     (cases, group) =>
       cases.flatMap(
         ([force, p]): Cases<Force> =>
-          roll(group.map(() => dieOf(gun.defense, 'any'))).map(([hits, q]) => [
+          roll(group.map(() => dieOf(gun.antiAircraft, 'any'))).map(([hits, q]) => [
             force.filter(unit => !group.slice(0, hits.any).includes(unit)),
             p * q,
           ]),
@@ -376,7 +378,7 @@ export function solveByTheBook(
   const attacker = lineUp(attackerTypes, battle, true);
   const defender = lineUp(defenderTypes, battle, false);
   const gun = defenderTypes.find(
-    unit => battle.type === 'land' && has(unit, 'aa') && battle.defender.units[unit.id],
+    unit => battle.type === 'land' && isAaGun(unit) && battle.defender.units[unit.id],
   );
   const ships = bombardmentDice(rules, attackerTypes, battle, attacker);
   const afterAa = merged(afterAaFire(rules, attacker, gun), nameOf);

@@ -30,7 +30,7 @@ function Conditions({ battle, onShowOptions }: Omit<Props, 'whenSlow'>): ReactEl
   const text = describeBriefly(battle);
   const line = (
     <View testID="conditions" style={[styles.conditions, { minHeight }]}>
-      <Label tight variant="caption" muted style={styles.conditionsText}>
+      <Label tight variant="caption" style={styles.conditionsText}>
         {text}
       </Label>
       {onShowOptions && <Icon name="down" color={muted} />}

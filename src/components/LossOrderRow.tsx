@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { VALUE_NAMES } from '../helpers/format';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
+import { valueNameOf } from '../helpers/unitValue';
 import { selectUnitValue } from '../reducers/battleSelectors';
 import { useAppSelector } from '../reducers/hooks';
 import { selectCount } from '../reducers/setups';
@@ -44,7 +44,9 @@ function Description({ role, unit, moves }: Props): ReactElement {
           {unit.name} <Label>×{count}</Label>
         </Label>
         <Label variant="small" muted>
-          {moves ? `${VALUE_NAMES[role]} ${value} · ${unit.cost}\u00a0IPC` : 'Always lost last'}
+          {moves
+            ? `${valueNameOf(unit, role)} ${value} · ${unit.cost}\u00a0IPC`
+            : 'Always lost last'}
         </Label>
       </View>
     </>

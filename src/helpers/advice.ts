@@ -38,22 +38,30 @@ function shieldedByTransports(battle: Battle): string[] {
   return transports < 0 ? [] : order.slice(transports + 1).map(({ id }) => id);
 }
 
-/** How a what-if helps the side whose choice it is. No figure counts a transport's cargo. */
-export function benefitOf(whatIf: SolvedWhatIf, asEntered: Solved): string | null {
+export interface Assessment {
+  helps: boolean;
+  text: string;
+}
+
+/** Whether a what-if helps the side whose choice it is. No figure counts a transport's cargo. */
+export function assess(whatIf: SolvedWhatIf, asEntered: Solved): Assessment {
+  const { role } = whatIf.tactic;
   const { chance, transports, ipc } = gainsOf(whatIf, asEntered);
   const shielded = shieldedByTransports(asEntered.battle);
   if (
     transports < -UNSEEN ||
     shieldedByTransports(whatIf.battle).some(id => !shielded.includes(id))
   ) {
-    return null;
+    return { helps: false, text: 'Puts transports at more risk' };
   }
-  const benefits = [
+  const gains = [
     chance >= POINT && 'odds',
     transports >= POINT && 'transports',
     ipc >= IPC && 'IPC',
-  ].filter(benefit => benefit !== false);
-  return benefits.length > 0 ? `Helps the ${whatIf.tactic.role}: ${benefits.join(', ')}` : null;
+  ].filter(Boolean);
+  return gains.length > 0
+    ? { helps: true, text: `Helps the ${role}: ${gains.join(', ')}` }
+    : { helps: false, text: `Little or no gain for the ${role}` };
 }
 
 /** Whether the footer may offer it, and so works it out unasked. */

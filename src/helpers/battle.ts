@@ -1,6 +1,6 @@
 import type { Battle, Role, Unit, UnitKind } from '../types';
 import { isAlwaysLast, isDefaultOrder, unitsInOrder } from './lossOrder';
-import { countGroundUnits, countUnits, kindOf } from './roster';
+import { aaGunOf, countGroundUnits, countUnits, kindOf } from './roster';
 
 export function countryNameOf({ edition, setup }: Battle, role: Role): string {
   const { countryId } = setup[role];
@@ -39,7 +39,7 @@ export function hasTransports(battle: Battle): boolean {
 }
 
 export function hasAaGun({ rosters, setup }: Battle): boolean {
-  return countUnits(rosters.defender.support, setup.defender.units) > 0;
+  return aaGunOf(rosters.defender, setup.defender.units) !== undefined;
 }
 
 export function hasCustomOrder({ edition, setup }: Battle, role: Role): boolean {

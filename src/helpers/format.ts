@@ -5,7 +5,6 @@ export const ROLE_ADJECTIVES: Record<Role, string> = {
   attacker: 'attacking',
   defender: 'defending',
 };
-export const VALUE_NAMES: Record<Role, string> = { attacker: 'Attack', defender: 'Defense' };
 
 /** Up to two decimals, without trailing zeros. */
 export function formatAmount(amount: number): string {

@@ -22,8 +22,8 @@ const MATTERS: Record<TechEffect['effect'], Test> = {
   attackBonus: attacks,
   diceRoll: attacks,
   costReduction: fights,
-  defenseBonus: (battle, role, unit) =>
-    role === 'defender' && (fights(battle, role, unit) || hasUnit(battle, 'attacker', isAaTarget)),
+  defenseBonus: (battle, role, unit) => role === 'defender' && fights(battle, role, unit),
+  aaBonus: (battle, role) => role === 'defender' && hasUnit(battle, 'attacker', isAaTarget),
   aaImmune: (battle, role, unit) => attacks(battle, role, unit) && hasAaGun(battle),
   artillerySupport: (battle, role, unit) =>
     attacks(battle, role, unit) && mayLackSupport(battle, unit),

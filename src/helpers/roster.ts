@@ -7,6 +7,7 @@ import type {
   Role,
   Roster,
   Tech,
+  Unit,
   UnitCounts,
   UnitKind,
   UnitType,
@@ -21,6 +22,10 @@ export function byRole<T>(make: (role: Role) => T): Record<Role, T> {
   return { attacker: make('attacker'), defender: make('defender') };
 }
 
+export function isAaGun(unit: UnitType): boolean {
+  return unit.antiAircraft > 0;
+}
+
 /** Whether the type takes hits in this battle. */
 export function isCombatant(unit: UnitType, battleType: BattleType, role: Role): boolean {
   if (unit.domain === 'air') {
@@ -28,7 +33,7 @@ export function isCombatant(unit: UnitType, battleType: BattleType, role: Role):
       battleType === 'land' || role === 'attacker' || !unit.special.includes('cannotDefendAtSea')
     );
   }
-  return unit.domain === battleType && !unit.special.includes('aa');
+  return unit.domain === battleType && !isAaGun(unit);
 }
 
 export function rosterOf(
@@ -38,7 +43,6 @@ export function rosterOf(
   role: Role,
 ): Roster {
   const effects = techs.flatMap(effectsOf);
-  const supportTrait = role === 'attacker' ? 'bombard' : 'aa';
   const roster: Roster = { combatants: [], support: [] };
   edition.unitTypes.forEach(type => {
     const mayLendSupport = type.domain === (role === 'attacker' ? 'sea' : 'land');
@@ -50,8 +54,15 @@ export function rosterOf(
   });
   return {
     combatants: roster.combatants,
-    support: roster.support.filter(unit => unit.special.includes(supportTrait)),
+    support: roster.support.filter(unit =>
+      role === 'attacker' ? unit.special.includes('bombard') : isAaGun(unit),
+    ),
   };
+}
+
+/** The gun that fires, whether or not it can be hit. */
+export function aaGunOf({ combatants, support }: Roster, counts: UnitCounts): Unit | undefined {
+  return support.concat(combatants).find(unit => isAaGun(unit) && counts[unit.id]);
 }
 
 export function isSubmarine(unit: UnitType): boolean {

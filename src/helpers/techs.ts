@@ -17,6 +17,7 @@ export function effectsOf(tech: Tech): TechEffect[] {
 const EFFECTS: Record<TechEffect['effect'], (unit: Unit, value: number) => Partial<Unit>> = {
   attackBonus: (unit, value) => ({ attack: unit.attack + value }),
   defenseBonus: (unit, value) => ({ defense: unit.defense + value }),
+  aaBonus: (unit, value) => ({ antiAircraft: unit.antiAircraft + value }),
   costReduction: (unit, value) => ({ cost: unit.cost - value }),
   diceRoll: (_, value) => ({ attackDice: value }),
   artillerySupport: (_, value) => ({ supports: value }),
@@ -35,6 +36,7 @@ export function applyEffects(type: UnitType, effects: TechEffect[]): Unit {
     domain,
     attack,
     defense,
+    antiAircraft: type.antiAircraft,
     cost,
     hitsToKill,
     canAttack,

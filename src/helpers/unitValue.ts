@@ -1,9 +1,20 @@
 import type { Role, Unit } from '../types';
+import { isAaGun } from './roster';
+
+const VALUE_NAMES: Record<Role, string> = { attacker: 'Attack', defender: 'Defense' };
+const ABBREVIATED_LENGTH = 3;
+
+/** The word before a unit's value, without which that would read as a count. */
+export function valueNameOf(unit: Unit, role: Role, isBrief: boolean = false): string {
+  const name = VALUE_NAMES[role];
+  const fitted = isBrief ? name.slice(0, ABBREVIATED_LENGTH) : name;
+  return isAaGun(unit) ? 'Hits on' : fitted;
+}
 
 /**
  * What a unit hits on: "3", "4×2" for several dice, or "1–2" when only some infantry have support.
  */
 export function formatUnitValue(unit: Unit, role: Role, values: number[]): string {
   const dice = role === 'attacker' && unit.attackDice > 1 ? `×${unit.attackDice}` : '';
-  return values.join('–') + dice;
+  return isAaGun(unit) ? String(unit.antiAircraft) : values.join('–') + dice;
 }

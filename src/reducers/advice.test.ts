@@ -1,7 +1,7 @@
 import { atTheTable } from '../../test/atTheTable';
 import { slowEngine } from '../../test/slowEngine';
 import { wait } from '../../test/startedStore';
-import { benefitOf } from '../helpers/advice';
+import { assess } from '../helpers/advice';
 import { describeOdds } from '../helpers/odds';
 import { appBackgrounded } from './appEvents';
 import { selectWhatIfs } from './battleSelectors';
@@ -19,8 +19,8 @@ async function rows() {
   return player.select(selectWhatIfs).map(({ tactic, battle }) => {
     const result = resultOf(battle);
     const { headline, withTransports, netIpc } = describeOdds(battle, result, 1);
-    const benefit = benefitOf({ tactic, battle, result }, asEntered);
-    return [tactic.label, headline.percent, withTransports, netIpc, benefit]
+    const { helps, text } = assess({ tactic, battle, result }, asEntered);
+    return [tactic.label, headline.percent, withTransports, netIpc, helps && text]
       .filter(Boolean)
       .join(' ');
   });

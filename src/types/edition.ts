@@ -36,8 +36,6 @@ export interface Country {
 }
 
 export type Special =
-  /** Fires once at attacking aircraft, hitting on its defense value. */
-  | 'aa'
   | 'aaImmune'
   /** Cancels the enemy's first strike, and lets friendly aircraft hit submarines. */
   | 'antiSubmarine'
@@ -60,6 +58,8 @@ export interface UnitType {
   domain: 'land' | 'air' | 'sea';
   attack: number;
   defense: number;
+  /** What it hits on when it fires at aircraft before round 1. Above 0, the type is an AA gun. */
+  antiAircraft: number;
   cost: number;
   hitsToKill: 1 | 2;
   canAttack: boolean;
@@ -70,6 +70,7 @@ export interface TechEffect {
   effect:
     | 'attackBonus'
     | 'defenseBonus'
+    | 'aaBonus'
     | 'diceRoll'
     | 'costReduction'
     | 'artillerySupport'

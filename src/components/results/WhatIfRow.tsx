@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { benefitOf } from '../../helpers/advice';
+import { assess } from '../../helpers/advice';
 import type { Solved } from '../../helpers/advice';
 import { hasTransports } from '../../helpers/battle';
 import { inSentence } from '../../helpers/format';
@@ -73,23 +73,26 @@ export function WhatIfRow({
   const { result = null, failure = null } =
     useAppSelector(state => selectAnswer(state, battle)) ?? {};
   const odds = result && describeOdds(battle, result, decimals);
-  const benefit = result && benefitOf({ tactic, battle, result }, asEntered);
+  const assessment = result && assess({ tactic, battle, result }, asEntered);
   const { ink, tint } = theme[tactic.role];
-  const spoken = [odds ? inWords(odds) : failure ?? 'Calculating', benefit].filter(Boolean);
+  const remark = assessment?.text ?? failure ?? 'Calculating…';
   return (
     <Touchable
       testID="what-if"
-      label={`Apply ${tactic.label}: ${spoken.join('. ')}`}
+      label={`Apply ${tactic.label}: ${odds ? `${inWords(odds)}. ` : ''}${remark}`}
       disabled={!odds}
       onPress={() => dispatch(tacticApplied({ editionId: battle.edition.id, tactic }))}
-      style={[styles.row, { backgroundColor: tint, borderColor: benefit ? theme.signal : tint }]}
+      style={[
+        styles.row,
+        { backgroundColor: tint, borderColor: assessment?.helps ? theme.signal : tint },
+      ]}
     >
       <TacticFigures name={tactic.label} color={ink} battle={battle} odds={odds} />
       <Label tight variant="small" muted>
         {tactic.detail}
       </Label>
       <Label tight variant="caption">
-        {failure ?? (odds ? benefit ?? 'Not advised' : 'Calculating…')}
+        {remark}
       </Label>
     </Touchable>
   );

@@ -27,7 +27,8 @@ function ForcesInBrief(): ReactElement {
           numberOfLines={3}
           style={styles.force}
         >
-          {formatForce(edition, countsOf(rosters[role].combatants, setup[role].units))}
+          {setup[role].lossOrder.length > 0 &&
+            formatForce(edition, countsOf(rosters[role].combatants, setup[role].units))}
         </Label>
       ))}
     </View>

@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ROLE_NAMES, VALUE_NAMES } from '../../helpers/format';
+import { ROLE_NAMES } from '../../helpers/format';
 import { SPACE } from '../../helpers/theme';
+import { valueNameOf } from '../../helpers/unitValue';
 import { selectUnitValue } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import type { CountField, Role, Unit } from '../../types';
@@ -11,9 +12,8 @@ import { useTheme } from '../themed';
 import { UnitName } from '../UnitName';
 import { CountStepper } from './CountStepper';
 
-/** Under this width a row has no room for the whole word. A bare value would read as a count. */
+/** Under this width a row has no room for the whole word before its value. */
 const NARROW_WINDOW = 375;
-const ABBREVIATED_LENGTH = 3;
 
 interface Props {
   role: Role;
@@ -30,7 +30,7 @@ export const UnitRow = memo(function UnitRowView({ role, group, unit }: Props): 
       <View style={styles.names}>
         <UnitName role={role} unit={unit} />
         <Label variant="caption" muted style={styles.shrinks}>
-          {isNarrow ? VALUE_NAMES[role].slice(0, ABBREVIATED_LENGTH) : VALUE_NAMES[role]}{' '}
+          {valueNameOf(unit, role, isNarrow)}{' '}
           <Label variant="label" color={colors.ink}>
             {value}
           </Label>

@@ -23,7 +23,7 @@ export const anniv50: Edition = {
     unitType('battleship', [20, 4, 4], { hitsToKill: 2 }),
     unitType('fighter', [10, 3, 4], { special: ['needsDestroyer'] }),
     unitType('bomber', [12, 4, 1], { special: ['needsDestroyer'] }),
-    unitType('aaGun', [6, 0, 1]),
+    unitType('aaGun', [6, 0, 0]),
   ],
   techs: [
     {
@@ -47,7 +47,7 @@ export const anniv50: Edition = {
       id: 'radar',
       name: 'Radar',
       summary: 'AA guns hit on 1 or 2',
-      effect: 'defenseBonus',
+      effect: 'aaBonus',
       targets: ['aaGun'],
       value: 1,
     },

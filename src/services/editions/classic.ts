@@ -10,7 +10,7 @@ const unitTypes: UnitType[] = [
   unitType('battleship', [24, 4, 4]),
   unitType('fighter', [12, 3, 4]),
   unitType('bomber', [15, 4, 1]),
-  unitType('aaGun', [5, 0, 1]),
+  unitType('aaGun', [5, 0, 0]),
 ];
 
 export const classic: Edition = {

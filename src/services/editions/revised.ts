@@ -18,7 +18,7 @@ export const revised: Edition = {
     unitType('battleship', [24, 4, 4], { hitsToKill: 2 }),
     unitType('fighter', [10, 3, 4]),
     unitType('bomber', [15, 4, 1]),
-    unitType('aaGun', [5, 0, 1]),
+    unitType('aaGun', [5, 0, 0]),
   ],
   techs: [
     {

@@ -1,24 +1,34 @@
 import type { Unit } from '../../../types';
-import type { Line } from './line';
+import type { Counts, Line } from './line';
 import { SUBMARINES, SURFACE } from './targeting';
 
-function assume(holds: boolean, assumption: string): void {
+export const LOSSES_ONLY =
+  'a force only shrinks by hits, or by losing its defenseless units: no unit can leave the battle alive';
+
+export function assume(holds: boolean, assumption: string): void {
   if (!holds) {
     throw new Error(`The engine assumes that ${assumption}.`);
   }
 }
 
 /** Edition data that the engine can't play must stop it, and not give odds that look right. */
-export function checkUnit({ id, attack, defense, attackDice, supports }: Unit): void {
+export function checkUnit({ id, attack, defense, antiAircraft, attackDice, supports }: Unit): void {
   assume(
-    [attack, defense, attackDice, supports].every(value => Number.isInteger(value) && value >= 0),
+    [attack, defense, antiAircraft, attackDice, supports].every(
+      value => Number.isInteger(value) && value >= 0,
+    ),
     `the combat values and dice of ${id} are whole numbers`,
   );
 }
 
 export function checkLine(line: Line): void {
   line.forEach(segment => {
-    const { unitClass, hasFirstStrike, hitKindAlone } = segment;
+    const { unitClass, hasFirstStrike, hitKindAlone, roll, supportedRoll } = segment;
+    assume(
+      roll.chance >= 0 && roll.chance <= supportedRoll.chance && supportedRoll.chance <= 1,
+      'a chance to hit lies between 0 and 1, and support never lowers it',
+    );
+    assume(Number.isInteger(roll.dice), 'a unit rolls a whole number of dice');
     assume(
       hasFirstStrike === (unitClass === SUBMARINES),
       'submarines, and nothing else, have a first strike',
@@ -37,4 +47,13 @@ export function checkLine(line: Line): void {
       'only ground units give or get support',
     );
   });
+}
+
+/** Whatever is taken out of a force counts as lost, which is right only for units that are sunk. */
+export function checkSunkWithoutRoll(line: Line, before: Counts, after: Counts): void {
+  assume(
+    line.every(({ isDefenseless }, index) => isDefenseless || after[index] === before[index]) &&
+      after.some((count, index) => count < before[index]),
+    LOSSES_ONLY,
+  );
 }

@@ -1,35 +1,25 @@
-import type { Counts, Line } from './line';
+import { combatValue } from '../../../helpers/roster';
+import type { Role, Unit } from '../../../types';
 
-export const SIDES = 6;
+const SIDES = 6;
 const SUPPORT_BONUS = 1;
 
-/** How many dice hit on each value, from 0 to `SIDES`. */
-export type DiceByValue = number[];
-
-/** The dice that a force rolls. Artillery is paired anew for every force. */
-export function diceByValue(line: Line, counts: Counts): DiceByValue {
-  const end = line.length;
-  let support = 0;
-  for (let index = 0; index < end; index++) {
-    support += line[index].supports * counts[index];
-  }
-  const byValue = [0, 0, 0, 0, 0, 0, 0];
-  for (let index = 0; index < end; index++) {
-    let count = counts[index];
-    if (count > 0) {
-      const { value, dice, isSupportable } = line[index];
-      if (isSupportable && support > 0) {
-        const supported = Math.min(count, support);
-        byValue[Math.min(value + SUPPORT_BONUS, SIDES)] += supported * dice;
-        support -= supported;
-        count -= supported;
-      }
-      byValue[value < SIDES ? value : SIDES] += count * dice;
-    }
-  }
-  return byValue;
+/** What one unit rolls in a round. */
+export interface Roll {
+  dice: number;
+  /** The value that the form shows. The engine goes by the chance alone. */
+  value: number;
+  /** Each die's chance to score a hit. */
+  chance: number;
 }
+
+export const NO_ROLL: Roll = { dice: 0, value: 0, chance: 0 };
 
 export function chanceToHit(value: number): number {
   return value < SIDES ? value / SIDES : 1;
+}
+
+export function rollOf(unit: Unit, role: Role, hasSupport: boolean): Roll {
+  const value = Math.min(combatValue(unit, role) + (hasSupport ? SUPPORT_BONUS : 0), SIDES);
+  return { dice: role === 'attacker' ? unit.attackDice : 1, value, chance: chanceToHit(value) };
 }

@@ -40,7 +40,7 @@ export function forceOf(line: Line, counts: Counts): Force {
       kinds |= segment.kind;
       hasDefenseless ||= segment.isDefenseless;
       hasFirstStrike ||= segment.hasFirstStrike;
-      const armed = segment.value > 0 ? segment.unitClass : NOTHING;
+      const armed = segment.roll.chance > 0 ? segment.unitClass : NOTHING;
       const kind = hasDestroyer ? segment.hitKindWithDestroyer : segment.hitKindAlone;
       if (kind === 'plain') {
         scoring.plain |= armed;

@@ -1,5 +1,7 @@
-import { combatValue, kindOf } from '../../../helpers/roster';
+import { kindOf } from '../../../helpers/roster';
 import type { Role, Unit, UnitCounts } from '../../../types';
+import { NO_ROLL, rollOf } from './dice';
+import type { Roll } from './dice';
 import { KINDS } from './kinds';
 import type { Kinds } from './kinds';
 import { classOf, hitKindOf } from './targeting';
@@ -13,9 +15,8 @@ export interface Segment {
   isSpareHit: boolean;
   unitClass: Classes;
   kind: Kinds;
-  /** What each die hits on, and how many dice each unit rolls. */
-  value: number;
-  dice: number;
+  roll: Roll;
+  supportedRoll: Roll;
   hitKindAlone: HitKind;
   hitKindWithDestroyer: HitKind;
   /** How many units each one supports. */
@@ -45,19 +46,20 @@ export function fullCounts(line: Line): Counts {
 
 function segmentOf(unit: Unit, count: number, role: Role, isSpareHit: boolean): Segment {
   const { special } = unit;
-  const attacks = role === 'attacker';
+  const roll = isSpareHit ? NO_ROLL : rollOf(unit, role, false);
+  const isSupportable = special.includes('supportable');
   return {
     unit,
     count,
     isSpareHit,
     unitClass: classOf(unit),
     kind: KINDS[kindOf(unit)],
-    value: isSpareHit ? 0 : combatValue(unit, role),
-    dice: attacks ? unit.attackDice : 1,
+    roll,
+    supportedRoll: isSupportable ? rollOf(unit, role, true) : roll,
     hitKindAlone: hitKindOf(unit, false),
     hitKindWithDestroyer: hitKindOf(unit, true),
-    supports: attacks ? unit.supports : 0,
-    isSupportable: special.includes('supportable'),
+    supports: role === 'attacker' ? unit.supports : 0,
+    isSupportable,
     isDestroyer: special.includes('antiSubmarine'),
     isDefenseless: special.includes('defenseless'),
     isGroundUnit: unit.domain === 'land',

@@ -1,4 +1,4 @@
-import { bombardingShips, isAaTarget } from '../../../helpers/roster';
+import { aaGunOf, bombardingShips, isAaTarget } from '../../../helpers/roster';
 import type { Edition, Roster, UnitCounts } from '../../../types';
 import { sizeOf } from './line';
 import type { Line, Segment } from './line';
@@ -21,7 +21,7 @@ export function aaFireOf(
   counts: UnitCounts,
   attackers: Line,
 ): AaFire[] {
-  const gun = defender.support.find(({ id }) => counts[id]);
+  const gun = aaGunOf(defender, counts);
   if (!gun) {
     return [];
   }
@@ -29,7 +29,7 @@ export function aaFireOf(
   const groups = rules.aaVictims === 'lossOrder' ? [aircraft] : aircraft.map(segment => [segment]);
   return groups.map(targets => ({
     targets,
-    value: gun.defense,
+    value: gun.antiAircraft,
     dice: sizeOf(targets),
   }));
 }

@@ -1,10 +1,11 @@
 import type { Ending, EndReason } from '../../../types';
 import type { Spread } from '../chance/spread';
+import { checkSunkWithoutRoll } from '../rules/assumptions';
 import { afterTransportsSunk } from '../rules/endings';
 import type { Stage } from '../rules/endings';
 import type { Force } from '../rules/force';
 import { nodeOf } from '../state/army';
-import type { Node } from '../state/army';
+import type { Army, Node } from '../state/army';
 import { rowOf, vectorOf } from '../state/table';
 import type { Standing } from '../state/table';
 import { takeVector } from '../state/vectors';
@@ -58,6 +59,12 @@ export function startScan(
   };
 }
 
+function withoutTransports(army: Army, { force: { counts } }: Node): Node {
+  const left = afterTransportsSunk(army.line, counts);
+  checkSunkWithoutRoll(army.line, counts, left);
+  return nodeOf(army, left);
+}
+
 /** Accounts for a pair that fights no round. */
 export function settle(
   scan: Scan,
@@ -67,10 +74,9 @@ export function settle(
 ): void {
   const { solver, standing } = scan;
   if (reason === 'transportsSunk') {
-    const army = solver.defender;
-    const left = (solver.afterTransportsSunk[defender.id] ??= nodeOf(
-      army,
-      afterTransportsSunk(army.line, defender.force.counts),
+    const left = (solver.afterTransportsSunk[defender.id] ??= withoutTransports(
+      solver.defender,
+      defender,
     ));
     scan.ready.p[left.id] += chance;
   } else {

@@ -4,7 +4,9 @@ import type { Dice } from '../chance/spread';
 import { NO_VOLLEY } from '../chance/volley';
 import type { Volley } from '../chance/volley';
 import { afterHits } from '../rules/casualties';
-import type { DiceByValue } from '../rules/dice';
+import { assume, LOSSES_ONLY } from '../rules/assumptions';
+import { diceTableOf } from '../rules/diceTable';
+import type { DiceTable } from '../rules/diceTable';
 import { forceOf } from '../rules/force';
 import type { Force } from '../rules/force';
 import { fullCounts } from '../rules/line';
@@ -16,8 +18,11 @@ import { keyWeightsOf } from './keys';
 /** The graph of the forces that one side is reduced to. Each exists once. */
 export interface Army {
   line: Line;
+  chances: DiceTable;
   keyWeights: number[];
   nodes: Map<number, Node>;
+  /** A census has found every force, so there can be no new one. */
+  isCounted: boolean;
   memory: Memory;
 }
 
@@ -31,8 +36,8 @@ export interface Node {
   next: Node | null;
   /** What other hits leave, by the number of blind ones and then of submarine ones. */
   afterRestricted: (Node | undefined)[][] | null;
-  /** All of its dice, and those that it has over `next`. */
-  dice: DiceByValue | null;
+  /** Its number of dice for each of the army's chances, and the dice that it has over `next`. */
+  dice: number[] | null;
   extraDice: Dice | null;
   /** By set of classes. */
   volleys: (Volley | undefined)[];
@@ -42,7 +47,14 @@ export interface Node {
 const ONE_PLAIN_HIT = { submarine: 0, blind: 0, plain: 1 };
 
 export function createArmy(line: Line, memory: Memory): Army {
-  return { line, keyWeights: keyWeightsOf(line), nodes: new Map(), memory };
+  return {
+    line,
+    chances: diceTableOf(line, 'chance'),
+    keyWeights: keyWeightsOf(line),
+    nodes: new Map(),
+    isCounted: false,
+    memory,
+  };
 }
 
 /** Counts memory as a node's, to be given back when it is forgotten. */
@@ -59,6 +71,7 @@ export function nodeOf(army: Army, counts: Counts): Node {
   }
   let node = nodes.get(key);
   if (node === undefined) {
+    assume(!army.isCounted, LOSSES_ONLY);
     node = {
       force: forceOf(army.line, counts),
       key,

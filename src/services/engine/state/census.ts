@@ -71,6 +71,7 @@ export function* takeCensus(
     }
   }
 
+  army.isCounted = true;
   // Plain hits alone find the forces in order.
   const order =
     kinds.submarine || kinds.blind ? orderBy(found.map(rankOf)) : found.map(({ id }) => id);

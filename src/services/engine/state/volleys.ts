@@ -2,7 +2,8 @@ import { arrayBytes } from '../budget/memory';
 import type { Dice } from '../chance/spread';
 import { NO_VOLLEY, withDice } from '../chance/volley';
 import type { Volley } from '../chance/volley';
-import { chanceToHit, diceByValue, SIDES } from '../rules/dice';
+import { chanceToHit } from '../rules/dice';
+import { countDice } from '../rules/diceTable';
 import type { Shots } from '../rules/openingFire';
 import type { Classes } from '../rules/targeting';
 import { charge, firstLostOf, nextOf } from './army';
@@ -12,16 +13,17 @@ export function diceOf(shots: Shots[]): Dice {
   return shots.flatMap(({ value, dice }) => new Array<number>(dice).fill(chanceToHit(value)));
 }
 
-function diceLostTo({ line }: Army, node: Node, next: Node): Dice {
-  const before = (node.dice ??= diceByValue(line, node.force.counts));
-  const after = (next.dice ??= diceByValue(line, next.force.counts));
+function diceLostTo({ line, chances }: Army, node: Node, next: Node): Dice {
+  const before = (node.dice ??= countDice(line, chances, node.force.counts));
+  const after = (next.dice ??= countDice(line, chances, next.force.counts));
+  const { entries } = chances;
   const dice: Dice = [];
-  // Support raises a value, so the dice to take away are the lower ones, and come last.
-  for (let value = SIDES; value > 0; value--) {
-    const change = before[value] - after[value];
+  // Support raises a chance, so the dice to take away are the less likely ones, and come last.
+  for (let index = 0, end = entries.length; index < end && entries[index] > 0; index++) {
+    const change = before[index] - after[index];
     const sign = change < 0 ? -1 : 1;
     for (let left = sign * change; left > 0; left--) {
-      dice[dice.length] = sign * chanceToHit(value);
+      dice[dice.length] = sign * entries[index];
     }
   }
   return dice;
