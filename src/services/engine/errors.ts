@@ -4,5 +4,12 @@ export class InvalidSetupError extends Error {
 
 export class BattleTooLargeError extends Error {
   name: string = 'BattleTooLargeError';
-  message: string = 'Too large to calculate. Enter fewer aircraft or submarines.';
+
+  constructor(mayFitWithoutLimit: boolean = false) {
+    super(
+      mayFitWithoutLimit
+        ? 'Too large with this round limit. Set Max rounds to All.'
+        : 'Too large to calculate. Enter fewer aircraft or submarines.',
+    );
+  }
 }

@@ -118,7 +118,7 @@ describe('memory', () => {
   });
 
   test('the count is a backstop', () => {
-    const memory = createMemory();
+    const memory = createMemory(null);
     reserve(memory, MAX_BYTES);
     expect(() => reserve(memory, 1)).toThrow(BattleTooLargeError);
   });

@@ -4,6 +4,8 @@ import { BattleTooLargeError } from '../errors';
 export interface Memory {
   bytes: number;
   peak: number;
+  /** A limit of more than one round holds the next round's rows too, which All doesn't. */
+  holdsNextRound: boolean;
 }
 
 /** Leaves room under 256 MB for garbage and for the app around the engine. */
@@ -17,8 +19,8 @@ export function arrayBytes(length: number): number {
   return 8 * length + 200;
 }
 
-export function createMemory(): Memory {
-  return { bytes: 0, peak: 0 };
+export function createMemory(maxRounds: number | null): Memory {
+  return { bytes: 0, peak: 0, holdsNextRound: maxRounds !== null && maxRounds > 1 };
 }
 
 /** The backstop for a battle that the forecast lets through. */
@@ -27,7 +29,7 @@ export function reserve(memory: Memory, bytes: number): void {
   if (memory.bytes > memory.peak) {
     memory.peak = memory.bytes;
     if (memory.peak > MAX_BYTES) {
-      throw new BattleTooLargeError();
+      throw new BattleTooLargeError(memory.holdsNextRound);
     }
   }
 }

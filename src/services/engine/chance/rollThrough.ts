@@ -21,14 +21,14 @@ export function addFire(
   const { p: into } = spread;
   const { p, atLeast } = volley;
   const share = +weight;
-  const least = cutoff / share;
+  const least = +cutoff / share;
   let at = position;
   into[at] += share * p[0];
   if (at < spread.lo) {
     spread.lo = at;
   }
   let dropped = 0;
-  for (let hits = 1; ; hits++) {
+  for (let hits = 1; ; hits += 1) {
     const chance = +p[hits];
     if (chance < least && atLeast[hits] < least) {
       dropped = atLeast[hits];
@@ -60,7 +60,7 @@ export function rollVolley(
   spread.lo = p.length;
   spread.hi = 0;
   // From the top, so that nothing is hit twice.
-  for (; position >= lo; position--) {
+  for (; position >= lo; position -= 1) {
     const chance = +p[position];
     if (chance !== 0) {
       p[position] = 0;
@@ -82,7 +82,7 @@ export function rollDie(
   let dropped = 0;
   let lowest = p.length;
   let highest = -1;
-  for (let position = spread.hi - 1; position >= lo; position--) {
+  for (let position = spread.hi - 1; position >= lo; position -= 1) {
     const chance = +p[position];
     if (chance !== 0) {
       if (chance < cutoff) {

@@ -11,12 +11,14 @@ export function assume(holds: boolean, assumption: string): void {
   }
 }
 
+function isWhole(value: number): boolean {
+  return value >= 0 && value % 1 === 0;
+}
+
 /** Edition data that the engine can't play must stop it, and not give odds that look right. */
 export function checkUnit({ id, attack, defense, antiAircraft, attackDice, supports }: Unit): void {
   assume(
-    [attack, defense, antiAircraft, attackDice, supports].every(
-      value => Number.isInteger(value) && value >= 0,
-    ),
+    [attack, defense, antiAircraft, attackDice, supports].every(isWhole),
     `the combat values and dice of ${id} are whole numbers`,
   );
 }
@@ -28,7 +30,7 @@ export function checkLine(line: Line): void {
       roll.chance >= 0 && roll.chance <= supportedRoll.chance && supportedRoll.chance <= 1,
       'a chance to hit lies between 0 and 1, and support never lowers it',
     );
-    assume(Number.isInteger(roll.dice), 'a unit rolls a whole number of dice');
+    assume(isWhole(roll.dice), 'a unit rolls a whole number of dice');
     assume(
       hasFirstStrike === (unitClass === SUBMARINES),
       'submarines, and nothing else, have a first strike',

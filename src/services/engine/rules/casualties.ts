@@ -16,8 +16,9 @@ function hitsThatCanTake(unitClass: Classes, { submarine, blind, plain }: Hits):
 export function afterHits(line: Line, counts: Counts, hits: Hits): Counts {
   const left = counts.slice();
   let unplaced = hits.submarine + hits.blind + hits.plain;
-  let forSubmarines = hitsThatCanTake(SUBMARINES, hits);
-  let forAircraft = hitsThatCanTake(AIRCRAFT, hits);
+  const areAllPlain = unplaced === hits.plain;
+  let forSubmarines = areAllPlain ? unplaced : hitsThatCanTake(SUBMARINES, hits);
+  let forAircraft = areAllPlain ? unplaced : hitsThatCanTake(AIRCRAFT, hits);
   for (let index = 0; index < line.length && unplaced > 0; index++) {
     if (counts[index] > 0) {
       const { unitClass } = line[index];

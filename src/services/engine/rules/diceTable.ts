@@ -6,6 +6,8 @@ export interface DiceTable {
   /** By segment, the entry of its units without support and with it. */
   own: number[];
   supported: number[];
+  /** A 0 for each entry. */
+  noDice: number[];
 }
 
 export function diceTableOf(line: Line, field: 'chance' | 'value'): DiceTable {
@@ -16,7 +18,12 @@ export function diceTableOf(line: Line, field: 'chance' | 'value'): DiceTable {
     .filter((entry, index, all) => all.indexOf(entry) === index)
     .sort((a, b) => b - a);
   const indexOf = (entry: number): number => entries.indexOf(entry);
-  return { entries, own: own.map(indexOf), supported: supported.map(indexOf) };
+  return {
+    entries,
+    own: own.map(indexOf),
+    supported: supported.map(indexOf),
+    noDice: entries.map(() => 0),
+  };
 }
 
 /** How many dice a force rolls of each entry. Artillery is paired anew for every force. */
@@ -26,7 +33,7 @@ export function countDice(line: Line, table: DiceTable, counts: Counts): number[
   for (let index = 0; index < end; index++) {
     support += line[index].supports * counts[index];
   }
-  const dice: number[] = new Array(table.entries.length).fill(0);
+  const dice = table.noDice.slice();
   for (let index = 0; index < end; index++) {
     let count = counts[index];
     if (count > 0) {

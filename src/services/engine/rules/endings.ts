@@ -4,7 +4,7 @@ import type { Engagement } from './engagement';
 import type { Force } from './force';
 import { KINDS } from './kinds';
 import type { Counts, Line } from './line';
-import { AIRCRAFT, SUBMARINES, SURFACE } from './targeting';
+import { SUBMARINES, SURFACE } from './targeting';
 
 /**
  * How far the battle has come. It is no number of rounds, since a battle without a limit plays all
@@ -13,6 +13,7 @@ import { AIRCRAFT, SUBMARINES, SURFACE } from './targeting';
 export type Stage = 'beforeRound1' | 'afterARound' | 'roundLimit';
 
 const ONLY_TRANSPORTS = KINDS.transports;
+const ONLY_AIRCRAFT = KINDS.aircraft;
 
 /**
  * What happens to two forces before a round: the battle ends, or the defender's transports are sunk
@@ -27,10 +28,11 @@ export function endingOf(
   if (defender.hasDefenseless && attacker.canHit & SURFACE && !(defender.canHit & attacker.holds)) {
     return 'transportsSunk';
   }
-  if (attacker.size === 0) {
+  const { kinds } = attacker;
+  if (kinds === 0) {
     return defender.size === 0 ? 'bothDestroyed' : 'attackerDestroyed';
   }
-  if (attacker.kinds === ONLY_TRANSPORTS) {
+  if (kinds === ONLY_TRANSPORTS) {
     return 'onlyTransports';
   }
   if (defender.size === 0) {
@@ -39,7 +41,7 @@ export function endingOf(
   if (!(attacker.canHit & defender.holds)) {
     return 'outOfReach';
   }
-  if (attacker.holds === AIRCRAFT && stage !== 'beforeRound1') {
+  if (kinds === ONLY_AIRCRAFT && stage !== 'beforeRound1') {
     if (defender.holds === SUBMARINES) {
       return 'submarinesSlipAway';
     }

@@ -1,7 +1,14 @@
 import { lossOrderInForce, unitsInOrder, idsOf } from '../../../helpers/lossOrder';
 import { byRole, hasGroundOptions, missingForces, rostersOf } from '../../../helpers/roster';
 import { setupProblem } from '../../../helpers/validity';
-import type { BattleSetup, BattleType, CountryTech, EditionRules, Role } from '../../../types';
+import type {
+  BattleSetup,
+  BattleType,
+  CountryTech,
+  Edition,
+  EditionRules,
+  Role,
+} from '../../../types';
 import { EDITION_IDS, EDITIONS } from '../../editions';
 import { InvalidSetupError } from '../errors';
 import { checkLine, checkUnit } from './assumptions';
@@ -26,11 +33,17 @@ function refuseIf(problem: string | null): void {
   }
 }
 
+/** Applying technologies to types that nobody brought would show in a small battle's time. */
+function withTypesPresent(edition: Edition, { attacker, defender }: BattleSetup): Edition {
+  const unitTypes = edition.unitTypes.filter(({ id }) => attacker.units[id] || defender.units[id]);
+  return { ...edition, unitTypes };
+}
+
 export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engagement {
   const { editionId, battleType, maxRounds, mustTake, aircraftRetreat = false } = setup;
   refuseIf(EDITION_IDS.includes(editionId) ? null : `Unknown edition "${editionId}".`);
-  const edition = EDITIONS[editionId];
-  refuseIf(setupProblem(edition, setup));
+  refuseIf(setupProblem(EDITIONS[editionId], setup));
+  const edition = withTypesPresent(EDITIONS[editionId], setup);
   const rosters = rostersOf(edition, research, setup);
   refuseIf(missingForces(setup, rosters));
 

@@ -10,6 +10,10 @@ export const KINDS = Object.fromEntries(
 
 export const KIND_SETS = 1 << UNIT_KINDS.length;
 
+const LISTS = Array.from({ length: KIND_SETS }, (_, kinds) =>
+  UNIT_KINDS.filter(kind => kinds & KINDS[kind]),
+);
+
 export function listKinds(kinds: Kinds): UnitKind[] {
-  return UNIT_KINDS.filter(kind => kinds & KINDS[kind]);
+  return LISTS[kinds].slice();
 }

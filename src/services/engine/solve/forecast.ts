@@ -8,10 +8,11 @@ const MOST_FORCES = 20_000;
 /** A force in a census also holds links, volleys and at worst an outcome. */
 const CENSUS_BYTES = 4 * FORCE_BYTES;
 /**
- * The most vectors that are alive at once, for each attacking force. A round limit also holds the
- * next round's rows. `npm run bench:search` tries to beat these.
+ * About the most spreads that are held at once, for each attacking force. One round reaches few of
+ * the forces, and a longer limit holds little more than none, so no limit raises the forecast.
+ * `npm run bench:search` tries to beat these.
  */
-const VECTORS_PER_FORCE = { toTheEnd: 2, limited: 4 };
+const SPREADS_PER_FORCE = { oneRound: 0.75, otherwise: 2 };
 
 /** About the most memory that a battle with this many forces on each side comes to need. */
 export function forecastBytes(
@@ -19,7 +20,7 @@ export function forecastBytes(
   defenders: number,
   maxRounds: number | null,
 ): number {
-  const vectors = attackers * VECTORS_PER_FORCE[maxRounds === null ? 'toTheEnd' : 'limited'];
+  const vectors = attackers * SPREADS_PER_FORCE[maxRounds === 1 ? 'oneRound' : 'otherwise'];
   return (attackers + defenders) * CENSUS_BYTES + vectors * arrayBytes(defenders);
 }
 

@@ -27,7 +27,7 @@ export function takeRun(solver: Solver, waiting: Node[]): Node[] {
   }
   queueNewcomers(solver, waiting);
   const run = waiting.splice(-1);
-  for (let [node] = run; node.force.size > 0; run.push(node)) {
+  for (let node = run[0]; node.force.size > 0; run.push(node)) {
     node = nextOf(solver.attacker, node);
     const rival: Node | undefined = waiting[waiting.length - 1];
     if (rival === node) {

@@ -57,7 +57,8 @@ function defenderRank({ line }: Army): (node: Node) => number {
 
 /** Counts the forces, and refuses a battle with too many. */
 export function* createSolver(engagement: Engagement): Steps<Solver> {
-  const memory = createMemory();
+  const { maxRounds } = engagement;
+  const memory = createMemory(maxRounds);
   const isDue = createPacer();
   const attacker = createArmy(engagement.attacker, memory);
   const defender = createArmy(engagement.defender, memory);
@@ -69,7 +70,6 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
     submarine: line.some(({ hitKindAlone }) => hitKindAlone === 'submarine'),
     blind: hasSubmarines && line.some(({ hitKindAlone }) => hitKindAlone === 'blind'),
   });
-  const { maxRounds } = engagement;
 
   const { nodes: defenders, successors } = yield* takeCensus(
     defender,

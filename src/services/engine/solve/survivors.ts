@@ -35,19 +35,21 @@ export function recordSurvivor(
   let size = 0;
   let lost = 0;
   let cost = 0;
-  for (let index = 0; index < line.length; index++) {
+  let ipcLoss = 0;
+  for (let index = 0, end = line.length; index < end; index += 1) {
     const { unit, count, isSpareHit } = line[index];
-    const left = counts[index];
+    const left = +counts[index];
     if (!isSpareHit) {
-      size += left;
       lost += count - left;
-      cost += left * unit.printedCost;
-      survivors.ipcLoss += chance * (count - left) * unit.cost;
+      ipcLoss += (count - left) * unit.cost;
       if (left > 0) {
+        size += left;
+        cost += left * unit.printedCost;
         units[unit.id] = (units[unit.id] ?? 0) + left;
       }
     }
   }
+  survivors.ipcLoss += chance * ipcLoss;
   const { outcomes, costs } = (survivors.bySize[size] ??= { outcomes: [], costs: [] });
   // Spare hits go first, so only forces that have lost no unit can differ by damage alone.
   if (lost === 0 && outcomes.length > 0) {

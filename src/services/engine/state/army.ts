@@ -66,7 +66,7 @@ export function charge(army: Army, node: Node, bytes: number): void {
 export function nodeOf(army: Army, counts: Counts): Node {
   const { keyWeights, nodes } = army;
   let key = 0;
-  for (let index = 0, end = counts.length; index < end; index++) {
+  for (let index = 0, end = counts.length; index < end; index += 1) {
     key += counts[index] * keyWeights[index];
   }
   let node = nodes.get(key);

@@ -2,13 +2,12 @@
 // forces follow one another, and a whole row can be worked on at once.
 import { drop } from '../../budget/accuracy';
 import { convolve } from '../../chance/convolve';
-import { NO_VOLLEY, withDice } from '../../chance/volley';
 import { EVERYTHING } from '../../rules/targeting';
 import { nextOf } from '../../state/army';
 import type { Node } from '../../state/army';
 import { rowOf, vectorOf } from '../../state/table';
 import { returnVector, takeVector } from '../../state/vectors';
-import { diceOf, extraDiceOf, volleyOf } from '../../state/volleys';
+import { extraDiceOf, volleyOf } from '../../state/volleys';
 import { isFinished } from '../pass';
 import type { Pass, StartPass } from '../pass';
 import type { Solver } from '../solver';
@@ -16,14 +15,13 @@ import { addLink, sumLinks, takeOver } from './chain';
 import type { Chain, Legacy } from './chain';
 import { tabulateDefense } from './defense';
 import type { Defense } from './defense';
+import { FIRST_ROUND } from './firstRound';
 import { playPlainRow } from './row';
 
 function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds: number): Pass {
   const { attacker, table, accuracy } = solver;
   const { vectors } = table;
   const last = solver.defenders.length - 1;
-  const ships = rounds === 0 ? diceOf(solver.engagement.bombardment.inRound1) : [];
-  const bombardment = withDice(NO_VOLLEY, ships);
   const chain: Chain = { solver, defense, links: [] };
   /** The force that was collected for last, and what it passes on. */
   let latest: (Legacy & { node: Node }) | null = null;
@@ -50,7 +48,7 @@ function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds:
       }
       if (sum.lo < sum.hi) {
         const ready = vectorOf(table, node, nextRounds, 'ready');
-        const volley = withDice(volleyOf(attacker, node, EVERYTHING), ships);
+        const volley = volleyOf(attacker, node, EVERYTHING);
         drop(accuracy, convolve(sum, volley, ready, last, accuracy.cutoff));
       }
       returnVector(vectors, sum);
@@ -74,7 +72,7 @@ function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds:
     collect,
     playRow(scan) {
       const fought = takeVector(vectors);
-      playPlainRow(scan, defense, bombardment, fought);
+      playPlainRow(scan, defense, fought);
       if (latest && fought.lo < fought.hi) {
         latest.fought = fought;
       } else {
@@ -98,5 +96,6 @@ function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds:
 
 export function plainPasses(solver: Solver): StartPass {
   const defense = tabulateDefense(solver);
-  return (rounds, nextRounds) => startPass(solver, defense, rounds, nextRounds);
+  return (rounds, nextRounds) =>
+    rounds === 0 ? FIRST_ROUND : startPass(solver, defense, rounds, nextRounds);
 }

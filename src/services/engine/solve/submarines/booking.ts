@@ -50,18 +50,20 @@ function bookPlainHits(
 ): number {
   const size = +from.size;
   const end = hi <= size ? +hi : size + 1;
-  const least = cutoff / weight;
+  const at = +position;
+  const share = +weight;
+  const least = +cutoff / share;
   const isUnhit = from === booking.unhit;
   let account = isUnhit ? from.afterPlain : from;
   let dropped = 0;
-  for (let hits = isUnhit ? 1 : 0; hits < end; hits++, account = account.afterPlain) {
+  for (let hits = isUnhit ? 1 : 0; hits < end; hits += 1, account = account.afterPlain) {
     const chance = +(hits === size ? atLeast : p)[hits];
     if (chance >= least) {
       const spread =
         account.openFor === booking ? (account.open as Spread) : open(booking, account);
-      spread.p[position] += weight * chance;
-      if (position >= spread.hi) {
-        spread.hi = position + 1;
+      spread.p[at] += share * chance;
+      if (at >= spread.hi) {
+        spread.hi = at + 1;
       }
     } else if (atLeast[hits] < CUTOFFS_PER_VOLLEY * least) {
       return weight * (dropped + atLeast[hits]);
@@ -123,12 +125,12 @@ export function bookFire(
     (submarine === NO_VOLLEY ? 0 : scoring.submarine) | (blind === NO_VOLLEY ? 0 : scoring.blind)
   );
 
-  let dropped = 0;
   const volley = shooter.volleys[plain] ?? volleyOf(defender, shooter, plain);
   if (submarine === NO_VOLLEY && blind === NO_VOLLEY) {
     return bookPlainHits(booking, victim, position, weight, volley, cutoff);
   }
   const least = CUTOFFS_PER_VOLLEY * cutoff;
+  let dropped = 0;
   let afterBlind = victim;
   for (let blindHits = 0; blindHits < blind.hi; blindHits++, afterBlind = afterBlind.afterBlind) {
     const blindChance = weight * blind.p[blindHits];

@@ -33,7 +33,7 @@ export function weightsOf(
 ): Spread {
   const defenderClasses = hasDefenderStruck ? ALL_BUT_SUBMARINES : EVERYTHING;
   // There are at least `sunk - 1` with fewer.
-  for (let index = sunk > 0 ? sunk - 1 : 0; index < all.length; index++) {
+  for (let index = sunk > 0 ? sunk - 1 : 0, end = all.length; index < end; index += 1) {
     const fights = all[index];
     if (
       fights.sunk === sunk &&

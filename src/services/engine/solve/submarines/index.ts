@@ -72,9 +72,9 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
     return () => {
       const { p, hi } = weights;
       const pairsPerStep = submarines === 'jointly' ? 1 : PAIRS_PER_STEP;
-      let id = weights.lo;
+      let id = +weights.lo;
       let dropped = 0;
-      for (let pairs = 0; id < hi && pairs < pairsPerStep; id++) {
+      for (let pairs = 0; id < hi && pairs < pairsPerStep; id += 1) {
         const weight = p[id];
         if (weight > 0) {
           pairs++;

@@ -129,13 +129,13 @@ export function playPairs(scan: Scan, attack: Attack, account: Account, fights: 
     const struckChances = struckRows[0].p;
     const last = solver.defenders.length - 1;
     let dropped = 0;
-    let id = next;
-    for (let pairs = 0; id <= last && pairs < PAIRS_PER_STEP; id++) {
+    let id = +next;
+    for (let pairs = 0; id <= last && pairs < PAIRS_PER_STEP; id += 1) {
       const owed = +owingChances[id];
       const arrived = +readyChances[id];
       const struck = +struckChances[id];
-      const chance = arrived + (id === last ? owed : owed * misses);
       if (owed + arrived + struck > 0) {
+        const chance = arrived + (id === last ? owed : owed * misses);
         pairs++;
         dropped +=
           chance + struck < least
