@@ -123,7 +123,7 @@ test.each([
   },
 );
 
-test('a round limit keeps the spec’s label, and tells a rout from a retreat', () => {
+test('a round limit keeps its label, and tells a rout from a retreat', () => {
   const odds = oddsOf(
     'revised',
     'land',

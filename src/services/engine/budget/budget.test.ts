@@ -6,8 +6,10 @@ import { engagementOf } from '../rules/engagement';
 import * as endings from '../rules/endings';
 import { createSolver, solve } from '../solve';
 import { forecastBytes } from '../solve/forecast';
-import * as scans from '../solve/scan';
-import { fullNode } from '../state/army';
+import * as rowsInPlay from '../solve/rowInPlay';
+import { createSurvivors } from '../solve/survivors';
+import { sweep } from '../solve/sweep';
+import { fullNode, nodeOf } from '../state/army';
 import { createAccuracy, drop } from './accuracy';
 import { createMemory, MAX_BYTES, reserve } from './memory';
 
@@ -44,13 +46,23 @@ describe('accuracy', () => {
   });
 
   test.each([1 + 1e-6, 1 - 1e-6, NaN])('chances that add up to %d are refused', factor => {
-    const { settle } = scans;
+    const { settle } = rowsInPlay;
     jest
-      .spyOn(scans, 'settle')
-      .mockImplementation((scan, defender, ending, chance) =>
-        settle(scan, defender, ending, chance * factor),
+      .spyOn(rowsInPlay, 'settle')
+      .mockImplementation((row, defender, ending, chance) =>
+        settle(row, defender, ending, chance * factor),
       );
     expect(() => solveBattle(...inputOf(named('land 12 v 10')))).toThrow(/add up to/);
+  });
+
+  test('hits that are placed as plain ones are charged, though no chance goes missing', () => {
+    // A coarse budget makes the charges large enough to tell from rounding.
+    const allowance = 1e-3;
+    const solver = runOf(createSolver(engagementOf(...inputOf(named('sea 12 v 14'))))).value;
+    Object.assign(solver.accuracy, { allowance, cutoff: allowance / solver.accuracy.shares });
+    runOf(sweep(solver, createSurvivors(solver.attacker)));
+    const missing = solver.tally.endings.reduce((left, { p }) => left - p, 1);
+    expect(allowance - solver.accuracy.allowance).toBeGreaterThan(1.01 * missing);
   });
 
   test('nothing is lost where a volley is too large ever to miss', () => {
@@ -84,6 +96,12 @@ test.each(['land 12 v 10', 'sea 12 v 14'])(
   },
 );
 
+test('a force that the census hasn’t found stops the engine, and is not written to -1', () => {
+  const { defender } = runOf(createSolver(engagementOf(...inputOf(named('land 60 v 60'))))).value;
+  const withoutItsLast = defender.line.map(({ count }, index) => (index === 0 ? count : 0));
+  expect(() => nodeOf(defender, withoutItsLast)).toThrow(/no unit can leave the battle alive/);
+});
+
 describe('memory', () => {
   test('the battles that AA fire leaves are held one at a time', () => {
     const [alone, underAa] = ['land 60 v 60', 'land 60 v 60, AA gun'].map(
@@ -99,16 +117,39 @@ describe('memory', () => {
     expect([start.next, start.volleys, solver.attacker.nodes.size]).toEqual([null, [], 0]);
   });
 
-  test.each([undefined, 6])('a sea battle of %s rounds stays within its forecast', maxRounds => {
-    const { memory, attackers, defenders } = solved({ ...named('sea 30 v 32'), maxRounds });
-    expect(memory.peak).toBeLessThan(
-      forecastBytes(attackers.nodes.length, defenders.length, maxRounds ?? null),
+  test.each([undefined, 1, 2, 6])(
+    'a sea battle of %s rounds stays within its forecast',
+    maxRounds => {
+      const { memory, attackers, defenders } = solved({ ...named('sea 30 v 32'), maxRounds });
+      expect(memory.peak).toBeLessThan(
+        forecastBytes(attackers.nodes.length, defenders.length, maxRounds ?? null),
+      );
+    },
+  );
+
+  test.each([1, 2, 3, 20])('a limit of %i rounds raises no forecast', maxRounds => {
+    expect(forecastBytes(2000, 2000, maxRounds)).toBeLessThanOrEqual(
+      forecastBytes(2000, 2000, null),
+    );
+  });
+
+  test('one round of 75 a side is played, and forecast within five times what it holds', () => {
+    const side = { units: { submarine: 25, fighter: 25, battleship: 25 } };
+    const { memory, attackers, defenders } = solved({
+      edition: 'anniv50',
+      type: 'sea',
+      attacker: side,
+      defender: side,
+      maxRounds: 1,
+    });
+    expect(forecastBytes(attackers.nodes.length, defenders.length, 1)).toBeLessThan(
+      5 * memory.peak,
     );
   });
 
   test('too many forces are refused before any round is played', () => {
     const side = { units: { submarine: 99, fighter: 99, bomber: 99, battleship: 99 } };
-    const rows = jest.spyOn(scans, 'startScan');
+    const rows = jest.spyOn(rowsInPlay, 'startRow');
     for (const edition of ['classic', 'revised', 'anniv50']) {
       expect(() =>
         solveBattle(...inputOf({ edition, type: 'sea', attacker: side, defender: side })),
@@ -117,10 +158,15 @@ describe('memory', () => {
     expect(rows).not.toHaveBeenCalled();
   });
 
-  test('the count is a backstop', () => {
-    const memory = createMemory(null);
+  test.each([
+    [null, /Enter fewer/],
+    [1, /Enter fewer/],
+    [20, /round limit/],
+  ])('the count is a backstop, whose message for %s rounds is %s', (maxRounds, message) => {
+    const memory = createMemory(maxRounds);
     reserve(memory, MAX_BYTES);
     expect(() => reserve(memory, 1)).toThrow(BattleTooLargeError);
+    expect(() => reserve(memory, 1)).toThrow(message);
   });
 });
 

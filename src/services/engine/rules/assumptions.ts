@@ -18,7 +18,11 @@ function isWhole(value: number): boolean {
 /** Edition data that the engine can't play must stop it, and not give odds that look right. */
 export function checkUnit({ id, attack, defense, antiAircraft, attackDice, supports }: Unit): void {
   assume(
-    [attack, defense, antiAircraft, attackDice, supports].every(isWhole),
+    isWhole(attack) &&
+      isWhole(defense) &&
+      isWhole(antiAircraft) &&
+      isWhole(attackDice) &&
+      isWhole(supports),
     `the combat values and dice of ${id} are whole numbers`,
   );
 }

@@ -20,8 +20,8 @@ export function forecastBytes(
   defenders: number,
   maxRounds: number | null,
 ): number {
-  const vectors = attackers * SPREADS_PER_FORCE[maxRounds === 1 ? 'oneRound' : 'otherwise'];
-  return (attackers + defenders) * CENSUS_BYTES + vectors * arrayBytes(defenders);
+  const spreads = attackers * SPREADS_PER_FORCE[maxRounds === 1 ? 'oneRound' : 'otherwise'];
+  return (attackers + defenders) * CENSUS_BYTES + spreads * arrayBytes(defenders);
 }
 
 /** Refuses a battle by its numbers of forces, while they are still being counted. */
@@ -41,7 +41,10 @@ export function checkForces(attackers: number, defenders: number, maxRounds: num
 const DROPS_PER_PAIR = { plain: 0.2, submarines: 0.6 };
 const BUSY_ROUNDS = 5;
 
-/** `attackers` is known where a census was taken. Elsewhere each start is a battle of its own. */
+/**
+ * A guess at how many cutoffs a battle drops. `attackers` is the number of attacking forces, if they
+ * were counted. On land they aren't, and each result of AA fire brings a line of its own.
+ */
 export function forecastDrops(
   { attacker, aaFire, maxRounds }: Engagement,
   attackers: number | undefined,

@@ -11,7 +11,7 @@ import type { Counts } from '../rules/line';
 import type { AaFire, Shots } from '../rules/openingFire';
 import { nodeOf } from '../state/army';
 import type { Node } from '../state/army';
-import { vectorOf } from '../state/table';
+import { spreadOf } from '../state/table';
 import { diceOf } from '../state/volleys';
 import { effortOfStart } from './progress';
 import type { Solver } from './solver';
@@ -88,7 +88,7 @@ function enterStart(solver: Solver, { counts, chance }: Start, bombardment: Voll
   const node = nodeOf(solver.attacker, counts);
   const opponents = solver.defenders.slice(0, bombardment.hi);
   const rounds = startsLikeLaterRounds(solver, node, opponents) ? 1 : 0;
-  addPlainFire(solver, vectorOf(solver.table, node, rounds, 'ready'), 0, chance, bombardment);
+  addPlainFire(solver, spreadOf(solver.table, node, rounds, 'ready'), 0, chance, bombardment);
   return node;
 }
 

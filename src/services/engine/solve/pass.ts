@@ -1,5 +1,5 @@
 import type { Node } from '../state/army';
-import type { Scan } from './scan';
+import type { RowInPlay } from './rowInPlay';
 
 /** Does a little more of a job, and returns whether that was all. */
 export type Advance = () => boolean;
@@ -14,7 +14,7 @@ export const isFinished: Advance = () => true;
 export interface Pass {
   /** Moves what has been booked against a force to its row. Comes before that row is played. */
   collect(node: Node): void;
-  playRow(scan: Scan): Advance;
+  playRow(row: RowInPlay): Advance;
   /** Passes on what is booked against forces beyond the run. */
   close: Advance;
 }

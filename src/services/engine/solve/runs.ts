@@ -4,7 +4,7 @@ import type { Solver } from './solver';
 
 /** Puts the table's new forces among those that wait, which are in rising order of key. */
 function queueNewcomers({ table }: Solver, waiting: Node[]): void {
-  const newcomers = table.newcomers.splice(0).filter(node => table.standings.has(node));
+  const newcomers = table.newcomers.splice(0).filter(node => table.forces.has(node));
   newcomers
     .sort((a, b) => a.key - b.key)
     .forEach(node => {

@@ -15,7 +15,7 @@ import { takeCensus } from '../state/census';
 import type { Census } from '../state/census';
 import { createTable } from '../state/table';
 import type { Table } from '../state/table';
-import { createVectors } from '../state/vectors';
+import { createPool } from '../state/pool';
 import { checkForces, forecastDrops } from './forecast';
 import { createTally } from './tally';
 import type { Tally } from './tally';
@@ -28,7 +28,7 @@ export interface Solver {
   /** Every defending force, by id. The last is the empty one. */
   defenders: Node[];
   successors: Record<HitKind, Successors>;
-  /** By defending force, once it is known. */
+  /** What is left of each defending force without its transports, once that is known. */
   afterTransportsSunk: (Node | null)[];
   /**
    * Every attacking force, by id, in a battle with submarines. Without any, every hit is plain, and
@@ -100,7 +100,7 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
     successors,
     afterTransportsSunk: new Array(defenders.length).fill(null),
     attackers,
-    table: createTable(createVectors(defenders.length, memory)),
+    table: createTable(createPool(defenders.length, memory)),
     tally: createTally(defenders.length),
     accuracy: createAccuracy(forecastDrops(engagement, attackers?.nodes.length, defenders.length)),
     memory,

@@ -2,14 +2,14 @@ import type { Steps } from '../budget/pacing';
 import { forget } from '../state/army';
 import type { Node } from '../state/army';
 import { discardRow, hasChances } from '../state/table';
-import type { Standing } from '../state/table';
+import type { ForceRows } from '../state/table';
 import { enterStarts } from './opening';
 import { isFinished } from './pass';
 import type { Advance, Pass } from './pass';
 import { plainPasses } from './plain';
 import { effortOfForce, shareOfRun } from './progress';
 import { takeRun } from './runs';
-import { startScan } from './scan';
+import { startRow } from './rowInPlay';
 import type { Solver } from './solver';
 import { submarinePasses } from './submarines';
 import { recordSurvivor } from './survivors';
@@ -26,7 +26,7 @@ interface Cursor {
   /** The next force of the run, and the row in play. */
   index: number;
   effortSpent: number;
-  row: { standing: Standing; advance: Advance } | null;
+  row: { forceRows: ForceRows; advance: Advance } | null;
 }
 
 /** Works until it is time to pause, and returns whether the pass is over. */
@@ -38,17 +38,17 @@ function advancePass(solver: Solver, cursor: Cursor): boolean {
       const node = run[cursor.index++];
       cursor.effortSpent += effortOfForce(node);
       pass.collect(node);
-      const standing = table.standings.get(node);
-      const row = standing?.rows[rounds];
-      if (standing && row) {
+      const forceRows = table.forces.get(node);
+      const row = forceRows?.rows[rounds];
+      if (forceRows && row) {
         const advance = hasChances(row)
-          ? pass.playRow(startScan(solver, standing, rounds, nextRounds))
+          ? pass.playRow(startRow(solver, forceRows, rounds, nextRounds))
           : isFinished;
-        cursor.row = { standing, advance };
+        cursor.row = { forceRows, advance };
       }
     }
     if (cursor.row?.advance()) {
-      discardRow(table, cursor.row.standing, rounds);
+      discardRow(table, cursor.row.forceRows, rounds);
       cursor.row = null;
     } else if (cursor.row === null && cursor.index === run.length && pass.close()) {
       return true;
@@ -58,8 +58,8 @@ function advancePass(solver: Solver, cursor: Cursor): boolean {
 }
 
 function retire({ table, attacker }: Solver, node: Node, survivors: Survivors): void {
-  recordSurvivor(survivors, node, table.standings.get(node)?.finalChance ?? 0);
-  table.standings.delete(node);
+  recordSurvivor(survivors, node, table.forces.get(node)?.finalChance ?? 0);
+  table.forces.delete(node);
   forget(attacker, node);
 }
 
@@ -78,12 +78,12 @@ export function* sweep(solver: Solver, survivors: Survivors): Steps<void> {
   }
   const waiting: Node[] = [];
   let done = 0;
-  while (table.standings.size > 0) {
+  while (table.forces.size > 0) {
     const run = takeRun(solver, waiting);
     const share = run.reduce((sum, node) => sum + (shares.get(node) ?? 0), 0);
     const effort = run.reduce((sum, node) => sum + effortOfForce(node), 0);
     for (let rounds = 0; rounds <= lastRounds; rounds++) {
-      if (run.some(node => table.standings.get(node)?.rows[rounds])) {
+      if (run.some(node => table.forces.get(node)?.rows[rounds])) {
         const nextRounds = Math.min(rounds + 1, lastRounds);
         const cursor = {
           pass: startPass(rounds, nextRounds),

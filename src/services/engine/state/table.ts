@@ -1,13 +1,13 @@
 import type { Spread } from '../chance/spread';
 import type { Node } from './army';
-import { returnVector, takeVector } from './vectors';
-import type { Vectors } from './vectors';
+import { returnSpread, takeSpread } from './pool';
+import type { Pool } from './pool';
 
 /**
- * What earlier runs have booked against a force and those that it is reduced to, by their size. All
- * of it owes that force's dice.
+ * Debts for one attacking force and the smaller ones that plain hits leave of it, by the size of the
+ * force that each is for. All of them owe the dice of that first force.
  */
-export type Handover = Map<number, Spread>;
+export type DebtsBySize = Map<number, Spread>;
 
 export type RowPart = 'ready' | 'owing' | 'struck';
 
@@ -19,12 +19,12 @@ export interface Row {
   owing: Spread | null;
   /** After a first strike that sank something, with the rest of the round still to come. */
   struck: Spread | null;
-  /** From the pass of this round. */
-  handover: Handover | null;
+  /** What earlier runs have passed on to this force, from the round that this row is about to play. */
+  inherited: DebtsBySize | null;
 }
 
 /** An attacking force that the battle has reached. */
-export interface Standing {
+export interface ForceRows {
   node: Node;
   /** By rounds fought. */
   rows: (Row | undefined)[];
@@ -33,28 +33,28 @@ export interface Standing {
 }
 
 export interface Table {
-  standings: Map<Node, Standing>;
-  /** The forces that have got a standing since this was last emptied. */
+  forces: Map<Node, ForceRows>;
+  /** The forces that have been reached since this was last emptied. */
   newcomers: Node[];
-  vectors: Vectors;
+  pool: Pool;
 }
 
-export function createTable(vectors: Vectors): Table {
-  return { standings: new Map(), newcomers: [], vectors };
+export function createTable(pool: Pool): Table {
+  return { forces: new Map(), newcomers: [], pool };
 }
 
 export function rowOf(table: Table, node: Node, rounds: number): Row {
-  let standing = table.standings.get(node);
-  if (standing === undefined) {
-    standing = { node, rows: [], finalChance: 0 };
-    table.standings.set(node, standing);
+  let forceRows = table.forces.get(node);
+  if (forceRows === undefined) {
+    forceRows = { node, rows: [], finalChance: 0 };
+    table.forces.set(node, forceRows);
     table.newcomers.push(node);
   }
-  return (standing.rows[rounds] ??= { ready: null, owing: null, struck: null, handover: null });
+  return (forceRows.rows[rounds] ??= { ready: null, owing: null, struck: null, inherited: null });
 }
 
-export function vectorOf(table: Table, node: Node, rounds: number, part: RowPart): Spread {
-  return (rowOf(table, node, rounds)[part] ??= takeVector(table.vectors));
+export function spreadOf(table: Table, node: Node, rounds: number, part: RowPart): Spread {
+  return (rowOf(table, node, rounds)[part] ??= takeSpread(table.pool));
 }
 
 export function hasChances({ ready, owing, struck }: Row): boolean {
@@ -65,10 +65,10 @@ export function hasChances({ ready, owing, struck }: Row): boolean {
   );
 }
 
-export function discardRow({ vectors }: Table, { rows }: Standing, rounds: number): void {
+export function discardRow({ pool }: Table, { rows }: ForceRows, rounds: number): void {
   const { ready, owing, struck } = rows[rounds] as Row;
-  ready && returnVector(vectors, ready);
-  owing && returnVector(vectors, owing);
-  struck && returnVector(vectors, struck);
+  ready && returnSpread(pool, ready);
+  owing && returnSpread(pool, owing);
+  struck && returnSpread(pool, struck);
   rows[rounds] = undefined;
 }

@@ -3,32 +3,32 @@ import { withDice } from '../../chance/volley';
 import { endingOf } from '../../rules/endings';
 import { EVERYTHING } from '../../rules/targeting';
 import { nextOf } from '../../state/army';
-import { vectorOf } from '../../state/table';
+import { spreadOf } from '../../state/table';
 import { diceOf, volleyOf } from '../../state/volleys';
 import { addPlainFire } from '../opening';
 import { isFinished } from '../pass';
 import type { Advance, Pass } from '../pass';
-import { settle } from '../scan';
-import type { Scan } from '../scan';
+import { settle } from '../rowInPlay';
+import type { RowInPlay } from '../rowInPlay';
 
-function playRow(scan: Scan): Advance {
-  const { solver, standing, ready, stage, nextRounds } = scan;
+function playRow(row: RowInPlay): Advance {
+  const { solver, forceRows, ready, stage, nextRounds } = row;
   const { engagement, attacker, defenders, table, accuracy, tally } = solver;
   const ships = diceOf(engagement.bombardment.inRound1);
-  const offense = withDice(volleyOf(attacker, standing.node, EVERYTHING), ships);
+  const offense = withDice(volleyOf(attacker, forceRows.node, EVERYTHING), ships);
   for (let id = ready.lo; id < defenders.length; id++) {
     const chance = ready.p[id];
     if (chance === 0) {
       continue;
     }
-    const reason = endingOf(engagement, standing.node.force, defenders[id].force, stage);
+    const reason = endingOf(engagement, forceRows.node.force, defenders[id].force, stage);
     if (reason !== null) {
-      settle(scan, defenders[id], reason, chance);
+      settle(row, defenders[id], reason, chance);
       continue;
     }
     tally.expectedRounds += chance;
     const { p, atLeast } = volleyOf(solver.defender, defenders[id], EVERYTHING);
-    for (let hits = 0, left = standing.node; ; hits++, left = nextOf(attacker, left)) {
+    for (let hits = 0, left = forceRows.node; ; hits++, left = nextOf(attacker, left)) {
       if (chance * atLeast[hits] < accuracy.cutoff) {
         drop(accuracy, chance * atLeast[hits]);
         break;
@@ -38,7 +38,7 @@ function playRow(scan: Scan): Advance {
       if (weight < accuracy.cutoff) {
         drop(accuracy, weight);
       } else {
-        addPlainFire(solver, vectorOf(table, left, nextRounds, 'ready'), id, weight, offense);
+        addPlainFire(solver, spreadOf(table, left, nextRounds, 'ready'), id, weight, offense);
       }
       if (isWipedOut) {
         break;

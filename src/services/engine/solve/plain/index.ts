@@ -5,14 +5,14 @@ import { convolve } from '../../chance/convolve';
 import { EVERYTHING } from '../../rules/targeting';
 import { nextOf } from '../../state/army';
 import type { Node } from '../../state/army';
-import { rowOf, vectorOf } from '../../state/table';
-import { returnVector, takeVector } from '../../state/vectors';
+import { rowOf, spreadOf } from '../../state/table';
+import { returnSpread, takeSpread } from '../../state/pool';
 import { extraDiceOf, volleyOf } from '../../state/volleys';
 import { isFinished } from '../pass';
 import type { Pass, StartPass } from '../pass';
 import type { Solver } from '../solver';
-import { addLink, sumLinks, takeOver } from './chain';
-import type { Chain, Legacy } from './chain';
+import { addPlayedRow, sumDebts, collectInherited } from './playedRows';
+import type { PlayedRows, PlayedRow } from './playedRows';
 import { tabulateDefense } from './defense';
 import type { Defense } from './defense';
 import { FIRST_ROUND } from './firstRound';
@@ -20,75 +20,78 @@ import { playPlainRow } from './row';
 
 function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds: number): Pass {
   const { attacker, table, accuracy } = solver;
-  const { vectors } = table;
+  const { pool } = table;
   const last = solver.defenders.length - 1;
-  const chain: Chain = { solver, defense, links: [] };
-  /** The force that was collected for last, and what it passes on. */
-  let latest: (Legacy & { node: Node }) | null = null;
-  /** The next size to hand over, once the run has ended. */
-  let sizeToHand = -1;
+  const played: PlayedRows = { solver, defense, terms: [] };
+  /** The run's current force. It becomes a term once its row has been played. */
+  let latest: (PlayedRow & { node: Node }) | null = null;
+  /** The next size to pass on, once the run has ended. */
+  let sizeToPassOn = -1;
 
-  function linkLatest(): void {
-    if (latest && (latest.fought || latest.handover?.size || chain.links.length > 0)) {
-      addLink(chain, latest, extraDiceOf(attacker, latest.node));
+  function fileLatest(): void {
+    if (latest && (latest.fought || latest.inherited?.size || played.terms.length > 0)) {
+      addPlayedRow(played, latest, extraDiceOf(attacker, latest.node));
     }
   }
 
   function collect(node: Node): void {
     const { size } = node.force;
-    const handover = table.standings.get(node)?.rows[rounds]?.handover ?? null;
-    linkLatest();
-    latest = { node, size, fought: null, handover };
-    sizeToHand = size - 1;
-    if (handover || chain.links.length > 0) {
-      const sum = takeVector(vectors);
-      sumLinks(chain, size, sum);
-      if (handover) {
-        takeOver(solver, handover, size, sum);
+    const inherited = table.forces.get(node)?.rows[rounds]?.inherited ?? null;
+    fileLatest();
+    latest = { node, size, fought: null, inherited };
+    sizeToPassOn = size - 1;
+    if (inherited || played.terms.length > 0) {
+      const sum = takeSpread(pool);
+      sumDebts(played, size, sum);
+      if (inherited) {
+        collectInherited(solver, inherited, size, sum);
       }
       if (sum.lo < sum.hi) {
-        const ready = vectorOf(table, node, nextRounds, 'ready');
+        const ready = spreadOf(table, node, nextRounds, 'ready');
         const volley = volleyOf(attacker, node, EVERYTHING);
         drop(accuracy, convolve(sum, volley, ready, last, accuracy.cutoff));
       }
-      returnVector(vectors, sum);
+      returnSpread(pool, sum);
     }
   }
 
-  /** Other runs lead to the next force too, and its dice are rolled once for them all. */
-  function handOver(from: Node, size: number): void {
-    const sum = takeVector(vectors);
-    sumLinks(chain, size, sum);
+  /**
+   * The run ends where other runs join it. Its debts for the forces beyond are left with the first
+   * of those, whose dice are then rolled once for all the runs.
+   */
+  function passOn(from: Node, size: number): void {
+    const sum = takeSpread(pool);
+    sumDebts(played, size, sum);
     if (sum.lo < sum.hi) {
-      const handover = (rowOf(table, nextOf(attacker, from), rounds).handover ??= new Map());
-      takeOver(solver, handover, size, sum);
-      handover.set(size, sum);
+      const inherited = (rowOf(table, nextOf(attacker, from), rounds).inherited ??= new Map());
+      collectInherited(solver, inherited, size, sum);
+      inherited.set(size, sum);
     } else {
-      returnVector(vectors, sum);
+      returnSpread(pool, sum);
     }
   }
 
   return {
     collect,
-    playRow(scan) {
-      const fought = takeVector(vectors);
-      playPlainRow(scan, defense, fought);
+    playRow(row) {
+      const fought = takeSpread(pool);
+      playPlainRow(row, defense, fought);
       if (latest && fought.lo < fought.hi) {
         latest.fought = fought;
       } else {
-        returnVector(vectors, fought);
+        returnSpread(pool, fought);
       }
       return isFinished;
     },
     close() {
-      if (latest && sizeToHand === latest.size - 1) {
-        linkLatest();
+      if (latest && sizeToPassOn === latest.size - 1) {
+        fileLatest();
       }
-      if (latest && sizeToHand >= 0 && chain.links.length > 0) {
-        handOver(latest.node, sizeToHand--);
+      if (latest && sizeToPassOn >= 0 && played.terms.length > 0) {
+        passOn(latest.node, sizeToPassOn--);
         return false;
       }
-      chain.links.forEach(({ fought }) => fought && returnVector(vectors, fought));
+      played.terms.forEach(({ fought }) => fought && returnSpread(pool, fought));
       return true;
     },
   };

@@ -5,34 +5,34 @@ import { timesTaken } from '../../chance/volley';
 import { endingOf } from '../../rules/endings';
 import { EVERYTHING } from '../../rules/targeting';
 import { volleyOf } from '../../state/volleys';
-import { settle } from '../scan';
-import type { Scan } from '../scan';
+import { settle } from '../rowInPlay';
+import type { RowInPlay } from '../rowInPlay';
 import type { Defense } from './defense';
 
 /** Skipping a pair saves more than one term, so it is worth this many cutoffs. */
 const CUTOFFS_PER_PAIR = 8;
 
 /** Plays a row, and notes in `fought` how often it fights each defending force. */
-export function playPlainRow(scan: Scan, defense: Defense, fought: Spread): void {
-  const { solver, rounds, stage, ready, unhit } = scan;
+export function playPlainRow(row: RowInPlay, defense: Defense, fought: Spread): void {
+  const { solver, rounds, stage, ready, unhit } = row;
   const { engagement, defenders, accuracy } = solver;
-  const { node } = scan.standing;
+  const { node } = row.forceRows;
   const attacker = node.force;
   const volley = volleyOf(solver.attacker, node, EVERYTHING);
   const attackMisses = +volley.misses;
-  const repeatMisses = scan.nextRounds === rounds ? attackMisses : 0;
+  const repeatMisses = row.nextRounds === rounds ? attackMisses : 0;
   const defenseMisses = defense.exactly[0];
   const cutoff = +accuracy.cutoff;
   const least = CUTOFFS_PER_PAIR * cutoff;
   const readyChances = ready.p;
-  const owingChances = scan.owing.p;
+  const owingChances = row.owing.p;
   const foughtTimes = fought.p;
   const unhitChances = unhit.p;
   const successors = solver.successors.plain;
   const last = defenders.length - 1;
   let roundsFought = 0;
   let dropped = 0;
-  for (let id = +Math.min(ready.lo, scan.owing.lo); id <= last; id += 1) {
+  for (let id = +Math.min(ready.lo, row.owing.lo); id <= last; id += 1) {
     let owing = +owingChances[id];
     const chance = +readyChances[id] + (id === last ? owing : owing * attackMisses);
     if (chance >= least) {
@@ -49,7 +49,7 @@ export function playPlainRow(scan: Scan, defense: Defense, fought: Spread): void
         unhitChances[id] += times * misses;
         owing = +owingChances[id];
       } else {
-        settle(scan, defenders[id], reason, chance);
+        settle(row, defenders[id], reason, chance);
       }
     } else if (chance > 0) {
       dropped += chance;

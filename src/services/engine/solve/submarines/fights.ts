@@ -1,8 +1,8 @@
 import type { Spread } from '../../chance/spread';
 import { ALL_BUT_SUBMARINES, EVERYTHING } from '../../rules/targeting';
 import type { Classes } from '../../rules/targeting';
-import { takeVector } from '../../state/vectors';
-import type { Vectors } from '../../state/vectors';
+import { takeSpread } from '../../state/pool';
+import type { Pool } from '../../state/pool';
 
 /** How the attacker's submarines take part in a round's main fire. */
 export type Submarines =
@@ -11,12 +11,13 @@ export type Submarines =
   /** With blind aircraft, at a force that doesn't take their hits in turn. */
   | 'jointly';
 
-/** The main fires of one row that differ only by the defending force. */
+/** A row's main fire (all that follows a first strike) against defenders that it fights alike. */
 export interface Fights {
   /** How often each defending force is fought. */
   weights: Spread;
   /**
-   * The hits that the attacker took in an answered strike, after which the row's dice still count.
+   * The attacker's losses in a first strike that both sides' submarines rolled in (Revised). Its
+   * sunk submarines still have their dice, so these fights stay with the row that began the round.
    */
   sunk: number;
   submarines: Submarines;
@@ -26,13 +27,13 @@ export interface Fights {
 /** Finds or starts the weights of such fights. */
 export function weightsOf(
   all: Fights[],
-  vectors: Vectors,
+  pool: Pool,
   sunk: number,
   submarines: Submarines,
   hasDefenderStruck: boolean,
 ): Spread {
   const defenderClasses = hasDefenderStruck ? ALL_BUT_SUBMARINES : EVERYTHING;
-  // There are at least `sunk - 1` with fewer.
+  // A strike adds its fights in rising order of `sunk`, so this one can't stand any earlier.
   for (let index = sunk > 0 ? sunk - 1 : 0, end = all.length; index < end; index += 1) {
     const fights = all[index];
     if (
@@ -43,7 +44,7 @@ export function weightsOf(
       return fights.weights;
     }
   }
-  const weights = takeVector(vectors);
+  const weights = takeSpread(pool);
   all.push({ weights, sunk, submarines, defenderClasses });
   return weights;
 }

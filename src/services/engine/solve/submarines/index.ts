@@ -6,69 +6,76 @@ import type { Census } from '../../state/census';
 import type { OwedDice } from '../../state/owedDice';
 import { rowOf } from '../../state/table';
 import type { RowPart } from '../../state/table';
-import { returnVector, takeVector } from '../../state/vectors';
+import { returnSpread, takeSpread } from '../../state/pool';
 import { volleyOf } from '../../state/volleys';
 import { isFinished } from '../pass';
 import type { Advance, StartPass } from '../pass';
-import type { Scan } from '../scan';
+import type { RowInPlay } from '../rowInPlay';
 import type { Solver } from '../solver';
-import { afterSubmarineHits, openAccounts } from './accounts';
-import type { Account } from './accounts';
-import { addRestrictedFire, createAttack, plainDiceOf, scoringOf, withDiceOf } from './attack';
-import { bookFire } from './booking';
-import type { Booking } from './booking';
+import { afterSubmarineHits, debtorsOf } from './debtors';
+import type { Debtor } from './debtors';
+import {
+  addRestrictedFire,
+  createAttackerFire,
+  plainDiceOf,
+  scoringOf,
+  withDiceOf,
+} from './attackerFire';
+import { bookFire } from './defenderFire';
+import type { DefenderFire } from './defenderFire';
 import type { Fights } from './fights';
-import { focusOn, withdraw } from './ledger';
-import type { Ledger } from './ledger';
+import { focusOn, takeDebt } from './debts';
+import type { Focus } from './debts';
 import { playPairs } from './row';
 
 const PAIRS_PER_STEP = 16;
 
 export function submarinePasses(solver: Solver, attackers: Census): StartPass {
   const { table, defenders } = solver;
-  const { vectors } = table;
-  const accounts = openAccounts(attackers);
-  const attack = createAttack(solver, attackers);
-  const ledger: Ledger = { solver, focus: [attack.noDice] };
+  const { pool } = table;
+  const debtors = debtorsOf(attackers);
+  const attack = createAttackerFire(solver, attackers);
+  const focus: Focus = { solver, tails: [attack.noDice] };
 
   /**
-   * The slow way: the attacker's restricted hits are placed now, and only its plain dice are owed.
+   * Where owing submarine and blind dice one after the other would misplace hits, both are rolled
+   * now, for this one pair. Only the plain dice are owed. It is much slower.
    */
-  function bookJointly(booking: Booking, shooter: Node, defender: Node, weight: number): void {
-    const { node } = booking.unhit;
+  function bookJointly(fire: DefenderFire, shooter: Node, defender: Node, weight: number): void {
+    const { node } = fire.unhit;
     const submarine = volleyOf(solver.attacker, node, scoringOf(solver, node).submarine);
     const blind = volleyOf(solver.attacker, shooter, scoringOf(solver, shooter).blind);
-    const left = takeVector(vectors);
+    const left = takeSpread(pool);
     drop(solver.accuracy, addRestrictedFire(attack, left, defender, weight, submarine, blind));
     for (let id = left.lo; id < left.hi; id++) {
       if (left.p[id] > 0) {
-        drop(solver.accuracy, bookFire(booking, defender, id, left.p[id]));
+        drop(solver.accuracy, bookFire(fire, defender, id, left.p[id]));
       }
     }
-    returnVector(vectors, left);
+    returnSpread(pool, left);
   }
 
   function bookFights(
-    account: Account,
+    debtor: Debtor,
     { weights, sunk, submarines, defenderClasses }: Fights,
   ): Advance {
-    const victim = afterSubmarineHits(account, sunk);
-    // Victims fire back unless the strike was the defender's.
-    const shooter = submarines === 'alreadyStruck' ? account.node : victim.node;
+    const victim = afterSubmarineHits(debtor, sunk);
+    // Attackers that are sunk in an answered strike still fire, unless the defender struck first.
+    const shooter = submarines === 'alreadyStruck' ? debtor.node : victim.node;
     const plain = plainDiceOf(attack, shooter, scoringOf(solver, shooter).plain);
     const rest = withDiceOf(attack, shooter, 'blind', plain);
-    const all = withDiceOf(attack, account.node, 'submarine', rest);
+    const all = withDiceOf(attack, debtor.node, 'submarine', rest);
     const dice = { alreadyStruck: rest, inTurn: all, jointly: plain }[submarines];
-    const booking = {
-      ledger,
-      accounts,
+    const fire = {
+      focus,
+      debtors,
       victim,
-      unhit: account,
+      unhit: debtor,
       classes: defenderClasses,
       dice,
       lowest: 0,
     };
-    focusOn(ledger, all);
+    focusOn(focus, all);
     return () => {
       const { p, hi } = weights;
       const pairsPerStep = submarines === 'jointly' ? 1 : PAIRS_PER_STEP;
@@ -78,27 +85,27 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
         const weight = p[id];
         if (weight > 0) {
           pairs++;
-          booking.lowest = id;
+          fire.lowest = id;
           if (submarines === 'jointly') {
-            bookJointly(booking, shooter, defenders[id], weight);
+            bookJointly(fire, shooter, defenders[id], weight);
           } else {
-            dropped += bookFire(booking, defenders[id], id, weight);
+            dropped += bookFire(fire, defenders[id], id, weight);
           }
         }
       }
       drop(solver.accuracy, dropped);
       weights.lo = id;
       if (id >= hi) {
-        returnVector(vectors, weights);
+        returnSpread(pool, weights);
       }
       return id >= hi;
     };
   }
 
-  function playRow(scan: Scan): Advance {
-    const account = accounts[scan.standing.node.id];
+  function playRow(row: RowInPlay): Advance {
+    const debtor = debtors[row.forceRows.node.id];
     const fights: Fights[] = [];
-    let job = playPairs(scan, attack, account, fights);
+    let job = playPairs(row, attack, debtor, fights);
     let booked = 0;
     return () => {
       if (!job()) {
@@ -110,35 +117,35 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
       if (booked === fights.length) {
         return true;
       }
-      job = bookFights(account, fights[booked++]);
+      job = bookFights(debtor, fights[booked++]);
       return false;
     };
   }
 
-  function collect(account: Account, dice: OwedDice, rounds: number, part: RowPart): void {
-    const spread = withdraw(ledger, account, dice);
+  function collect(debtor: Debtor, dice: OwedDice, rounds: number, part: RowPart): void {
+    const spread = takeDebt(focus, debtor, dice);
     if (spread) {
-      const row = rowOf(table, account.node, rounds);
+      const row = rowOf(table, debtor.node, rounds);
       const earlier = row[part];
       row[part] = spread;
       if (earlier) {
         addSpread(spread, earlier);
-        returnVector(vectors, earlier);
+        returnSpread(pool, earlier);
       }
     }
   }
 
   return (_, nextRounds) => ({
     collect(node) {
-      const account = accounts[node.id];
-      if (account.debts) {
+      const debtor = debtors[node.id];
+      if (debtor.debts) {
         collect(
-          account,
+          debtor,
           plainDiceOf(attack, node, scoringOf(solver, node).plain),
           nextRounds,
           'owing',
         );
-        collect(account, attack.noDice, nextRounds, 'ready');
+        collect(debtor, attack.noDice, nextRounds, 'ready');
       }
     },
     playRow,

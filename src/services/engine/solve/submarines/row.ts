@@ -9,41 +9,49 @@ import { firstStrikeOf } from '../../rules/firstStrike';
 import { classesThatCanHit } from '../../rules/force';
 import { ALL_BUT_SUBMARINES, SUBMARINES } from '../../rules/targeting';
 import type { Node } from '../../state/army';
-import { vectorOf } from '../../state/table';
+import { spreadOf } from '../../state/table';
 import { volleyOf } from '../../state/volleys';
 import type { Advance } from '../pass';
-import { settle } from '../scan';
-import type { Scan } from '../scan';
-import { afterSubmarineHits } from './accounts';
-import type { Account } from './accounts';
-import { addRestrictedFire, scoringOf } from './attack';
-import type { Attack } from './attack';
+import { settle } from '../rowInPlay';
+import type { RowInPlay } from '../rowInPlay';
+import { afterSubmarineHits } from './debtors';
+import type { Debtor } from './debtors';
+import { addRestrictedFire, scoringOf } from './attackerFire';
+import type { AttackerFire } from './attackerFire';
 import { weightsOf } from './fights';
 import type { Fights, Submarines } from './fights';
 
 const PAIRS_PER_STEP = 16;
-/** Skipping a pair saves many volleys. */
+/** Skipping a pair saves many volleys, so it is worth this many cutoffs. */
 const CUTOFFS_PER_PAIR = 120;
 
 /** Plays a row's pairs, and leaves in `fights` the main fire that still has to be booked. */
-export function playPairs(scan: Scan, attack: Attack, account: Account, fights: Fights[]): Advance {
-  const { solver, rounds, stage, ready, owing, unhit } = scan;
+export function playPairs(
+  row: RowInPlay,
+  attack: AttackerFire,
+  debtor: Debtor,
+  fights: Fights[],
+): Advance {
+  const { solver, rounds, stage, ready, owing, unhit } = row;
   const { attacker: attackers, defender: defenders, accuracy, tally, table, successors } = solver;
   const { engagement } = solver;
   const { rules } = engagement;
-  const attacker = account.node;
+  const attacker = debtor.node;
   const { force } = attacker;
   const scoring = scoringOf(solver, attacker);
   const submarineVolley = volleyOf(attackers, attacker, scoring.submarine);
   const blindVolley = volleyOf(attackers, attacker, scoring.blind);
   const plainVolley = volleyOf(attackers, attacker, scoring.plain);
   const firesBothKinds = submarineVolley !== NO_VOLLEY && blindVolley !== NO_VOLLEY;
-  const roundsRepeat = scan.nextRounds === rounds;
+  const roundsRepeat = row.nextRounds === rounds;
   /** Where a first strike leads, by the hits that the attacker takes in it. */
-  const struckRows: Spread[] = [vectorOf(table, attacker, rounds, 'struck')];
+  const struckRows: Spread[] = [spreadOf(table, attacker, rounds, 'struck')];
   let next = Math.min(ready.lo, owing.lo, struckRows[0].lo);
 
-  /** The hits of an `answered` strike stay with this row, whose dice they don't take away. */
+  /**
+   * Rolls a first strike. Each number of attackers sunk leads to the `struck` spread of the force
+   * that is left, or, where sunk submarines still roll (`answered`), to this row's own fights.
+   */
   function strike(
     id: number,
     weight: number,
@@ -58,10 +66,10 @@ export function playPairs(scan: Scan, attack: Attack, account: Account, fights: 
     for (; weight * atLeast[sunk] >= cutoff; sunk++) {
       const into =
         answered && sunk > 0
-          ? weightsOf(fights, table.vectors, sunk, answered, true)
-          : (struckRows[sunk] ??= vectorOf(
+          ? weightsOf(fights, table.pool, sunk, answered, true)
+          : (struckRows[sunk] ??= spreadOf(
               table,
-              afterSubmarineHits(account, sunk).node,
+              afterSubmarineHits(debtor, sunk).node,
               rounds,
               'struck',
             ));
@@ -70,7 +78,10 @@ export function playPairs(scan: Scan, attack: Attack, account: Account, fights: 
     return dropped + weight * atLeast[sunk];
   }
 
-  /** A round starts with this pair with one chance, and a first strike leaves it with the other. */
+  /**
+   * `chance` is that of starting a round as this pair, and `struck` that of being reduced to it by a
+   * first strike, with the main fire still to come. Returns the chance that it dropped.
+   */
   function playPair(defender: Node, chance: number, struck: number, least: number): number {
     const { id, force: enemy, volleys } = defender;
     const { byAttacker, byDefender, isAnswered } = firstStrikeOf(rules, force, enemy);
@@ -87,6 +98,7 @@ export function playPairs(scan: Scan, attack: Attack, account: Account, fights: 
     const together = firesBothKinds && !attack.takesHitsInTurn[id] ? 'jointly' : 'inTurn';
     const submarines = byAttacker ? 'alreadyStruck' : together;
 
+    // A main fire that misses altogether starts another round with this same pair.
     const starts = chance + struck * repeats;
     const ending = endingOf(engagement, force, enemy, stage);
     let mainFires = struck;
@@ -104,12 +116,12 @@ export function playPairs(scan: Scan, attack: Attack, account: Account, fights: 
         dropped = strike(id, times, offense, defense, isAnswered ? submarines : null);
       }
     } else {
-      settle(scan, defender, ending, starts);
+      settle(row, defender, ending, starts);
     }
     if (mainFires < least) {
       return dropped + mainFires;
     }
-    add(weightsOf(fights, table.vectors, 0, submarines, hasDefenderStruck), id, mainFires);
+    add(weightsOf(fights, table.pool, 0, submarines, hasDefenderStruck), id, mainFires);
     const unharmed = mainFires * defenseMisses;
     const submarine = byAttacker ? NO_VOLLEY : submarineVolley;
     return (

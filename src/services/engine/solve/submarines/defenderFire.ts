@@ -10,39 +10,40 @@ import type { Node } from '../../state/army';
 import type { OwedDice } from '../../state/owedDice';
 import { volleyOf } from '../../state/volleys';
 import type { Solver } from '../solver';
-import type { Account } from './accounts';
-import { debtFor } from './ledger';
-import type { Ledger } from './ledger';
+import type { Debtor } from './debtors';
+import { debtFor } from './debts';
+import type { Focus } from './debts';
 
-/** Placing a kind of hit as plain ones saves a whole dimension of the work. */
+/** Treating a restricted kind of hit as plain saves a nested loop, so it is worth this many cutoffs. */
 const CUTOFFS_PER_KIND = 80;
 
 /** The defender's fire on one attacking force, booked against the forces that it leaves. */
-export interface Booking {
-  ledger: Ledger;
-  accounts: Account[];
-  victim: Account;
-  /** The row's own account, whose share the scan has already taken. */
-  unhit: Account;
+export interface DefenderFire {
+  focus: Focus;
+  debtors: Debtor[];
+  /** The force that is fired on. */
+  victim: Debtor;
+  /** The row's own force. Rounds that leave it whole were put in `unhit` as the row was played. */
+  unhit: Debtor;
   /** The defending classes that fire. */
   classes: Classes;
   /** The attacker's dice, which are owed on all that is booked. */
   dice: OwedDice;
-  /** No lower position is booked from here on. */
+  /** The defending force whose fire is being booked. They come in rising order. */
   lowest: number;
 }
 
-function open(booking: Booking, account: Account): Spread {
-  const spread = debtFor(booking.ledger, account, booking.dice);
-  spread.lo = Math.min(spread.lo, booking.lowest);
-  account.openFor = booking;
-  return (account.open = spread);
+function open(fire: DefenderFire, debtor: Debtor): Spread {
+  const spread = debtFor(fire.focus, debtor, fire.dice);
+  spread.lo = Math.min(spread.lo, fire.lowest);
+  debtor.openFor = fire;
+  return (debtor.open = spread);
 }
 
-/** Plain hits walk down the attacker's line from an account. Returns the chance that it dropped. */
+/** Plain hits walk down the attacker's line from a debtor. Returns the chance that it dropped. */
 function bookPlainHits(
-  booking: Booking,
-  from: Account,
+  fire: DefenderFire,
+  from: Debtor,
   position: number,
   weight: number,
   { p, atLeast, hi }: Volley,
@@ -53,14 +54,13 @@ function bookPlainHits(
   const at = +position;
   const share = +weight;
   const least = +cutoff / share;
-  const isUnhit = from === booking.unhit;
-  let account = isUnhit ? from.afterPlain : from;
+  const isUnhit = from === fire.unhit;
+  let debtor = isUnhit ? from.afterPlain : from;
   let dropped = 0;
-  for (let hits = isUnhit ? 1 : 0; hits < end; hits += 1, account = account.afterPlain) {
+  for (let hits = isUnhit ? 1 : 0; hits < end; hits += 1, debtor = debtor.afterPlain) {
     const chance = +(hits === size ? atLeast : p)[hits];
     if (chance >= least) {
-      const spread =
-        account.openFor === booking ? (account.open as Spread) : open(booking, account);
+      const spread = debtor.openFor === fire ? (debtor.open as Spread) : open(fire, debtor);
       spread.p[at] += share * chance;
       if (at >= spread.hi) {
         spread.hi = at + 1;
@@ -76,7 +76,8 @@ function bookPlainHits(
 
 /**
  * The volley of the shooter's classes that score restricted hits. None, where they are too unlikely
- * to have to pass over a unit: they then count as plain hits.
+ * to have to pass over a unit. They then count as plain hits, and the chance that this takes a wrong
+ * unit is charged to the error budget.
  */
 function restrictedVolley(
   { defender, accuracy }: Solver,
@@ -102,17 +103,17 @@ function restrictedVolley(
  * Returns the chance that it dropped.
  */
 export function bookFire(
-  booking: Booking,
+  fire: DefenderFire,
   shooter: Node,
   position: number,
   weight: number,
 ): number {
-  const { victim, accounts } = booking;
-  const { solver } = booking.ledger;
+  const { victim, debtors } = fire;
+  const { solver } = fire.focus;
   const { attacker, defender, accuracy } = solver;
   const { cutoff } = accuracy;
   const { scoring } = shooter.force;
-  let plain = booking.classes & classesThatCanHit(shooter.force, victim.node.force);
+  let plain = fire.classes & classesThatCanHit(shooter.force, victim.node.force);
   const submarine =
     plain & scoring.submarine
       ? restrictedVolley(solver, shooter, scoring.submarine, victim.submarineHitsInLine, weight)
@@ -127,7 +128,7 @@ export function bookFire(
 
   const volley = shooter.volleys[plain] ?? volleyOf(defender, shooter, plain);
   if (submarine === NO_VOLLEY && blind === NO_VOLLEY) {
-    return bookPlainHits(booking, victim, position, weight, volley, cutoff);
+    return bookPlainHits(fire, victim, position, weight, volley, cutoff);
   }
   const least = CUTOFFS_PER_VOLLEY * cutoff;
   let dropped = 0;
@@ -147,9 +148,9 @@ export function bookFire(
         // Hits of both kinds have to be placed together.
         const from =
           hits > 0 && blindHits > 0
-            ? accounts[afterRestrictedHits(attacker, victim.node, hits, blindHits).id]
+            ? debtors[afterRestrictedHits(attacker, victim.node, hits, blindHits).id]
             : afterSubmarine;
-        dropped += bookPlainHits(booking, from, position, chance, volley, cutoff);
+        dropped += bookPlainHits(fire, from, position, chance, volley, cutoff);
       }
     }
   }

@@ -6,49 +6,52 @@ import type { Stage } from '../rules/endings';
 import type { Force } from '../rules/force';
 import { nodeOf } from '../state/army';
 import type { Army, Node } from '../state/army';
-import { rowOf, vectorOf } from '../state/table';
-import type { Standing } from '../state/table';
-import { takeVector } from '../state/vectors';
+import { rowOf, spreadOf } from '../state/table';
+import type { ForceRows } from '../state/table';
+import { takeSpread } from '../state/pool';
 import type { Solver } from './solver';
 import { endingFor } from './tally';
 
 /**
- * One row, played against each defending force in turn. Losses only lead to later ones, so each is
- * complete when it is reached. What leads back to the same pair is never read again: `timesTaken`
- * has counted it.
+ * A row while its force meets each defending force in turn, largest first. The attacker's hits only
+ * move chance to later defending forces, so each has all of its chance when it is reached. A round
+ * in which nobody hits leads back to the same pair. That isn't followed: `timesTaken` sums it.
  */
-export interface Scan {
+export interface RowInPlay {
   solver: Solver;
-  standing: Standing;
+  forceRows: ForceRows;
   /** Rounds fought before and after this one. Without a limit, all later rounds count as 1. */
   rounds: number;
   nextRounds: number;
   stage: Stage;
   ready: Spread;
   owing: Spread;
-  /** Where a round leads in which the attacker isn't hit. It is `owing` if rounds repeat. */
+  /**
+   * Takes the rounds in which the defender scores no hit: the same force's `owing` in the next
+   * round. Without a round limit that is this row's own.
+   */
   unhit: Spread;
-  /** The ending that the row came to last, against this force. The next is mostly the same. */
+  /** The last ending and its defender, which spares a lookup while the next are like it. */
   last: { ending: Ending; defender: Force } | null;
 }
 
-export function startScan(
+export function startRow(
   solver: Solver,
-  standing: Standing,
+  forceRows: ForceRows,
   rounds: number,
   nextRounds: number,
-): Scan {
+): RowInPlay {
   const { table } = solver;
-  const { node } = standing;
+  const { node } = forceRows;
   const row = rowOf(table, node, rounds);
-  const ready = (row.ready ??= takeVector(table.vectors));
-  const owing = (row.owing ??= takeVector(table.vectors));
-  const unhit = nextRounds === rounds ? owing : vectorOf(table, node, nextRounds, 'owing');
+  const ready = (row.ready ??= takeSpread(table.pool));
+  const owing = (row.owing ??= takeSpread(table.pool));
+  const unhit = nextRounds === rounds ? owing : spreadOf(table, node, nextRounds, 'owing');
   const afterRound1 = rounds === solver.engagement.maxRounds ? 'roundLimit' : 'afterARound';
   const stage = rounds === 0 ? 'beforeRound1' : afterRound1;
   return {
     solver,
-    standing,
+    forceRows,
     rounds,
     nextRounds,
     stage,
@@ -67,33 +70,33 @@ function withoutTransports(army: Army, { force: { counts } }: Node): Node {
 
 /** Accounts for a pair that fights no round. */
 export function settle(
-  scan: Scan,
+  row: RowInPlay,
   defender: Node,
   reason: EndReason | 'transportsSunk',
   chance: number,
 ): void {
-  const { solver, standing } = scan;
+  const { solver, forceRows } = row;
   if (reason === 'transportsSunk') {
     const left = (solver.afterTransportsSunk[defender.id] ??= withoutTransports(
       solver.defender,
       defender,
     ));
-    scan.ready.p[left.id] += chance;
+    row.ready.p[left.id] += chance;
   } else {
     const { tally } = solver;
     const { force } = defender;
-    let { last } = scan;
+    let { last } = row;
     if (
       last === null ||
       last.ending.reason !== reason ||
       last.defender.kinds !== force.kinds ||
       last.defender.canHit !== force.canHit
     ) {
-      const ending = endingFor(tally, solver.engagement, reason, standing.node.force, force);
-      last = scan.last = { ending, defender: force };
+      const ending = endingFor(tally, solver.engagement, reason, forceRows.node.force, force);
+      last = row.last = { ending, defender: force };
     }
     last.ending.p += chance;
     tally.defenders[defender.id] += chance;
-    standing.finalChance += chance;
+    forceRows.finalChance += chance;
   }
 }

@@ -17,7 +17,7 @@ import type { Solver } from '../solver';
 /**
  * The attacker's fire: which dice it owes, and what its restricted hits do to a defending force.
  */
-export interface Attack {
+export interface AttackerFire {
   solver: Solver;
   noDice: OwedDice;
   /** By attacking force and set of classes, as plain dice in loss order. */
@@ -26,7 +26,7 @@ export interface Attack {
   takesHitsInTurn: boolean[];
 }
 
-export function createAttack(solver: Solver, attackers: Census): Attack {
+export function createAttackerFire(solver: Solver, attackers: Census): AttackerFire {
   const { defender, defenders } = solver;
   return {
     solver,
@@ -48,7 +48,7 @@ export function scoringOf(
     : scoring;
 }
 
-export function plainDiceOf(attack: Attack, node: Node, classes: Classes): OwedDice {
+export function plainDiceOf(attack: AttackerFire, node: Node, classes: Classes): OwedDice {
   const held = intersection(classes, node.force.holds);
   if (held === NOTHING) {
     return attack.noDice;
@@ -64,7 +64,12 @@ export function plainDiceOf(attack: Attack, node: Node, classes: Classes): OwedD
 }
 
 /** A force's dice of a restricted kind, ahead of `rest`. */
-export function withDiceOf(attack: Attack, node: Node, kind: HitKind, rest: OwedDice): OwedDice {
+export function withDiceOf(
+  attack: AttackerFire,
+  node: Node,
+  kind: HitKind,
+  rest: OwedDice,
+): OwedDice {
   const { solver } = attack;
   const dice = plainDiceOf(attack, node, scoringOf(solver, node)[kind]);
   return prependAll(dice, solver.successors[kind], rest);
@@ -75,7 +80,7 @@ export function withDiceOf(attack: Attack, node: Node, kind: HitKind, rest: Owed
  * dropped.
  */
 export function addRestrictedFire(
-  { solver, takesHitsInTurn: inTurn }: Attack,
+  { solver, takesHitsInTurn: inTurn }: AttackerFire,
   into: Spread,
   defender: Node,
   weight: number,

@@ -1,0 +1,102 @@
+// The kinds of rule change that a newcomer tries. Each must be right, or stop with its cause.
+import { inputOf } from '../../../test/battleCase';
+import * as roster from '../../helpers/roster';
+import { solveBattle } from '.';
+import { afterLosing } from './rules/casualties';
+import * as dice from './rules/dice';
+import * as endings from './rules/endings';
+import { AIRCRAFT, SUBMARINES } from './rules/targeting';
+
+function solve(type, attackers, defenders, rest = {}) {
+  const [attacker, defender] = [{ units: attackers }, { units: defenders }];
+  return solveBattle(...inputOf({ edition: 'revised', type, attacker, defender, ...rest }));
+}
+
+/** Replaces a rule by one that may call the original. */
+function change(module, name, replacement) {
+  const original = module[name];
+  jest.spyOn(module, name).mockImplementation((...args) => replacement(original, ...args));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['land', { infantry: 1 }],
+  ['sea', { submarine: 1 }],
+])('a die may have any chance, such as the better of two, in a %s battle', (type, defenders) => {
+  change(dice, 'rollOf', (rollOf, ...args) => {
+    const roll = rollOf(...args);
+    return args[0].id === 'bomber' ? { ...roll, chance: 1 - (1 - roll.chance) ** 2 } : roll;
+  });
+  const { defenderOutcomes } = solve(type, { bomber: 1 }, defenders, { maxRounds: 1 });
+  expect(defenderOutcomes[0]).toEqual({ units: {}, p: expect.closeTo(8 / 9, 9) });
+});
+
+test.each([
+  [{ chance: 4 }, /between 0 and 1/],
+  [{ dice: 1.5 }, /whole number of dice/],
+])('a roll with %j stops the engine', (wrong, message) => {
+  change(dice, 'rollOf', (rollOf, ...args) => ({ ...rollOf(...args), ...wrong }));
+  expect(() => solve('land', { tank: 1 }, { tank: 1 })).toThrow(message);
+});
+
+test('an AA gun that can be a casualty still fires once, and only at aircraft', () => {
+  change(roster, 'rostersOf', (rostersOf, ...args) => {
+    const { attacker, defender } = rostersOf(...args);
+    return {
+      attacker,
+      defender: { combatants: [...defender.combatants, ...defender.support], support: [] },
+    };
+  });
+  change(
+    roster,
+    'isCombatant',
+    (isCombatant, unit, type, role) =>
+      isCombatant(unit, type, role) || (roster.isAaGun(unit) && role === 'defender'),
+  );
+  expect(solve('land', { fighter: 1 }, { aaGun: 1 })).toMatchObject({
+    pAttacker: expect.closeTo(5 / 6, 9),
+    expectedRounds: expect.closeTo((5 / 6) * 2, 9),
+    ipcLossDefender: expect.closeTo((5 / 6) * 5, 9),
+  });
+});
+
+describe('submarines that submerge', () => {
+  const isSubmarine = ({ unitClass }) => unitClass === SUBMARINES;
+
+  test.each([{ fighter: 2 }, { submarine: 1, fighter: 1 }])(
+    'can’t leave a battle against %j that goes on',
+    attackers => {
+      change(endings, 'endingOf', (endingOf, engagement, attacker, defender, stage) =>
+        defender.counts[0] > 0 && defender.size > 2
+          ? 'transportsSunk'
+          : endingOf(engagement, attacker, defender, stage),
+      );
+      change(endings, 'afterTransportsSunk', (_, line, counts) =>
+        afterLosing(line, counts, isSubmarine, Infinity),
+      );
+      expect(() => solve('sea', attackers, { submarine: 2, carrier: 1 })).toThrow(
+        /no unit can leave the battle alive/,
+      );
+    },
+  );
+
+  test('may end the battle, and survive it', () => {
+    change(endings, 'endingOf', (endingOf, engagement, attacker, defender, stage) =>
+      defender.holds === SUBMARINES && attacker.holds !== AIRCRAFT && !attacker.hasDestroyer
+        ? 'submarinesSlipAway'
+        : endingOf(engagement, attacker, defender, stage),
+    );
+    expect(solve('sea', { carrier: 1 }, { submarine: 2 })).toMatchObject({
+      pStalemate: 1,
+      ipcLossDefender: 0,
+    });
+  });
+});
+
+test('an ending that counts as no result stops the engine', () => {
+  change(endings, 'endingOf', () => 'truce');
+  expect(() => solve('land', { tank: 1 }, { tank: 1 })).toThrow(
+    /"truce" is missing from END_REASONS/,
+  );
+});
