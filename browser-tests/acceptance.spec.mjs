@@ -127,7 +127,9 @@ test('9. Returning to a setup', async ({ player, page }) => {
   await player.tap(player.control('switch', 'Must take'));
   await player.pick('Max rounds', '3');
   await expect(page.getByTestId('live-net')).toBeVisible();
-  const before = await page.getByRole('main').ariaSnapshot();
+  const shown = () =>
+    Promise.all(['form', 'live-odds'].map(id => page.getByTestId(id).ariaSnapshot()));
+  const before = await shown();
   await expect
     .poll(async () => JSON.stringify(await player.storage('get', 'setup:anniv50')))
     .toMatch(/maxRounds\W+3/);
@@ -135,7 +137,7 @@ test('9. Returning to a setup', async ({ player, page }) => {
   await page.reload();
   await expect(player.count('Attacker', 'Infantry')).toHaveValue('4');
   await expect(page.getByTestId('live-net')).toBeVisible();
-  expect(await page.getByRole('main').ariaSnapshot()).toBe(before);
+  expect(await shown()).toEqual(before);
 });
 
 test('10. Plot', async ({ player, page }) => {

@@ -30,7 +30,7 @@ async function tour(player, check) {
   await check('land-setup');
   await player.count('Defender', 'Tank').fill('1');
   await player.calculate();
-  await player.button(/^Apply/).waitFor();
+  await player.button(/^Apply Must take: Takes/).waitFor();
   await check('results');
   await player.back();
   await player.choose('Sea');
@@ -63,9 +63,12 @@ function clippedText(scale) {
     element.dataset.size ??= sizes[index];
     // A browser ignores the limit that a phone puts on `tight` text.
     const isTight = element.closest(
-      '[data-testid=live-odds], [data-testid=notice], [data-testid=axis], [aria-label$=outcomes], [aria-label^=Apply]',
+      '[data-testid=live-odds], [data-testid=notice], [data-testid=forces], [data-testid=axis], [data-testid=none-left], [data-testid=what-ifs] > :not(h2)',
     );
-    element.style.fontSize = `${element.dataset.size * (isTight ? Math.min(scale, 1.3) : scale)}px`;
+    const factor = isTight ? Math.min(scale, 1.3) : scale;
+    element.dataset.line ??= parseFloat(getComputedStyle(element).lineHeight);
+    element.style.fontSize = `${element.dataset.size * factor}px`;
+    element.style.lineHeight = `${element.dataset.line * factor}px`;
   });
   return texts
     .filter(element => !element.closest('[aria-label$=outcomes], [data-testid=axis]'))
@@ -81,6 +84,7 @@ for (const [colorScheme, width, height, textScale] of [
   ['dark', 390, 844, 1],
   ['light', 320, 568, 1],
   ['dark', 320, 568, 1],
+  ['light', 390, 844, 1.3],
   ['light', 320, 568, 2],
 ]) {
   test(`every screen is accessible: ${colorScheme}, ${width} wide, text at ${textScale}x`, async ({
@@ -89,6 +93,7 @@ for (const [colorScheme, width, height, textScale] of [
   }, info) => {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
+    await page.addInitScript(scale => (window.fontScale = scale), textScale);
     await tour(player, async screen => {
       expect.soft(await page.evaluate(clippedText, textScale), `clipped on ${screen}`).toEqual([]);
       expect.soft(await page.evaluate(smallTargets), `too small on ${screen}`).toEqual([]);

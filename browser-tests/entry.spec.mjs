@@ -46,18 +46,90 @@ for (const press of ['tap', 'click']) {
   });
 }
 
-test('the field being typed in stays in view when a keyboard takes half the window', async ({
+test('with the keypad up on the smallest phone, the count and its refusal both show', async ({
   player,
   page,
 }) => {
+  // 568 points, less iOS's number pad and its Done bar.
   const field = player.count('Defender', 'AA gun');
+  await page.setViewportSize({ width: 320, height: 568 });
   await player.tap(field);
-  await page.setViewportSize({ width: 390, height: 380 });
-  await expect(field).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 320, height: 568 - 216 - 44 });
   await field.pressSequentially('x');
-  const [notice, box] = [await page.getByTestId('notice').boundingBox(), await field.boundingBox()];
-  expect(notice.y).toBeGreaterThanOrEqual(box.y + box.height);
+  await expect(field).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   await expect(player.button('Calculate')).toBeInViewport({ ratio: 1 });
+});
+
+test('a key after + replaces the count', async ({ player, page }) => {
+  const field = await type(player, '4');
+  await player.tap('More: Attacker Tank');
+  await expect(field).toHaveValue('5');
+  await page.keyboard.type('6');
+  await expect(field).toHaveValue('6');
+});
+
+test('an offer never comes up under the + that is being tapped', async ({ player, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await player.enter({ Fighter: 1, Bomber: 1 }, { Infantry: 3 });
+  await player.reorder('Attacker', 'Bomber up');
+  await page.getByTestId('form').evaluate(form => (form.scrollTop = 0));
+  const { x, y } = await centreOf(player.button('More: Attacker Tank'));
+  for (let tap = 0; tap < 5; tap++) {
+    await page.waitForTimeout(450);
+    await page.touchscreen.tap(x, y);
+  }
+  await expect(player.count('Attacker', 'Tank')).toHaveValue('5');
+  await expect(player.button('Usual place')).toBeVisible();
+});
+
+test('a tap on the footer’s conditions shows what they name', async ({ player, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await player.enter({ Battleship: 2, Infantry: 3, Tank: 1 }, { Infantry: 3 });
+  await page.getByTestId('form').evaluate(form => (form.scrollTop = 0));
+  await expect(player.count('Attacker', 'Battleship')).not.toBeInViewport();
+  await player.tap(/2.battleships bombarding/);
+  await expect(player.count('Attacker', 'Battleship')).toBeInViewport({ ratio: 1 });
+  await expect(player.control('switch', 'Must take')).toBeInViewport({ ratio: 1 });
+});
+
+test('on a narrow phone a value keeps a word, and a name that wraps moves both columns', async ({
+  player,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await expect(page.getByTestId('defender-infantry')).toHaveText('InfantryDef 2');
+  await page
+    .getByTestId('attacker-infantry')
+    .getByText('Infantry')
+    .evaluate(name => (name.style.fontSize = '28px'));
+  for (const unit of ['Infantry', 'Bomber']) {
+    const [left, right] = await Promise.all(
+      ['Attacker', 'Defender'].map(side => player.count(side, unit).boundingBox()),
+    );
+    expect(left.y).toBe(right.y);
+  }
+});
+
+test('the longest storage notices keep to two lines', async ({ player, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect.poll(() => player.storage('count')).toBeGreaterThan(0);
+  await player.storage('put', '{"version":99}', 'techs:anniv50');
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (key !== 'techs:anniv50' && key !== 'settings') {
+        throw new Error('The disk failed.');
+      }
+      return get.call(this, key);
+    };
+  });
+  await page.reload();
+  for (const text of [/^Couldn’t read the saved battles and technologies/, /^A newer app/]) {
+    await expect(page.getByRole('alert')).toHaveText(text);
+    expect((await page.getByRole('alert').boundingBox()).height).toBeLessThanOrEqual(28);
+    await player.tap('Dismiss notice');
+  }
 });
 
 test('a fleet stays at sea, and a ship that can’t bombard says why', async ({ player, page }) => {
@@ -80,12 +152,13 @@ for (const width of [320, 390]) {
     await page.setViewportSize({ width, height: 844 });
     const places = () =>
       Promise.all(
-        ['attacker-fighter', 'defender-fighter', 'live-odds'].map(id =>
+        ['attacker-fighter', 'defender-fighter', 'footer'].map(id =>
           page.getByTestId(id).boundingBox(),
         ),
       );
     const before = await places();
     expect(before[0].y).toBe(before[1].y);
+    expect(before[2].height).toBeLessThan(180);
     await player.enter({ Tank: 70, Bomber: 1 }, { Infantry: 99, Artillery: 1 });
     await expect(page.getByTestId('live-net')).toBeVisible();
     expect(await places()).toEqual(before);
@@ -93,7 +166,7 @@ for (const width of [320, 390]) {
     await expect(player.text('122 is over 99. Kept 70.')).toBeVisible();
     expect(await places()).toEqual(before);
     await player.tap('Clear');
-    await expect(player.button('Undo')).toBeVisible();
+    await expect(player.text('Battle cleared.')).toBeVisible();
     expect(await places()).toEqual(before);
   });
 }
@@ -145,11 +218,16 @@ test('a double tap on an edition card reaches no count', async ({ player, page }
   }
 });
 
-test('a double tap on Reset all doesn’t answer its own question', async ({ player }) => {
+test('Reset all’s confirmation never opens under the finger', async ({ player, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await player.research('UK', 'Super Submarines');
   await player.tap('Technologies applied');
+  await player.tap(/^UK/);
+  await page.mouse.wheel(0, 2000);
+  const asking = await player.button('Reset all').boundingBox();
   await doubleTap(player, await centreOf(player.button('Reset all')));
-  await expect(player.text('Reset all technologies?')).toBeVisible();
+  const confirming = await player.button('Reset technologies').boundingBox();
+  expect(confirming.y + confirming.height).toBeLessThan(asking.y);
 });
 
 test('holding + repeats, and letting go adds no more', async ({ player, page }) => {

@@ -24,15 +24,25 @@ test('a row is dragged by its name too', async ({ player, page }) => {
   await expect(rows(page)).toHaveText([/Destroyer/, /Submarine/, /Bomber/, /Transport/]);
 });
 
+test('a quick drag reorders a list that fits', async ({ player, page }) => {
+  await player.touchDrag(
+    await centreOf(page.getByTestId('grip-submarine')),
+    [0, 1.3 * ROW_HEIGHT],
+    0,
+  );
+  await expect(rows(page)).toHaveText([/Destroyer/, /Submarine/, /Bomber/, /Transport/]);
+});
+
 test('where the list scrolls, a swipe scrolls it and a held row is dragged', async ({
   player,
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 480 });
-  const start = await centreOf(page.getByTestId('hold-destroyer'));
+  await expect(page.getByText('Hold a row')).toBeVisible();
+  const start = await centreOf(page.getByTestId('drag-destroyer'));
   await player.touchDrag(start, [0, -ROW_HEIGHT], 0);
   await expect(rows(page)).toHaveText([/Submarine/, /Destroyer/, /Bomber/, /Transport/]);
-  const scrolled = await centreOf(page.getByTestId('hold-destroyer'));
+  const scrolled = await centreOf(page.getByTestId('drag-destroyer'));
   expect(scrolled.y).toBeLessThan(start.y);
   await player.touchDrag(scrolled, [0, ROW_HEIGHT], 600);
   await expect(rows(page)).toHaveText([/Submarine/, /Bomber/, /Destroyer/, /Transport/]);

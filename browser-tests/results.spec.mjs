@@ -7,7 +7,7 @@ test('a sea battle, and a tap on a bar', async ({ player, page }) => {
   await player.enter({ Cruiser: 1 }, { Destroyer: 1 });
   expect(await player.calculate()).toEqual(['50.0%', '25.0%', '25.0%']);
   await expect(page.getByTestId('defender-result')).toContainText(
-    'No units75.0%Most likely if any survive1 destroyer25.0%',
+    'No units75.0%If any survive, most likely 1 unit, such as1 destroyer25.0%',
   );
   await player.tapColumn('Defender', 0);
   await expect(page.getByTestId('defender-selected')).toHaveText(
@@ -32,7 +32,8 @@ test('hundreds of outcomes fit the width, and a drag reaches any of them', async
   const plot = player.plot('Attacker');
   const columns = plot.getByTestId('column');
   await expect(columns).toHaveCount(45);
-  await expect(plot).toContainText('None left 52.6%');
+  const label = page.getByTestId('attacker-result').getByTestId('none-left');
+  await expect(label).toHaveText('None left 52.6%');
   await expect(plot.getByTestId('break')).toHaveCount(1);
   const [from, to] = [await centreOf(columns.nth(44)), await centreOf(columns.nth(10))];
   await expect(columns.nth(44)).toBeInViewport();
@@ -43,6 +44,36 @@ test('hundreds of outcomes fit the width, and a drag reaches any of them', async
   await expect(selected.getByTestId('force')).toHaveCount(4);
   await player.tap('Show less likely forces');
   await expect(selected.getByTestId('force')).toHaveCount(12);
+});
+
+test('"None left" stands over the broken column, however wide that is', async ({
+  player,
+  page,
+}) => {
+  await player.enter({ Infantry: 3 }, { Infantry: 3 });
+  await player.calculate();
+  const side = page.getByTestId('attacker-result');
+  const [label, bar] = await Promise.all(
+    ['none-left', 'break'].map(id => side.getByTestId(id).boundingBox()),
+  );
+  expect(Math.abs(label.x - bar.x)).toBeLessThan(2);
+});
+
+test('the headline and net IPC are in view at 360x640, with many endings', async ({
+  player,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await player.choose('Sea');
+  const fleet = { Transport: 2, Submarine: 3, Cruiser: 1, Carrier: 1, Battleship: 1, Fighter: 2 };
+  await player.enter({ ...fleet, Bomber: 1 }, fleet);
+  await player.pick('Max rounds', '5');
+  await player.reorder('Attacker', 'Fighter up');
+  await player.reorder('Defender', 'Fighter up');
+  await player.calculate();
+  for (const id of ['headline', 'with-transports', 'holds', 'ipc']) {
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('what-ifs arrive without moving anything', async ({ player, page }) => {
@@ -61,7 +92,7 @@ test('what-ifs arrive without moving anything', async ({ player, page }) => {
     ).observe(document.body, { childList: true, subtree: true });
   });
   await player.calculate();
-  await expect(page.getByRole('button', { name: /^Apply/ })).toHaveCount(3);
+  await expect(page.getByRole('button', { name: /^Apply.* IPC/ })).toHaveCount(4);
   expect(await page.evaluate(() => window.heights.size)).toBe(1);
 });
 

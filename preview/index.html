@@ -16,11 +16,6 @@
       #root {
         display: flex;
       }
-      /* Or the browser takes a drag for a scroll. */
-      [data-testid^='grip-'],
-      [data-testid^='drag-'] {
-        touch-action: none;
-      }
       /* The navigator's web back button is smaller than a phone's own. */
       [aria-label$=', back'] {
         min-width: 44px;

@@ -9,10 +9,15 @@ document.addEventListener('mousedown', event => {
   }
 });
 
-// React Native's names for two things that the web has under others.
+// React Native's names for three things that the web has under others.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 Object.assign(HTMLInputElement.prototype, {
   setSelection: HTMLInputElement.prototype.setSelectionRange,
+});
+Object.defineProperty(Event.prototype, 'timestamp', {
+  get() {
+    return this.timeStamp;
+  },
 });
 
 // The layout follows the system's text size, which a test can set as `window.fontScale`.
@@ -21,9 +26,14 @@ const { get } = Dimensions;
 Dimensions.get = name => withFontScale(get(name));
 Dimensions.addEventListener('change', sizes => withFontScale(sizes.window));
 
-// A list doesn't start to scroll under a row that has been held until it lifts.
+// A list stops taking a swipe only once the app has turned its scrolling off.
 document.addEventListener(
   'touchmove',
-  event => event.target.closest('[data-testid^=drag-]') && event.preventDefault(),
+  event => {
+    const list = event.target.closest('[data-testid=loss-order]');
+    if (list && event.cancelable && getComputedStyle(list).overflowY === 'hidden') {
+      event.preventDefault();
+    }
+  },
   { passive: false },
 );

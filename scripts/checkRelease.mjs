@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { checkCodegen, checkKsp } from './nativeModules.mjs';
+import { checkAppStore, checkSigning, checkVersions } from './storeRules.mjs';
 import { bundle, HERMES_FOLDER, reactNative } from './tools.mjs';
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMES_FOLDER}/hermesc`;
@@ -27,6 +28,9 @@ assert.match(manifest('main'), /screenOrientation="portrait"/);
 
 const { dependencies } = JSON.parse(reactNative('config'));
 checkKsp(dependencies);
+checkAppStore(dependencies);
+checkSigning();
+checkVersions();
 for (const platform of ['android', 'ios']) {
   const linked = Object.keys(dependencies).filter(name => dependencies[name].platforms[platform]);
   assert.deepEqual(linked.sort(), NATIVE_MODULES);

@@ -14,7 +14,7 @@ import {
 import { solveBattle } from '../src/services/engine';
 import { setCounts, startedStore } from './startedStore';
 
-/** What a player can do and see, on a real store. Needs Jest's fake timers. */
+/** What a player can do and see, on a real store. Needs `startPhoneClock`. */
 export async function atTheTable(storage) {
   const store = await startedStore(storage);
   const select = (selector, ...args) => selector(store.getState(), ...args);

@@ -20,9 +20,6 @@ reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.erro
 // The preset's TextInput lacks this method.
 require('react-native').TextInput.prototype.setSelection = jest.fn();
 
-// Node has none. This one follows whichever clock a test uses.
-global.requestIdleCallback = callback => setTimeout(callback, 0);
-
 let errors;
 
 beforeEach(() => {

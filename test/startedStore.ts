@@ -6,7 +6,7 @@ import { memoryStorage } from './memoryStorage';
 
 export const wait = ms => jest.advanceTimersByTimeAsync(ms);
 
-/** A real store that has finished loading. Needs Jest's fake timers. */
+/** A real store that has finished loading. Needs `startPhoneClock`. */
 export async function startedStore(storage = memoryStorage()) {
   const store = createStore(storage);
   store.dispatch(appStarted());

@@ -2,16 +2,31 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+/** Or each step of a held + would join the queue. */
+const SETTLE_MS = 400;
+
+interface Props {
+  text: string;
+  /** For text that follows the edits: it is said once they pause, and cuts off no other message. */
+  isQueued?: boolean;
+}
+
 /**
  * Has a screen reader say the text whenever it changes on the screen in front. On a phone neither
  * `role="alert"` nor, on iOS, `aria-live` does that.
  */
-export function Announcement({ text }: { text: string }): null {
+export function Announcement({ text, isQueued = false }: Props): null {
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isFocused) {
-      AccessibilityInfo.announceForAccessibility(text);
+    const say = (): void =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: isQueued });
+    if (isFocused && isQueued) {
+      const timer = setTimeout(say, SETTLE_MS);
+      return () => clearTimeout(timer);
     }
-  }, [isFocused, text]);
+    if (isFocused) {
+      say();
+    }
+  }, [isFocused, isQueued, text]);
   return null;
 }

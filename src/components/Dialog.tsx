@@ -25,7 +25,8 @@ export function Dialog({ title, onCancel, children }: Props): ReactElement {
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <View style={styles.scrim} onAccessibilityEscape={onCancel}>
+      {/* Flattened, this view wouldn't be the parent that VoiceOver's escape travels up to. */}
+      <View collapsable={false} style={styles.scrim} onAccessibilityEscape={onCancel}>
         {/* Screen readers and keyboards have Cancel. */}
         <Touchable
           label="Close"

@@ -23,7 +23,7 @@ export function LiveFigures({ battle }: { battle: Battle }): ReactElement {
   const label = GOAL_LABELS[goalOf(battle)];
   return (
     <View accessible>
-      {odds && <Announcement text={`${label} ${odds.headline.percent}`} />}
+      {odds && <Announcement isQueued text={`${label} ${odds.headline.percent}`} />}
       <View style={styles.line}>
         <Label tight variant="label" color={attacker.ink} style={styles.name}>
           {label}

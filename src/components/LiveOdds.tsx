@@ -60,7 +60,7 @@ export function LiveOdds({ battle, whenSlow, onShowOptions }: Props): ReactEleme
           <LiveFigures battle={battle} />
         ) : (
           <>
-            <Announcement text={message} />
+            <Announcement isQueued text={message} />
             <Label tight variant="label">
               {message}
             </Label>

@@ -1,13 +1,26 @@
 import { useState } from 'react';
 import type { ReactElement, RefObject } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { ReduceMotion } from 'react-native-reanimated';
 import { idsOf } from '../helpers/lossOrder';
+import { SPACE } from '../helpers/theme';
 import type { Role, Unit } from '../types';
+import { Label } from './Label';
 import { LossOrderRow } from './LossOrderRow';
 
-/** Settles a dropped row several times faster than the list's own spring. */
-const DROP_SPRING = { stiffness: 900, damping: 30, overshootClamping: true };
+/**
+ * Settles a dropped row several times faster than the list's own spring. It runs with Reduce Motion
+ * too: a row keeps its last offset other than 0, which after a jump would be a whole row.
+ */
+const DROP_SPRING = {
+  stiffness: 900,
+  damping: 30,
+  overshootClamping: true,
+  reduceMotion: ReduceMotion.Never,
+};
+/** Further than a swipe goes before the platform scrolls, so that the drag doesn't take it. */
+const DRAG_DISTANCE_BESIDE_SCROLLING = 16;
 
 export interface Move {
   from: number;
@@ -36,18 +49,32 @@ export function LossOrderList({ role, units, drag, onMove, header, footer }: Pro
 
   return (
     <DraggableFlatList
+      testID="loss-order"
       data={units}
       keyExtractor={({ id }) => id}
       containerStyle={styles.list}
+      // iOS would scroll even a list that fits, and take a quick drag from its row.
+      scrollEnabled={mustScroll}
+      activationDistance={mustScroll ? DRAG_DISTANCE_BESIDE_SCROLLING : 0}
       animationConfig={DROP_SPRING}
       onContainerLayout={({ layout }) => setHeight(layout.height)}
       onContentSizeChange={(_, newHeight) => setContentHeight(newHeight)}
       onDragBegin={from => (drag.current = { from, to: from })}
       onPlaceholderIndexChange={to => (drag.current &&= { ...drag.current, to })}
       onDragEnd={({ from, to }) => move(from, to)}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {units.length > 0 && (
+            <Label variant="small" muted>
+              The top type is lost first. {mustScroll ? 'Hold a row to drag it,' : 'Drag a row'} or
+              use its arrows.
+            </Label>
+          )}
+        </View>
+      }
       ListFooterComponent={footer}
-      extraData={idsOf(units).join()}
+      extraData={`${idsOf(units)} ${mustScroll}`}
       renderItem={({ item, drag: onDrag, isActive }) => {
         const index = units.indexOf(item);
         return (
@@ -68,4 +95,4 @@ export function LossOrderList({ role, units, drag, onMove, header, footer }: Pro
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({ list: { flex: 1 }, header: { padding: SPACE.m, gap: SPACE.s } });

@@ -81,7 +81,7 @@ export function LossOrderRow(props: Props): ReactElement {
       </Pressable>
       <Pressable
         {...TOUCH_ONLY}
-        testID={`${needsHolding && !isDragged ? 'hold' : 'drag'}-${unit.id}`}
+        testID={`drag-${unit.id}`}
         style={styles.body}
         delayLongPress={HOLD_MS}
         {...(needsHolding ? { onLongPress: onDrag } : { onPressIn: onDrag })}

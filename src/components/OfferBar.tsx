@@ -34,7 +34,7 @@ export function OfferBar({ offer }: { offer: Offer }): ReactElement {
   return (
     // A new text makes new controls, which the rest of a double tap can't reach.
     <View key={text} testID="notice" style={[styles.bar, { backgroundColor, minHeight }]}>
-      <Announcement text={text} />
+      <Announcement isQueued={tone === 'advice'} text={text} />
       <Label tight role="alert" variant="caption" color={color} style={styles.text}>
         {text}
       </Label>

@@ -16,15 +16,15 @@ let lastTap: { control: TapGuard; x: number; y: number; time: number } | null = 
 
 function createGuard(): TapGuard {
   const control: TapGuard = {
-    // The event's own time, since drawing what the first tap revealed may hold up the second.
-    isStray: ({ nativeEvent: { pageX, pageY }, timeStamp }) =>
+    // When the finger moved. The event's `timeStamp` is when it is handled, which a slow render delays.
+    isStray: ({ nativeEvent: { pageX, pageY, timestamp } }) =>
       lastTap !== null &&
       lastTap.control !== control &&
-      timeStamp - lastTap.time < DOUBLE_TAP_MS &&
+      timestamp - lastTap.time < DOUBLE_TAP_MS &&
       Math.hypot(pageX - lastTap.x, pageY - lastTap.y) < DOUBLE_TAP_SLOP,
-    note({ nativeEvent: { pageX, pageY }, timeStamp }) {
+    note({ nativeEvent: { pageX, pageY, timestamp } }) {
       // A press by a keyboard or screen reader has no place.
-      lastTap = pageX || pageY ? { control, x: pageX, y: pageY, time: timeStamp } : null;
+      lastTap = pageX || pageY ? { control, x: pageX, y: pageY, time: timestamp } : null;
     },
   };
   return control;

@@ -1,16 +1,17 @@
-import { useTheme as useNavigationTheme } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
 import { THEMES } from '../helpers/theme';
 import type { Theme } from '../helpers/theme';
 
+export const ColorScheme = createContext<keyof typeof THEMES>('light');
+
 export function useTheme(): Theme {
-  return useNavigationTheme().dark ? THEMES.dark : THEMES.light;
+  return THEMES[useContext(ColorScheme)];
 }
 
 /** Builds a style sheet once for each theme, and returns the hook that picks between them. */
 export function themed<T>(build: (theme: Theme) => T): () => T {
-  const light = build(THEMES.light);
-  const dark = build(THEMES.dark);
+  const styles = { light: build(THEMES.light), dark: build(THEMES.dark) };
   return function useStyles(): T {
-    return useNavigationTheme().dark ? dark : light;
+    return styles[useContext(ColorScheme)];
   };
 }

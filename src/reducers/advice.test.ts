@@ -1,4 +1,5 @@
 import { atTheTable } from '../../test/atTheTable';
+import { startPhoneClock } from '../../test/phoneClock';
 import { slowEngine } from '../../test/slowEngine';
 import { wait } from '../../test/startedStore';
 import { assess } from '../helpers/advice';
@@ -27,7 +28,7 @@ async function rows() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  startPhoneClock();
   player = await atTheTable();
 });
 

@@ -1,5 +1,6 @@
 import { atTheTable } from '../../test/atTheTable';
 import { memoryStorage } from '../../test/memoryStorage';
+import { startPhoneClock } from '../../test/phoneClock';
 import { wait } from '../../test/startedStore';
 import { storageRetried } from './storage';
 
@@ -10,7 +11,7 @@ const forcesOf = ({ battleType, attacker, defender }) => [
   defender.units,
 ];
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => startPhoneClock());
 
 describe.each([
   ['land', { infantry: 8 }, { tank: 6 }],

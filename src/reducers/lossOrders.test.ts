@@ -1,4 +1,5 @@
 import { atTheTable } from '../../test/atTheTable';
+import { startPhoneClock } from '../../test/phoneClock';
 import { hasCustomOrder } from '../helpers/battle';
 import { setupCleared, sidesSwapped } from './setups';
 
@@ -6,7 +7,7 @@ let player;
 const ranking = (role = 'attacker') => player.entry()[role].lossOrders.land;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  startPhoneClock();
   player = await atTheTable();
 });
 

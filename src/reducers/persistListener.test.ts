@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import format1 from '../../test/fixtures/stored-format-1.json';
 import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
+import { startPhoneClock } from '../../test/phoneClock';
 import { setCounts, startedStore, wait } from '../../test/startedStore';
 import { battleOf } from '../helpers/entry';
 import { EDITION_IDS, EDITIONS } from '../services/editions';
@@ -35,7 +36,7 @@ async function start(items = stored, prepare = () => {}) {
   return { storage, store: await startedStore(storage) };
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => startPhoneClock());
 
 describe('opening', () => {
   test.each([

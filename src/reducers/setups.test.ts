@@ -1,4 +1,5 @@
 import { atTheTable } from '../../test/atTheTable';
+import { startPhoneClock } from '../../test/phoneClock';
 import { unitTotalOf } from '../helpers/battle';
 import { bombardmentCaveat } from '../helpers/bombardment';
 import { describeBriefly } from '../helpers/summary';
@@ -35,7 +36,7 @@ function play(edition, attackers = {}, defenders = {}) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date('2030-05-06T07:08:09Z') });
+  startPhoneClock({ now: new Date('2030-05-06T07:08:09Z') });
   player = await atTheTable();
   play('revised');
 });

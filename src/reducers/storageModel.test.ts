@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
+import { startPhoneClock } from '../../test/phoneClock';
 import { startedStore, wait } from '../../test/startedStore';
 import { appBackgrounded } from './appEvents';
 import { storedValues } from './persistListener';
@@ -82,7 +83,7 @@ function modelOf(values) {
 }
 
 test('no run of edits and storage faults loses anything', async () => {
-  jest.useFakeTimers();
+  startPhoneClock();
   await fc.assert(
     fc.asyncProperty(
       fc.array(fault, { maxLength: 10 }),

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { atTheTable } from '../../test/atTheTable';
 import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
+import { startPhoneClock } from '../../test/phoneClock';
 import { wait } from '../../test/startedStore';
 import { appBackgrounded } from './appEvents';
 import { selectWhatIfs } from './battleSelectors';
@@ -91,7 +92,7 @@ function answerOffers(player, takesOffers) {
   return texts;
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => startPhoneClock());
 
 test('no type is lost early unless the player chose that, or was offered its usual place', async () => {
   const seen = { chosen: 0, offered: 0 };

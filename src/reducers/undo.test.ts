@@ -1,4 +1,5 @@
 import { atTheTable } from '../../test/atTheTable';
+import { startPhoneClock } from '../../test/phoneClock';
 import { resultsOpened } from './calc';
 import {
   countryChosen,
@@ -16,7 +17,7 @@ const type = text =>
   player.edit(countTyped, { field: { role: 'attacker', group: 'units', unitId: 'tank' }, text });
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  startPhoneClock();
   player = await atTheTable();
   player.enter({ infantry: 2, tank: 2, fighter: 1 }, { infantry: 2, bomber: 1 });
 });

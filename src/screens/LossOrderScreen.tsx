@@ -88,22 +88,22 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
         drag={drag}
         onMove={move => setDraft(moving(move))}
         header={
-          <View style={styles.text}>
+          <>
             <SideBand
               role={role}
               detail={`${countryNameOf(battle, role)}, ${
                 battleType === 'land' ? 'on land' : 'at sea'
               }`}
             />
-            <Label variant="small" muted>
-              {inForce.length > 0
-                ? 'The top type is lost first. Drag a row or use its arrows.'
-                : 'This side has no units to order. Add some in the battle setup.'}
-            </Label>
+            {inForce.length === 0 && (
+              <Label variant="small" muted>
+                This side has no units to order. Add some in the battle setup.
+              </Label>
+            )}
             {holdsBackGroundUnit(battle, role) && (
               <Note>Must take is on: one ground unit is held back until last.</Note>
             )}
-          </View>
+          </>
         }
         footer={
           <View>
@@ -122,4 +122,4 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
   );
 }
 
-const styles = StyleSheet.create({ text: { padding: SPACE.m, gap: SPACE.s } });
+const styles = StyleSheet.create({ text: { padding: SPACE.m } });

@@ -1,9 +1,10 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext } from 'react';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import { Button } from '../components/Button';
+import { ColorScheme } from '../components/themed';
 import { THEMES, TYPE } from '../helpers/theme';
 import type { Theme } from '../helpers/theme';
 import { useAppSelector } from '../reducers/hooks';
@@ -19,14 +20,12 @@ import { TechnologyScreen } from './TechnologyScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-function navigationTheme(
-  base: NavigationTheme,
-  { ground, header, onBand }: Theme,
-): NavigationTheme {
+/** Dark in both schemes, like the header: iOS 26 picks its back button's colours by that. */
+function navigationTheme({ ground, header, onBand }: Theme): NavigationTheme {
   return {
-    ...base,
+    ...DarkTheme,
     colors: {
-      ...base.colors,
+      ...DarkTheme.colors,
       background: ground,
       card: header,
       border: header,
@@ -36,15 +35,17 @@ function navigationTheme(
   };
 }
 
-const LIGHT = navigationTheme(DefaultTheme, THEMES.light);
-const DARK = navigationTheme(DarkTheme, THEMES.dark);
+const NAVIGATION_THEMES = {
+  light: navigationTheme(THEMES.light),
+  dark: navigationTheme(THEMES.dark),
+};
 
 function headerButton(label: string, onPress: () => void): () => ReactElement {
   return () => <Button testID="header-button" variant="header" label={label} onPress={onPress} />;
 }
 
 export function Navigator(): ReactElement | null {
-  const isDark = useColorScheme() === 'dark';
+  const scheme = useContext(ColorScheme);
   const isOpen = useAppSelector(selectIsOpen);
   const onboarded = useAppSelector(state => selectSettings(state).onboarded);
   const edition = useAppSelector(selectEdition);
@@ -52,7 +53,7 @@ export function Navigator(): ReactElement | null {
     return null;
   }
   return (
-    <NavigationContainer theme={isDark ? DARK : LIGHT}>
+    <NavigationContainer theme={NAVIGATION_THEMES[scheme]}>
       <Stack.Navigator
         initialRouteName={onboarded ? 'BattleSetup' : 'EditionPicker'}
         screenOptions={{

@@ -1,13 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { memoryStorage } from '../../test/memoryStorage';
 import { button, count, openApp, openBattle, pass, press } from '../../test/openApp';
+import { startPhoneClock } from '../../test/phoneClock';
 import { slowEngine } from '../../test/slowEngine';
 import * as inputs from '../components/setup/CountInput';
 import { selectEntry } from '../reducers/setups';
 
 const livePercent = () => screen.getByTestId('live-percent');
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => startPhoneClock());
 
 test('a new player picks an edition, enters a battle and reads its odds', async () => {
   await openApp(memoryStorage());
@@ -144,13 +145,13 @@ test('a stepper tap redraws one stepper', async () => {
 test('a long calculation pauses, is busy on Results, makes the offer, and is cancelled', async () => {
   const engine = slowEngine(60_000);
   await openApp();
-  await pass(3100);
+  await pass(3300);
   expect(within(screen.getByTestId('live-odds')).getByText(/Tap Calculate/)).toBeOnTheScreen();
   await press('Calculate');
   expect(screen.queryByText('Calculating…')).toBeNull();
-  await pass(200);
+  await pass(300);
   expect(screen.getByText('Calculating…')).toBeOnTheScreen();
-  await pass(30_000);
+  await pass(30_200);
   await press('Keep waiting');
   expect(screen.queryByText('Keep waiting')).toBeNull();
   await press('Cancel');

@@ -1,16 +1,19 @@
 import type { Store } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { ColorScheme } from '../components/themed';
 import { appBackgrounded, appForegrounded, appStarted } from '../reducers/appEvents';
 import type { RootState } from '../reducers/store';
 import { Navigator } from './Navigator';
 
 /** The whole app around a given store. */
 export function Root({ store }: { store: Store<RootState> }): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
   useEffect(() => {
     store.dispatch(appStarted());
     const subscription = AppState.addEventListener('change', state => {
@@ -27,7 +30,9 @@ export function Root({ store }: { store: Store<RootState> }): ReactElement {
     <Provider store={store}>
       <GestureHandlerRootView role="main">
         <SafeAreaProvider>
-          <Navigator />
+          <ColorScheme value={scheme}>
+            <Navigator />
+          </ColorScheme>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Provider>

@@ -1,22 +1,27 @@
 // What only a phone does, driven by the events that React Native's own modules listen for.
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Platform, TextInput } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, TextInput } from 'react-native';
 import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
-import { button, count, openApp, pass, press } from '../../test/openApp';
+import { button, count, emit, moveApp, openApp, openBattle, pass, press } from '../../test/openApp';
+import { startPhoneClock } from '../../test/phoneClock';
 import { slowEngine } from '../../test/slowEngine';
 import { selectEntry } from '../reducers/setups';
 
-const emit = (event, payload) => act(async () => DeviceEventEmitter.emit(event, payload));
-const moveApp = state => emit('appStateDidChange', { app_state: state });
 const hostWith = prop => screen.container.queryAll(({ props }) => prop in props)[0];
-const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
-const tapAt = (name, pageX, pageY) =>
-  fireEvent.press(button(name), { timeStamp: Date.now(), nativeEvent: { pageX, pageY } });
+const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+const announced = () =>
+  announce.mock.calls.map(([text, { queue }]) => (queue ? `then: ${text}` : text));
+/** `timestamp` is when the finger lifted, and `timeStamp` when the app came to handle that. */
+const tapAt = (name, pageX, pageY, timestamp = Date.now()) =>
+  fireEvent.press(button(name), {
+    timeStamp: Date.now(),
+    nativeEvent: { pageX, pageY, timestamp },
+  });
 
 beforeEach(() => {
-  jest.useFakeTimers();
-  AccessibilityInfo.announceForAccessibility.mockClear();
+  startPhoneClock();
+  announce.mockClear();
 });
 
 test('these tests run as the platform that they are meant for', () => {
@@ -58,6 +63,18 @@ if (Platform.OS === 'android') {
       expect(screen.queryByText('Weakest first')).toBeNull();
       expect(selectEntry(store.getState())).toBe(before);
       expect(store.getState().calc.preview).toBeNull();
+    });
+
+    test('ends the focus when it hides the keypad, so that the next tap selects the count', async () => {
+      await openBattle({ Tank: 12 }, {});
+      const field = count('Attacker Tank');
+      TextInput.prototype.blur.mockImplementationOnce(() => field.props.onBlur());
+      await fireEvent(field, 'focus');
+      await fireEvent.changeText(field, '12');
+      await emit('keyboardDidHide', { endCoordinates: { screenY: 800, height: 0 } });
+      TextInput.prototype.setSelection.mockClear();
+      await fireEvent(field, 'focus');
+      expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, 2);
     });
 
     test('cancels a running calculation', async () => {
@@ -104,6 +121,19 @@ describe('a count with the focus', () => {
     expect(count('Defender Destroyer')).toHaveStyle({ backgroundColor: '#FFFFFF' });
   });
 
+  test('is selected again after a step or an Undo, so that the next key replaces it', async () => {
+    await openBattle({}, {});
+    await fireEvent(count('Attacker Tank'), 'focus');
+    await fireEvent.changeText(count('Attacker Tank'), '9');
+    TextInput.prototype.setSelection.mockClear();
+    await press('More: Attacker Tank');
+    await press('Undo');
+    expect(TextInput.prototype.setSelection.mock.calls).toEqual([
+      [0, 2],
+      [0, 1],
+    ]);
+  });
+
   test('has the footer lifted clear of the keyboard', async () => {
     await openApp();
     const frame = screen.getByTestId('keyboard-frame');
@@ -128,15 +158,27 @@ describe('a count with the focus', () => {
 describe('a screen reader', () => {
   test('hears the odds, a refusal and an offer', async () => {
     await openApp();
-    await pass(10);
+    await pass(100);
+    await pass(500);
     await fireEvent.changeText(count('Attacker Bomber'), '122');
     await press('Clear');
+    await pass(500);
     expect(announced()).toEqual([
-      expect.stringMatching(/^Clears the sea zone \d+\.\d\d%$/),
+      expect.stringMatching(/^then: Clears the sea zone \d+\.\d\d%$/),
       '122 is over 99. Kept 1.',
-      'Add a unit to each side.',
       'Battle cleared, and custom loss orders reset.',
+      'then: Add a unit to each side.',
     ]);
+  });
+
+  test('hears only the last odds of a run of taps', async () => {
+    await openBattle({ Tank: 1 }, { Infantry: 1 });
+    await press('More: Attacker Tank');
+    await pass(100);
+    await press('More: Attacker Tank');
+    await pass(100);
+    await pass(500);
+    expect(announced()).toEqual(['then: Takes the territory 99.8%']);
   });
 
   test('hears a storage fault once, however many screens are open', async () => {
@@ -154,6 +196,8 @@ describe('a screen reader', () => {
   test('leaves a dialog with the escape gesture', async () => {
     await openApp();
     await press(/^Max rounds/);
+    // Fabric puts a flattened view's children beside it, where their escape can't reach it.
+    expect(hostWith('onAccessibilityEscape')).toHaveProp('collapsable', false);
     await fireEvent(hostWith('onAccessibilityEscape'), 'accessibilityEscape');
     expect(screen.queryByRole('radio', { name: 'All' })).toBeNull();
   });
@@ -166,15 +210,37 @@ describe('a screen reader', () => {
     await fireEvent(plot, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
     expect(plot).toHaveAccessibilityValue({ now: 1 });
   });
+
+  test('activates a plot without moving its selection', async () => {
+    await openBattle({ Infantry: 9 }, { Infantry: 1 });
+    await press('Calculate');
+    await pass(10);
+    const plot = screen.getByLabelText('Attacker outcomes');
+    // As iOS does: the handler if there is one, and otherwise a tap in the middle.
+    await ('onAccessibilityTap' in plot.props
+      ? fireEvent(plot, 'accessibilityTap')
+      : fireEvent.press(plot, { nativeEvent: { pageX: 375, pageY: 300 } }));
+    expect(plot).toHaveAccessibilityValue({ now: 9 });
+  });
 });
 
 test('the second half of a double tap is dropped, and other quick taps count', async () => {
   await openApp();
   await press(/^Max rounds/);
   await tapAt('Cancel', 50, 800);
-  await pass(170);
-  await tapAt('Clear', 54, 803);
+  const lifted = Date.now() + 170;
+  // What the first half revealed is slow to draw.
+  await pass(600);
+  await tapAt('Clear', 54, 803, lifted);
   await tapAt('More: Attacker Bomber', 160, 600);
   await tapAt('More: Attacker Bomber', 160, 600);
   expect(count('Attacker Bomber')).toHaveDisplayValue('3');
+});
+
+test('the navigation bar is dark in the light theme, which keeps its back button light', async () => {
+  await openApp();
+  await press('Settings');
+  const bars = screen.container.queryAll(({ props }) => 'userInterfaceStyle' in props);
+  expect(new Set(bars.map(({ props }) => props.userInterfaceStyle))).toEqual(new Set(['dark']));
+  expect(screen.getByText('About')).toHaveStyle({ color: '#0B1F3F' });
 });

@@ -1,3 +1,4 @@
+import { startPhoneClock, work } from '../../test/phoneClock';
 import { runInSlices } from './runInSlices';
 
 let stepsRun;
@@ -5,14 +6,14 @@ let stepsRun;
 /** Each step takes 3 ms of the clock, without letting any timer fire. */
 function* steps(count) {
   for (stepsRun = 1; stepsRun < count; stepsRun++) {
-    jest.setSystemTime(Date.now() + 3);
+    work(3);
     yield;
   }
   return 'finished';
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  startPhoneClock();
   stepsRun = 0;
 });
 
@@ -24,16 +25,16 @@ test('no work is done in the tap that asks for it', async () => {
   expect(await run).toBe('finished');
 });
 
-test('long work gives way, stops there when told to, and can be carried on with', async () => {
+test('long work lets a timer fire, stops there when told to, and can be carried on with', async () => {
   const signal = { aborted: false };
-  const work = steps(1000);
-  const run = runInSlices(work, signal);
+  const job = steps(1000);
+  const run = runInSlices(job, signal);
   setTimeout(() => (signal.aborted = true), 0);
   await jest.runAllTimersAsync();
   expect(await run).toBeNull();
-  expect(stepsRun).toBe(3);
+  expect(3 * stepsRun).toBeLessThan(100);
 
-  const resumed = runInSlices(work, { aborted: false });
+  const resumed = runInSlices(job, { aborted: false });
   await jest.runAllTimersAsync();
   expect(await resumed).toBe('finished');
 });

@@ -1,7 +1,12 @@
 /** Short enough that a tap which lands in a slice is still drawn at once. */
 const SLICE_MS = 8;
-/** The longest that a busy interface may keep the next slice waiting. */
+/** A browser that is never idle runs the slice after this long. React Native adds 10 s to it. */
 const IDLE_OPTIONS = { timeout: 100 };
+/**
+ * iOS fires no timer while one idle callback queues the next. Waiting for one costs up to a frame,
+ * so it is done only this often.
+ */
+const SLICES_BETWEEN_TIMERS = 8;
 
 /** Runs steps until the slice's time is used or they are finished. */
 export function runSlice<Step, T>(steps: Iterator<Step, T>): IteratorResult<Step, T> {
@@ -22,7 +27,7 @@ export async function runInSlices<Step, T>(
   signal: { aborted: boolean },
   onPause?: (step: Step) => void,
 ): Promise<T | null> {
-  for (;;) {
+  for (let slices = 1; ; slices++) {
     // A promise alone would starve touches, and a timer would idle until the next frame.
     await new Promise(resolve => requestIdleCallback(resolve, IDLE_OPTIONS));
     if (signal.aborted) {
@@ -33,5 +38,8 @@ export async function runInSlices<Step, T>(
       return step.value;
     }
     onPause?.(step.value);
+    if (slices % SLICES_BETWEEN_TIMERS === 0) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+    }
   }
 }

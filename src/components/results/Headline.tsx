@@ -46,7 +46,7 @@ export function Headline({
   const { headline, withTransports, holds, bar } = odds;
   return (
     <View style={styles.headline}>
-      <Announcement text={`${headline.label} ${headline.percent}`} />
+      <Announcement isQueued text={`${headline.label} ${headline.percent}`} />
       <View accessible testID="headline" style={styles.line}>
         <Label variant="title" color={attacker.ink} style={styles.name}>
           {headline.label}

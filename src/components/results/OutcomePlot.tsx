@@ -88,6 +88,8 @@ export function OutcomePlot({ columns, ...side }: Props): ReactElement {
           onAccessibilityAction={({ nativeEvent }) =>
             select(selected + (nativeEvent.actionName === 'increment' ? 1 : -1))
           }
+          // Without a handler, VoiceOver activates a control by tapping its centre.
+          onAccessibilityTap={() => select(selected)}
           onPress={({ nativeEvent }) => selectAt(nativeEvent.pageX)}
           style={styles.columns}
         >

@@ -32,7 +32,7 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
       <IpcRow result={result} />
       <Verdicts odds={odds} />
       <WhatIfs asEntered={{ battle, result }} odds={odds} />
-      <View style={styles.figures}>
+      <View testID="other-figures" style={styles.figures}>
         <Figure label="Expected length" value={formatQuantity(result.expectedRounds, 'round')} />
         {hasAaGun(battle) && (
           <View>

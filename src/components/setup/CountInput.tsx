@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import type { GestureResponderEvent, TextInputInstance } from 'react-native';
 import { TOUCH_TARGET, TYPE } from '../../helpers/theme';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
@@ -37,6 +37,14 @@ export function CountInput({ field, label, count }: Props): ReactElement {
     },
     [hasFocus, dispatch],
   );
+
+  // Android's Back hides the keypad and leaves the focus, so the next tap would select nothing.
+  useEffect(() => {
+    if (hasFocus && Platform.OS === 'android') {
+      const subscription = Keyboard.addListener('keyboardDidHide', () => input.current?.blur());
+      return () => subscription.remove();
+    }
+  }, [hasFocus]);
 
   // A count that wasn't just typed is replaced by the next key, also after a step or an Undo.
   // `selectTextOnFocus` covers only the focus, and iOS skips it when its own focus comes first.

@@ -1,0 +1,123 @@
+// Loss Order's drags, on the events that Gesture Handler's native side sends.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, State } from 'react-native-gesture-handler';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { ReducedMotionManager } from 'react-native-reanimated/src/ReducedMotion';
+import { button, emit, openBattle, pass, press } from '../../test/openApp';
+import { startPhoneClock } from '../../test/phoneClock';
+
+const TOUCHES = { down: 1, up: 3, cancelled: 4 };
+const IDS = ['infantry', 'tank', 'fighter'];
+const ROW = 54;
+
+let pans;
+const pan = () => pans.mock.results.findLast(({ value }) => value.handlerTag > 0).value;
+const list = () => screen.getByTestId('loss-order');
+const touch = type =>
+  emit('onGestureHandlerEvent', { handlerTag: pan().handlerTag, eventType: TOUCHES[type] });
+const changeState = (oldState, state, translationY = 0) =>
+  emit('onGestureHandlerStateChange', {
+    handlerTag: pan().handlerTag,
+    oldState,
+    state,
+    translationY,
+  });
+
+function above(element, test) {
+  return test(element.props) ? element : above(element.parent, test);
+}
+
+const cellOf = id => above(screen.getByTestId(`order-${id}`), props => 'pointerEvents' in props);
+const isLifted = id => StyleSheet.flatten(cellOf(id).props.style).zIndex > 0;
+const offsetOf = id => getAnimatedStyle(cellOf(id)).transform[0].translateY;
+const layout = (element, y, height) =>
+  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y, width: 390, height } } });
+
+async function openLossOrder(height) {
+  await openBattle({ Infantry: 1, Tank: 1, Fighter: 1 }, { Infantry: 1 });
+  await press(/^Attacker loss order/);
+  await layout(
+    above(list().parent, props => 'onLayout' in props),
+    0,
+    height,
+  );
+  await layout(list(), 0, height);
+  await fireEvent(list(), 'contentSizeChange', 390, 300);
+  for (const [index, id] of IDS.entries()) {
+    View.prototype.measureLayout.mockImplementation((_, done) => done(0, index * ROW, 390, ROW));
+    await layout(cellOf(id), index * ROW, ROW);
+  }
+  await pass(100);
+}
+
+async function lift(id) {
+  await changeState(State.UNDETERMINED, State.BEGAN);
+  await touch('down');
+  await pass(20);
+  await fireEvent(screen.getByTestId(`grip-${id}`), 'pressIn');
+  await pass(20);
+  expect(isLifted(id)).toBe(true);
+}
+
+async function dragThrough(...offsets) {
+  await changeState(State.BEGAN, State.ACTIVE);
+  for (const translationY of offsets) {
+    await emit('onGestureHandlerEvent', {
+      handlerTag: pan().handlerTag,
+      state: State.ACTIVE,
+      translationY,
+    });
+    await pass(300);
+  }
+  await touch('up');
+  await changeState(State.ACTIVE, State.END, offsets.at(-1));
+  await pass(1000);
+}
+
+beforeEach(() => {
+  startPhoneClock();
+  pans = jest.spyOn(Gesture, 'Pan');
+});
+
+afterEach(() => {
+  pans.mockRestore();
+  View.prototype.measureLayout.mockReset();
+  ReducedMotionManager.setEnabled(false);
+});
+
+test('a list that fits doesn’t scroll, and a drag reorders it', async () => {
+  await openLossOrder(500);
+  expect(list()).toHaveProp('scrollEnabled', false);
+  expect(screen.getByText(/Drag a row/)).toBeOnTheScreen();
+  await lift('infantry');
+  await dragThrough(40);
+  await press('Save');
+  expect(button(/custom: Tank, Infantry, Fighter$/)).toBeOnTheScreen();
+});
+
+test('a list that must scroll says to hold, and leaves a swipe to the scrolling', async () => {
+  await openLossOrder(200);
+  expect(list()).toHaveProp('scrollEnabled', true);
+  expect(screen.getByText(/Hold a row/)).toBeOnTheScreen();
+  // iOS scrolls after 10 points, and Android after 8.
+  expect(pan().config.activeOffsetYEnd).toBeGreaterThan(10);
+});
+
+test('a row is put down when scrolling takes its touch', async () => {
+  await openLossOrder(200);
+  await lift('tank');
+  await touch('cancelled');
+  await changeState(State.BEGAN, State.FAILED);
+  await pass(100);
+  expect(isLifted('tank')).toBe(false);
+  expect(list()).toHaveProp('scrollEnabled', true);
+});
+
+test('with Reduce Motion, no rows overlap after a drag that comes back to its start', async () => {
+  ReducedMotionManager.setEnabled(true);
+  await openLossOrder(500);
+  await lift('infantry');
+  await dragThrough(40, 10);
+  expect(IDS.map(offsetOf)).toEqual(IDS.map(() => expect.closeTo(0, 0)));
+});
