@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { startPhoneClock } from '../../test/phoneClock';
 import { slowEngine } from '../../test/slowEngine';
 import { setCounts, startedStore, wait } from '../../test/startedStore';
+import { MOST_ANSWERS } from '../helpers/answers';
 import * as engine from '../services/engine';
 import { appBackgrounded, appForegrounded } from './appEvents';
 import { selectBattle, selectWhatIfs } from './battleSelectors';
@@ -134,6 +135,22 @@ test.each([
   expect(calc().result).toBe(result);
   await wait(1100);
   expect(runs).toHaveLength(2);
+});
+
+test('a battle that the player keeps coming back to outlasts newer results', async () => {
+  enter();
+  await wait(20);
+  const { result } = calc();
+  for (let other = 0; other <= MOST_ANSWERS; other++) {
+    setCounts(store, 'defender', { infantry: 2 + (other % 11), tank: Math.floor(other / 11) });
+    await wait(20);
+    if (other === MOST_ANSWERS / 2) {
+      setCounts(store, 'defender', { infantry: 1, tank: 0 });
+    }
+  }
+  setCounts(store, 'defender', { infantry: 1, tank: 0 });
+  expect(calc().result).toBe(result);
+  expect(store.getState().calc.answers).toHaveLength(MOST_ANSWERS);
 });
 
 test('a refusal by the engine is a failure with its reason', async () => {

@@ -215,3 +215,12 @@ test('shown values follow artillery support and technologies, on and off', () =>
   research(false);
   expect(values()).toEqual(['1–2', '4']);
 });
+
+test('an AA gun shows the value that it fires on, with and without radar', () => {
+  const value = () =>
+    select(selectUnitValue, 'defender', select(selectRoster, 'defender').support[0]);
+  play('anniv50');
+  expect(value()).toBe('1');
+  edit(techSwitched, { countryId: 'ussr', techId: 'radar', isOn: true });
+  expect(value()).toBe('2');
+});

@@ -105,6 +105,11 @@ test('at sea, the transports’ figure stands in the footer, the headline and ea
   expect(rows()[0]).toMatch(/^Transports last \| 72.5% \| \+7.0 \| With every transport \| 72.4%/);
 });
 
+test('the footer gives the defender’s chance to hold, which is more than its chance to win', async () => {
+  await openBattle({ Infantry: 8, Tank: 3, Fighter: 2 }, { Infantry: 17 });
+  expect(read('live-holds')).toBe('Defender holds 96.3%');
+});
+
 test('what-ifs are there from the start, and fill in one by one', async () => {
   slowEngine(1000);
   await openBattle({ Infantry: 2, Fighter: 2 }, { Infantry: 3 });

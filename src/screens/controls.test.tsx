@@ -39,6 +39,13 @@ describe('Battle Setup', () => {
     expect(button('Undo')).toBeDisabled();
   });
 
+  test('a side of over 60 units is warned of', async () => {
+    await enter({}, { Infantry: 60 });
+    expect(screen.queryByRole('alert')).toBeNull();
+    await press('More: Defender Infantry');
+    expect(notice()).toHaveTextContent('Over 60 units on a side: this may be slow.');
+  });
+
   test('the country pickers', async () => {
     await press(/^Defender country/);
     await choose('UK');

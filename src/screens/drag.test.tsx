@@ -1,9 +1,8 @@
 // Loss Order's drags, on the events that Gesture Handler's native side sends.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, State } from 'react-native-gesture-handler';
-import { getAnimatedStyle } from 'react-native-reanimated';
-import { ReducedMotionManager } from 'react-native-reanimated/src/ReducedMotion';
+import { getAnimatedStyle, ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { button, emit, openBattle, pass, press } from '../../test/openApp';
 import { startPhoneClock } from '../../test/phoneClock';
 
@@ -83,7 +82,6 @@ beforeEach(() => {
 afterEach(() => {
   pans.mockRestore();
   View.prototype.measureLayout.mockReset();
-  ReducedMotionManager.setEnabled(false);
 });
 
 test('a list that fits doesn’t scroll, and a drag reorders it', async () => {
@@ -115,7 +113,7 @@ test('a row is put down when scrolling takes its touch', async () => {
 });
 
 test('with Reduce Motion, no rows overlap after a drag that comes back to its start', async () => {
-  ReducedMotionManager.setEnabled(true);
+  await render(<ReducedMotionConfig mode={ReduceMotion.Always} />);
   await openLossOrder(500);
   await lift('infantry');
   await dragThrough(40, 10);
