@@ -72,6 +72,8 @@ async function dragThrough(...offsets) {
   await touch('up');
   await changeState(State.ACTIVE, State.END, offsets.at(-1));
   await pass(1000);
+  // React has only now drawn the drop, and the rows' styles follow a frame later.
+  await pass(100);
 }
 
 beforeEach(() => {

@@ -12,9 +12,10 @@ test.each([...small, ...larger])('$name is a sound result', battle => {
   const result = solveBattle(...inputOf(battle));
   expect(result.pAttacker + result.pDefender + result.pDraw).toBeCloseTo(1, 10);
   expect(result.expectedRounds).toBeLessThanOrEqual((battle.maxRounds ?? Infinity) + 1e-9);
-  expect(result.pRetreat).toBeLessThanOrEqual(
-    battle.maxRounds || battle.aircraftRetreat ? result.pDefender : 0,
-  );
+  expect(result.pRetreat).toBeLessThanOrEqual(result.pDefender);
+  const reasons = result.endings.map(({ reason }) => reason);
+  expect(reasons.includes('roundLimit') && !battle.maxRounds).toBe(false);
+  expect(reasons.includes('aircraftLeave') && !battle.aircraftRetreat).toBe(false);
   expect(sum(result.endings.map(({ p }) => p))).toBeCloseTo(1, 10);
 
   for (const role of ['attacker', 'defender']) {
