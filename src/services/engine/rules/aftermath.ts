@@ -1,7 +1,6 @@
 // What an ending means to the players, from the forces that it leaves.
-import { isSurfaceShip, mustSinkEverything } from '../../../helpers/roster';
 import { END_REASONS } from '../../../types';
-import type { Chances, Ending, EndReason, UnitKind } from '../../../types';
+import type { Chances, Ending, EndReason } from '../../../types';
 import type { Engagement } from './engagement';
 import type { Force } from './force';
 import { KIND_SETS, KINDS, listKinds } from './kinds';
@@ -9,14 +8,12 @@ import type { Line } from './line';
 import { NOTHING } from './targeting';
 
 function hasEveryTransport(line: Line, { kinds, counts }: Force): boolean {
-  return (
-    (kinds & KINDS.transports) !== 0 &&
-    line.every(({ kind, count }, index) => kind !== KINDS.transports || counts[index] === count)
-  );
-}
-
-function kindsBrought(line: Line): UnitKind[] {
-  return listKinds(line.reduce((kinds, { kind }) => kinds | kind, 0));
+  const { transports } = KINDS;
+  let isWhole = (kinds & transports) !== 0;
+  for (let index = line.length - 1; isWhole && index >= 0; index--) {
+    isWhole = line[index].kind !== transports || counts[index] === line[index].count;
+  }
+  return isWhole;
 }
 
 /** The same for any two pairs of forces that `describeEnding` can't tell apart. */
@@ -33,16 +30,12 @@ export function describeEnding(
   attacker: Force,
   defender: Force,
 ): Ending {
-  const left = listKinds(defender.kinds);
-  const isBlocked = (): boolean =>
-    mustSinkEverything(kindsBrought(engagement.attacker), kindsBrought(engagement.defender))
-      ? left.length > 0
-      : left.some(isSurfaceShip);
+  const { battleType, inTheWay } = engagement;
   return {
     reason,
     attacker: listKinds(attacker.kinds),
-    defender: left,
-    isCleared: engagement.battleType === 'sea' && attacker.size > 0 && !isBlocked(),
+    defender: listKinds(defender.kinds),
+    isCleared: battleType === 'sea' && attacker.size > 0 && !(defender.kinds & inTheWay),
     hasEveryTransport: hasEveryTransport(engagement.attacker, attacker),
     canDefenderFire: defender.canHit !== NOTHING,
     p: 0,

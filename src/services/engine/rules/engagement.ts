@@ -1,5 +1,11 @@
 import { lossOrderInForce, unitsInOrder, idsOf } from '../../../helpers/lossOrder';
-import { byRole, hasGroundOptions, missingForces, rostersOf } from '../../../helpers/roster';
+import {
+  byRole,
+  hasGroundOptions,
+  missingForces,
+  mustSinkEverything,
+  rostersOf,
+} from '../../../helpers/roster';
 import { setupProblem } from '../../../helpers/validity';
 import type {
   BattleSetup,
@@ -8,10 +14,13 @@ import type {
   Edition,
   EditionRules,
   Role,
+  UnitKind,
 } from '../../../types';
 import { EDITION_IDS, EDITIONS } from '../../editions';
 import { InvalidSetupError } from '../errors';
 import { checkLine, checkUnit } from './assumptions';
+import { ALL_KINDS, listKinds, SURFACE_SHIPS } from './kinds';
+import type { Kinds } from './kinds';
 import { holdingBackGroundUnit, lineUp } from './line';
 import type { Line } from './line';
 import { aaFireOf, bombardmentOf } from './openingFire';
@@ -23,8 +32,14 @@ export interface Engagement extends Record<Role, Line> {
   battleType: BattleType;
   maxRounds: number | null;
   aircraftRetreat: boolean;
+  /** The defending kinds that keep a sea zone from being cleared. */
+  inTheWay: Kinds;
   aaFire: AaFire[];
   bombardment: Bombardment;
+}
+
+function kindsIn(line: Line): UnitKind[] {
+  return listKinds(line.reduce((kinds, { kind }) => kinds | kind, 0));
 }
 
 function refuseIf(problem: string | null): void {
@@ -66,6 +81,9 @@ export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engag
     aircraftRetreat: aircraftRetreat && hasGroundOptions(battleType),
     attacker,
     defender: lines.defender,
+    inTheWay: mustSinkEverything(kindsIn(attacker), kindsIn(lines.defender))
+      ? ALL_KINDS
+      : SURFACE_SHIPS,
     aaFire: aaFireOf(edition, rosters.defender, setup.defender.units, attacker),
     bombardment: bombardmentOf(edition, rosters.attacker, setup.attacker.units),
   };

@@ -11,8 +11,9 @@ export interface Force {
   /** The classes that it has, and those that its dice can take. */
   holds: Classes;
   canHit: Classes;
-  /** Its own classes, by the kind of hit that they score. */
+  /** Its own classes that roll dice: by the kind of hit that they score, and all together. */
   scoring: Record<HitKind, Classes>;
+  armed: Classes;
   kinds: Kinds;
   hasDestroyer: boolean;
   hasDefenseless: boolean;
@@ -59,6 +60,7 @@ export function forceOf(line: Line, counts: Counts): Force {
     holds,
     canHit,
     scoring,
+    armed: scoring.submarine | scoring.blind | scoring.plain,
     kinds,
     hasDestroyer,
     hasDefenseless,
@@ -67,9 +69,14 @@ export function forceOf(line: Line, counts: Counts): Force {
 }
 
 const { submarine: SUBMARINE_TARGETS, blind: BLIND_TARGETS, plain: PLAIN_TARGETS } = CAN_TAKE;
+const COMMON_TARGETS = SUBMARINE_TARGETS & BLIND_TARGETS & PLAIN_TARGETS;
 
 /** The shooter's classes whose hits can take something of the target. */
-export function classesThatCanHit({ scoring }: Force, { holds }: Force): Classes {
+export function classesThatCanHit(shooter: Force, { holds }: Force): Classes {
+  if (holds & COMMON_TARGETS) {
+    return shooter.armed;
+  }
+  const { scoring } = shooter;
   return (
     (holds & SUBMARINE_TARGETS && scoring.submarine) |
     (holds & BLIND_TARGETS && scoring.blind) |

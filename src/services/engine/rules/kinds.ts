@@ -9,6 +9,8 @@ export const KINDS = Object.fromEntries(
 ) as Record<UnitKind, Kinds>;
 
 export const KIND_SETS = 1 << UNIT_KINDS.length;
+export const ALL_KINDS: Kinds = KIND_SETS - 1;
+export const SURFACE_SHIPS: Kinds = KINDS.warships | KINDS.transports;
 
 const LISTS = Array.from({ length: KIND_SETS }, (_, kinds) =>
   UNIT_KINDS.filter(kind => kinds & KINDS[kind]),

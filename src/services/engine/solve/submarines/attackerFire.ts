@@ -71,8 +71,10 @@ export function withDiceOf(
   rest: OwedDice,
 ): OwedDice {
   const { solver } = attack;
-  const dice = plainDiceOf(attack, node, scoringOf(solver, node)[kind]);
-  return prependAll(dice, solver.successors[kind], rest);
+  const classes = scoringOf(solver, node)[kind];
+  return classes === NOTHING
+    ? rest
+    : prependAll(plainDiceOf(attack, node, classes), solver.successors[kind], rest);
 }
 
 /**

@@ -65,7 +65,8 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
     const plain = plainDiceOf(attack, shooter, scoringOf(solver, shooter).plain);
     const rest = withDiceOf(attack, shooter, 'blind', plain);
     const all = withDiceOf(attack, debtor.node, 'submarine', rest);
-    const dice = { alreadyStruck: rest, inTurn: all, jointly: plain }[submarines];
+    const unlessInTurn = submarines === 'jointly' ? plain : rest;
+    const dice = submarines === 'inTurn' ? all : unlessInTurn;
     const fire = {
       focus,
       debtors,
@@ -111,7 +112,7 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
       if (!job()) {
         return false;
       }
-      if (booked === 0) {
+      if (booked === 0 && fights.length > 1) {
         fights.sort((a, b) => a.sunk - b.sunk);
       }
       if (booked === fights.length) {

@@ -124,6 +124,10 @@ export function playPairs(
     add(weightsOf(fights, table.pool, 0, submarines, hasDefenderStruck), id, mainFires);
     const unharmed = mainFires * defenseMisses;
     const submarine = byAttacker ? NO_VOLLEY : submarineVolley;
+    if (submarine === NO_VOLLEY && blindVolley === NO_VOLLEY) {
+      add(unhit, id, unharmed);
+      return dropped;
+    }
     return (
       dropped +
       (unharmed < CUTOFFS_PER_VOLLEY * accuracy.cutoff
