@@ -16,7 +16,7 @@ let lastTap: { control: TapGuard; x: number; y: number; time: number } | null = 
 
 function createGuard(): TapGuard {
   const control: TapGuard = {
-    // When the finger moved. The event's `timeStamp` is when it is handled, which a slow render delays.
+    // Not the event's `timeStamp`: that is when it is handled, which a slow render delays.
     isStray: ({ nativeEvent: { pageX, pageY, timestamp } }) =>
       lastTap !== null &&
       lastTap.control !== control &&

@@ -84,8 +84,9 @@ export function isSurfaceShip(kind: UnitKind): boolean {
 }
 
 /**
- * Whether a sea zone is clear only once the defender has nothing left, given what each side brought.
- * Otherwise it is enough to sink the surface ships. Submarines and aircraft can sink a transport.
+ * Whether a sea zone is clear only once the defender has nothing left, given what each side
+ * brought. Otherwise it is enough to sink the surface ships. Submarines and aircraft can sink a
+ * transport.
  */
 export function mustSinkEverything(attacker: UnitKind[], defender: UnitKind[]): boolean {
   return attacker.includes('transports') || !defender.some(isSurfaceShip);

@@ -24,7 +24,7 @@ export function TechnologyScreen(): ReactElement {
   }
 
   return (
-    // In the footer, the button lies where the question's Cancel opens, however the list is scrolled.
+    // In the footer, the button always lies where the question's Cancel opens.
     <Screen
       footer={
         <ButtonRow>

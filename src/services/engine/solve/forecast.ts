@@ -42,8 +42,8 @@ const DROPS_PER_PAIR = { plain: 0.2, submarines: 0.6 };
 const BUSY_ROUNDS = 5;
 
 /**
- * A guess at how many cutoffs a battle drops. `attackers` is the number of attacking forces, if they
- * were counted. On land they aren't, and each result of AA fire brings a line of its own.
+ * A guess at how many cutoffs a battle drops. `attackers` is the number of attacking forces, if
+ * they were counted. On land they aren't, and each result of AA fire brings a line of its own.
  */
 export function forecastDrops(
   { attacker, aaFire, maxRounds }: Engagement,

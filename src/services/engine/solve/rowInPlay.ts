@@ -6,9 +6,9 @@ import type { Stage } from '../rules/endings';
 import type { Force } from '../rules/force';
 import { nodeOf } from '../state/army';
 import type { Army, Node } from '../state/army';
+import { takeSpread } from '../state/pool';
 import { rowOf, spreadOf } from '../state/table';
 import type { ForceRows } from '../state/table';
-import { takeSpread } from '../state/pool';
 import type { Solver } from './solver';
 import { endingFor } from './tally';
 

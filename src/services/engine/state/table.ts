@@ -4,8 +4,8 @@ import { returnSpread, takeSpread } from './pool';
 import type { Pool } from './pool';
 
 /**
- * Debts for one attacking force and the smaller ones that plain hits leave of it, by the size of the
- * force that each is for. All of them owe the dice of that first force.
+ * Debts for one attacking force and the smaller ones that plain hits leave of it, by the size of
+ * the force that each is for. All of them owe the dice of that first force.
  */
 export type DebtsBySize = Map<number, Spread>;
 
@@ -19,7 +19,9 @@ export interface Row {
   owing: Spread | null;
   /** After a first strike that sank something, with the rest of the round still to come. */
   struck: Spread | null;
-  /** What earlier runs have passed on to this force, from the round that this row is about to play. */
+  /**
+   * What earlier runs have passed on to this force, from the round that this row is about to play.
+   */
   inherited: DebtsBySize | null;
 }
 

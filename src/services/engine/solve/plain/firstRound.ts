@@ -48,5 +48,7 @@ function playRow(row: RowInPlay): Advance {
   return isFinished;
 }
 
-/** Round 1 has so few pairs of forces that rolling each one's dice at once is quicker than owing. */
+/**
+ * Round 1 has so few pairs of forces that rolling each one's dice at once is quicker than owing.
+ */
 export const FIRST_ROUND: Pass = { collect() {}, playRow, close: isFinished };

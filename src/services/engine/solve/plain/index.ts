@@ -5,17 +5,17 @@ import { convolve } from '../../chance/convolve';
 import { EVERYTHING } from '../../rules/targeting';
 import { nextOf } from '../../state/army';
 import type { Node } from '../../state/army';
-import { rowOf, spreadOf } from '../../state/table';
 import { returnSpread, takeSpread } from '../../state/pool';
+import { rowOf, spreadOf } from '../../state/table';
 import { extraDiceOf, volleyOf } from '../../state/volleys';
 import { isFinished } from '../pass';
 import type { Pass, StartPass } from '../pass';
 import type { Solver } from '../solver';
-import { addPlayedRow, sumDebts, collectInherited } from './playedRows';
-import type { PlayedRows, PlayedRow } from './playedRows';
 import { tabulateDefense } from './defense';
 import type { Defense } from './defense';
 import { FIRST_ROUND } from './firstRound';
+import { addPlayedRow, sumDebts, collectInherited } from './playedRows';
+import type { PlayedRows, PlayedRow } from './playedRows';
 import { playPlainRow } from './row';
 
 function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds: number): Pass {

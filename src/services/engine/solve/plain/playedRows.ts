@@ -3,8 +3,8 @@ import { addFourTerms, addTerm } from '../../chance/rollInLine';
 import type { Term } from '../../chance/rollInLine';
 import { addSpread, trim } from '../../chance/spread';
 import type { Dice, Spread } from '../../chance/spread';
-import type { DebtsBySize } from '../../state/table';
 import { returnSpread } from '../../state/pool';
+import type { DebtsBySize } from '../../state/table';
 import type { Solver } from '../solver';
 import type { Defense } from './defense';
 
@@ -100,9 +100,9 @@ export function collectInherited(
 }
 
 /**
- * Adds up the debts of the force of `size`, by Horner's rule: after each term, the dice that the next
- * force lacks are rolled into the sum. It then owes only the dice of the force after the last term.
- * Sizes must be asked for in falling order.
+ * Adds up the debts of the force of `size`, by Horner's rule: after each term, the dice that the
+ * next force lacks are rolled into the sum. It then owes only the dice of the force after the last
+ * term. Sizes must be asked for in falling order.
  */
 export function sumDebts(played: PlayedRows, size: number, sum: Spread): void {
   aimAt(played, size);

@@ -14,7 +14,9 @@ import type { Debtor } from './debtors';
 import { debtFor } from './debts';
 import type { Focus } from './debts';
 
-/** Treating a restricted kind of hit as plain saves a nested loop, so it is worth this many cutoffs. */
+/**
+ * Treating a restricted kind of hit as plain saves a nested loop, so it is worth this many cutoffs.
+ */
 const CUTOFFS_PER_KIND = 80;
 
 /** The defender's fire on one attacking force, booked against the forces that it leaves. */
@@ -76,8 +78,8 @@ function bookPlainHits(
 
 /**
  * The volley of the shooter's classes that score restricted hits. None, where they are too unlikely
- * to have to pass over a unit. They then count as plain hits, and the chance that this takes a wrong
- * unit is charged to the error budget.
+ * to have to pass over a unit. They then count as plain hits, and the chance that this takes a
+ * wrong unit is charged to the error budget.
  */
 function restrictedVolley(
   { defender, accuracy }: Solver,

@@ -4,16 +4,14 @@ import { addSpread } from '../../chance/spread';
 import type { Node } from '../../state/army';
 import type { Census } from '../../state/census';
 import type { OwedDice } from '../../state/owedDice';
+import { returnSpread, takeSpread } from '../../state/pool';
 import { rowOf } from '../../state/table';
 import type { RowPart } from '../../state/table';
-import { returnSpread, takeSpread } from '../../state/pool';
 import { volleyOf } from '../../state/volleys';
 import { isFinished } from '../pass';
 import type { Advance, StartPass } from '../pass';
 import type { RowInPlay } from '../rowInPlay';
 import type { Solver } from '../solver';
-import { afterSubmarineHits, debtorsOf } from './debtors';
-import type { Debtor } from './debtors';
 import {
   addRestrictedFire,
   createAttackerFire,
@@ -21,11 +19,13 @@ import {
   scoringOf,
   withDiceOf,
 } from './attackerFire';
+import { afterSubmarineHits, debtorsOf } from './debtors';
+import type { Debtor } from './debtors';
+import { focusOn, takeDebt } from './debts';
+import type { Focus } from './debts';
 import { bookFire } from './defenderFire';
 import type { DefenderFire } from './defenderFire';
 import type { Fights } from './fights';
-import { focusOn, takeDebt } from './debts';
-import type { Focus } from './debts';
 import { playPairs } from './row';
 
 const PAIRS_PER_STEP = 16;

@@ -14,10 +14,10 @@ import { volleyOf } from '../../state/volleys';
 import type { Advance } from '../pass';
 import { settle } from '../rowInPlay';
 import type { RowInPlay } from '../rowInPlay';
-import { afterSubmarineHits } from './debtors';
-import type { Debtor } from './debtors';
 import { addRestrictedFire, scoringOf } from './attackerFire';
 import type { AttackerFire } from './attackerFire';
+import { afterSubmarineHits } from './debtors';
+import type { Debtor } from './debtors';
 import { weightsOf } from './fights';
 import type { Fights, Submarines } from './fights';
 
@@ -79,8 +79,8 @@ export function playPairs(
   }
 
   /**
-   * `chance` is that of starting a round as this pair, and `struck` that of being reduced to it by a
-   * first strike, with the main fire still to come. Returns the chance that it dropped.
+   * `chance` is that of starting a round as this pair, and `struck` that of being reduced to it by
+   * a first strike, with the main fire still to come. Returns the chance that it dropped.
    */
   function playPair(defender: Node, chance: number, struck: number, least: number): number {
     const { id, force: enemy, volleys } = defender;
