@@ -63,7 +63,7 @@ function clippedText(scale) {
     element.dataset.size ??= sizes[index];
     // A browser ignores the limit that a phone puts on `tight` text.
     const isTight = element.closest(
-      '[data-testid=live-odds], [data-testid=notice], [data-testid=forces], [data-testid=axis], [data-testid=none-left], [data-testid=what-ifs] > :not(h2)',
+      '[data-testid=live-odds], [data-testid=notice], [data-testid=footer]:has([aria-label=Calculate]), [data-testid=axis], [data-testid=none-left], [data-testid=what-ifs] > :not(h2)',
     );
     const factor = isTight ? Math.min(scale, 1.3) : scale;
     element.dataset.line ??= parseFloat(getComputedStyle(element).lineHeight);

@@ -8,9 +8,16 @@ import type { TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
   variant?: 'primary' | 'secondary' | 'header';
+  /** For a row that must not wrap under large text. */
+  tight?: boolean;
 }
 
-export function Button({ variant = 'secondary', style, ...props }: Props): ReactElement {
+export function Button({
+  variant = 'secondary',
+  tight = false,
+  style,
+  ...props
+}: Props): ReactElement {
   const theme = useTheme();
   const { backgroundColor, color } = {
     primary: { backgroundColor: theme.signal, color: theme.onSignal },
@@ -24,12 +31,7 @@ export function Button({ variant = 'secondary', style, ...props }: Props): React
       {...props}
     >
       {/* The platform's header doesn't grow with the text. */}
-      <Label
-        variant="strong"
-        color={color}
-        style={styles.text}
-        maxFontSizeMultiplier={isInHeader ? 1.4 : undefined}
-      >
+      <Label variant="strong" color={color} style={styles.text} tight={tight || isInHeader}>
         {props.label}
       </Label>
     </Touchable>

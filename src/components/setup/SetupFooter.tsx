@@ -38,13 +38,15 @@ export function SetupFooter({ onShowOptions, onClear, onCalculate }: Props): Rea
       <SetupOdds onShowOptions={onShowOptions} />
       <OfferPlace />
       <ButtonRow>
-        <Button label="Clear" onPress={onClear} />
+        <Button tight label="Clear" onPress={onClear} />
         <Button
+          tight
           label="Undo"
           disabled={!canUndo}
           onPress={() => dispatch(editUndone({ editionId }))}
         />
         <Button
+          tight
           label="Calculate"
           variant="primary"
           disabled={!isReady}
