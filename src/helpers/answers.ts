@@ -11,6 +11,10 @@ export interface Answer {
   failure: string | null;
 }
 
+export function answerFor(answers: Answer[], key: string | null): Answer | undefined {
+  return answers.find(answer => answer.key === key);
+}
+
 function outcomesIn({ result }: Answer): number {
   return result ? result.attackerOutcomes.length + result.defenderOutcomes.length : 0;
 }

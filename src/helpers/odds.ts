@@ -66,7 +66,7 @@ export function describeOdds(battle: Battle, result: Result, decimals: Decimals)
   const endings = namedEndingsOf(battle, result);
   const mayRetreat = battle.setup.maxRounds !== null || result.pRetreat > 0;
   const verdicts: [Verdict, string, number][] = [
-    ['attacker', 'Attacker wins', result.pAttacker],
+    ['attacker', GOAL_LABELS.win, result.pAttacker],
     [
       'defender',
       mayRetreat ? 'Defender holds (attacker retreats)' : 'Defender wins',

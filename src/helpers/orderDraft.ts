@@ -16,6 +16,7 @@ export function withDraft(edition: Edition, entry: Entry, role: Role, draft: Dra
   const { isReset, list } = draft;
   const start = isReset ? withRanking(edition, entry, role, []) : entry;
   const order = orderInForce(edition, start, role);
+  // The list leaves out the types that are always lost last.
   return list && !isSameOrder(list, order.slice(0, list.length))
     ? withRanking(edition, entry, role, list)
     : start;

@@ -1,32 +1,32 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isWorthAdvising, mayBeAdvised } from '../helpers/advice';
 import type { SolvedWhatIf } from '../helpers/advice';
+import { answerFor } from '../helpers/answers';
 import type { WhatIf } from '../helpers/whatIfs';
-import type { Result } from '../types';
 import { selectBattle, selectWhatIfs } from './battleSelectors';
 import { selectAnswer } from './calc';
 import type { RootState } from './store';
 
+/** Null until the odds are known, so that the tap which asks for those doesn't wait for these. */
+function selectWhatIfsAfterOdds(state: RootState): WhatIf[] | null {
+  return selectAnswer(state, selectBattle(state)) ? selectWhatIfs(state) : null;
+}
+
 /** The first option that is worth offering, once all before it are known not to be. */
-function selectAdvised(state: RootState): WhatIf | undefined {
-  const battle = selectBattle(state);
-  const asEntered = selectAnswer(state, battle)?.result;
-  return asEntered
-    ? selectWhatIfs(state)
-        .filter(mayBeAdvised)
-        .find(whatIf => {
-          const result = selectAnswer(state, whatIf.battle)?.result;
-          return !result || isWorthAdvising({ ...whatIf, result }, { battle, result: asEntered });
-        })
-    : undefined;
-}
-
-function selectAdvisedResult(state: RootState): Result | null | undefined {
-  const whatIf = selectAdvised(state);
-  return whatIf && selectAnswer(state, whatIf.battle)?.result;
-}
-
 export const selectAdvice = createSelector(
-  [selectAdvised, selectAdvisedResult],
-  (whatIf, result): SolvedWhatIf | null => (whatIf && result ? { ...whatIf, result } : null),
+  [selectBattle, selectWhatIfsAfterOdds, (state: RootState) => state.calc.answers],
+  (battle, whatIfs, answers): SolvedWhatIf | null => {
+    const asEntered = answerFor(answers, battle.key)?.result;
+    for (const whatIf of whatIfs?.filter(mayBeAdvised) ?? []) {
+      const result = answerFor(answers, whatIf.battle.key)?.result;
+      if (!asEntered || !result) {
+        return null;
+      }
+      const solved = { ...whatIf, result };
+      if (isWorthAdvising(solved, { battle, result: asEntered })) {
+        return solved;
+      }
+    }
+    return null;
+  },
 );

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { countryNameOf } from '../helpers/battle';
 import { battleOf } from '../helpers/entry';
+import { relevantTechs } from '../helpers/relevantTechs';
 import { missingForces, rosterOf } from '../helpers/roster';
 import { techsOf } from '../helpers/techs';
 import { formatUnitValue } from '../helpers/unitValue';
@@ -24,6 +25,8 @@ export const selectTechs = createSelector(
   [selectEdition, selectResearch, selectCountryId],
   techsOf,
 );
+
+export const selectRelevantTechs = createSelector([selectBattle, selectRole], relevantTechs);
 
 /** Unlike the battle's own, it stays the same while counts change. */
 export const selectRoster = createSelector(

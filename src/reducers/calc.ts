@@ -1,6 +1,6 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { withinBounds } from '../helpers/answers';
+import { answerFor, withinBounds } from '../helpers/answers';
 import type { Answer } from '../helpers/answers';
 import type { Battle, Result } from '../types';
 import { appBackgrounded, appForegrounded, appStarted } from './appEvents';
@@ -70,7 +70,7 @@ export const calcSlice = createSlice({
     },
     resultsClosed(state) {
       const { status, key, answers } = current(state);
-      if (status === 'running' && !answers.some(answer => answer.key === key)) {
+      if (status === 'running' && !answerFor(answers, key)) {
         Object.assign(state, NO_WORK, { status: 'cancelled' });
       }
       state.isRequested = false;
@@ -118,7 +118,7 @@ export interface Calculation extends Omit<Work, 'status'> {
 }
 
 export function selectAnswer({ calc }: RootState, { key }: Battle): Answer | undefined {
-  return calc.answers.find(answer => answer.key === key);
+  return answerFor(calc.answers, key);
 }
 
 /** A view asks by battle, so that none can show the figures of another. */

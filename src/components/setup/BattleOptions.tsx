@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { relevantTechs } from '../../helpers/relevantTechs';
 import { hasGroundOptions } from '../../helpers/roster';
-import { selectBattle } from '../../reducers/battleSelectors';
+import { selectRelevantTechs } from '../../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import { mustTakeSwitched, selectBattleType, selectEntry } from '../../reducers/setups';
@@ -20,7 +19,7 @@ export function BattleOptions({
   const battleType = useAppSelector(selectBattleType);
   const mustTake = useAppSelector(state => selectEntry(state).mustTake);
   const techCount = useAppSelector(
-    state => ROLES.flatMap(role => relevantTechs(selectBattle(state), role)).length,
+    state => ROLES.flatMap(role => selectRelevantTechs(state, role)).length,
   );
   return (
     <View>

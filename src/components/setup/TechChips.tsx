@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { relevantTechs } from '../../helpers/relevantTechs';
 import { SPACE } from '../../helpers/theme';
-import { selectBattle, selectCountryName, selectTechs } from '../../reducers/battleSelectors';
+import {
+  selectCountryName,
+  selectRelevantTechs,
+  selectTechs,
+} from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import { ROLES } from '../../types';
 import type { Role } from '../../types';
@@ -18,7 +21,7 @@ interface Props {
 function SideChips({ role, onPress }: Props & { role: Role }): ReactElement[] {
   const theme = useTheme();
   const country = useAppSelector(state => selectCountryName(state, role));
-  const applied = useAppSelector(state => relevantTechs(selectBattle(state), role), shallowEqual);
+  const applied = useAppSelector(state => selectRelevantTechs(state, role), shallowEqual);
   return useAppSelector(state => selectTechs(state, role)).map(tech => {
     const isApplied = applied.includes(tech);
     const { ink, tint } = isApplied ? theme[role] : { ink: theme.muted, tint: theme.panel };

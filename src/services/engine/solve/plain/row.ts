@@ -47,6 +47,7 @@ export function playPlainRow(row: RowInPlay, defense: Defense, fought: Spread): 
           fought.lo = id;
         }
         unhitChances[id] += times * misses;
+        // Without a round limit, `unhit` is `owing`, which has just grown.
         owing = +owingChances[id];
       } else {
         settle(row, defenders[id], reason, chance);
