@@ -13,6 +13,9 @@ const { compared, differences } = await load('test/differences.ts');
 const { solveBattle } = await load('src/services/engine/index.ts');
 const { inputOf } = await load('test/battleCase.ts');
 const { randomBattles } = await load('test/randomBattles.ts');
+const { withDrawChances } = await load('test/drawChances.ts');
+
+const solveByEngine = battle => withDrawChances(solveBattle(...inputOf(battle)));
 
 function isInReach({ type, attacker, defender }) {
   const counts = [attacker, defender].flatMap(({ units }) => Object.values(units));
@@ -21,7 +24,7 @@ function isInReach({ type, attacker, defender }) {
 
 /** Fields that still agree keep their digits, so that a diff shows only what a rule has changed. */
 function renewed(battle) {
-  const solved = isInReach(battle) ? solveByTheBook(battle) : solveBattle(...inputOf(battle));
+  const solved = isInReach(battle) ? solveByTheBook(battle) : solveByEngine(battle);
   const result = JSON.parse(
     JSON.stringify({ ...solved, endings: undefined, mostLikely: undefined }),
     (_, value) => (typeof value === 'number' ? Number(value.toFixed(11)) : value),
@@ -57,7 +60,7 @@ function agreesWithEngine(count, seed) {
   ];
   let worst = 0;
   const failed = battles.filter(battle => {
-    const [result, expected] = [solveBattle(...inputOf(battle)), solveByTheBook(battle)];
+    const [result, expected] = [solveByEngine(battle), solveByTheBook(battle)];
     const errors = compared(result, expected)
       .filter(({ name }) => !/^(ipc|expected)/.test(name))
       .map(number => Math.abs(number.actual - number.expected));

@@ -46,9 +46,11 @@ export async function atTheTable(storage) {
     switchTo: battleType => edit(battleTypeChosen, { battleType }),
     save: (role, list) => saveDraft(role, { isReset: false, list }),
     reset: role => saveDraft(role, { isReset: true, list: null }),
-    apply: label =>
+    apply: (label, role = 'attacker') =>
       edit(tacticApplied, {
-        tactic: select(selectWhatIfs).find(({ tactic }) => tactic.label === label).tactic,
+        tactic: select(selectWhatIfs)
+          .map(({ tactic }) => tactic)
+          .find(tactic => tactic.label === label && tactic.role === role),
       }),
     accept: () => store.dispatch(offer().accept.action()),
     dismiss: () => store.dispatch(offer().dismiss),

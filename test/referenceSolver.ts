@@ -3,7 +3,7 @@
 import { EDITIONS } from '../src/services/editions';
 import type {
   BattleType,
-  Chances,
+  Chances as ResultChances,
   Edition,
   EditionRules,
   EndReason,
@@ -19,7 +19,9 @@ import type {
   UnitType,
 } from '../src/types';
 import type { BattleCase } from './battleCase';
+import type { DrawChances } from './drawChances';
 
+type Chances = ResultChances & DrawChances;
 type Piece = Unit & { value: number; dice: number; isSpare?: boolean };
 /** One entry for each hit that a side can take, in the order that it takes them. */
 type Force = Piece[];
@@ -356,7 +358,7 @@ const NO_CHANCES: Chances = {
   pClearedWithTransports: 0,
 };
 
-interface BookResult extends Omit<Result, 'mostLikely' | 'endings'> {
+interface BookResult extends Omit<Result, 'mostLikely' | 'endings'>, DrawChances {
   /** One for each pair of forces that the battle may end with. */
   endings: Pick<Ending, 'reason' | 'attacker' | 'defender' | 'p'>[];
 }

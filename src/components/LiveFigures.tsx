@@ -1,24 +1,51 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasTransports } from '../helpers/battle';
+import { defenseLabelOf } from '../helpers/defense';
+import { inSentence, PENDING } from '../helpers/format';
 import { GOAL_LABELS, goalOf, TRANSPORTS_LABEL } from '../helpers/headline';
 import { describeOdds } from '../helpers/odds';
 import { SPACE } from '../helpers/theme';
-import { selectCalculation } from '../reducers/calc';
+import { selectResult } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
 import { selectDecimals } from '../reducers/settings';
 import type { Battle } from '../types';
 import { Announcement } from './Announcement';
 import { Label } from './Label';
+import { MUST_TAKE_LEAD, MustTakeFigures } from './MustTakeFigures';
 import { OddsBar } from './OddsBar';
 import { useTheme } from './themed';
+import { useDefense } from './useDefense';
 
-const PENDING = '…';
+interface MinorProps {
+  testID: string;
+  label: string;
+  percent: string | null | undefined;
+  color: string;
+}
 
-export function LiveFigures({ battle }: { battle: Battle }): ReactElement {
+function MinorFigure({ testID, label, percent, color }: MinorProps): ReactElement {
+  return (
+    <Label tight testID={testID} variant="brief" color={color} style={styles.minor}>
+      {label}{' '}
+      <Label tight variant="briefLabel" color={color}>
+        {percent ?? PENDING}
+      </Label>
+    </Label>
+  );
+}
+
+interface Props {
+  battle: Battle;
+  /** What the player does to get figures that take too long to follow the edits. */
+  howToAsk: string;
+}
+
+export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
   const { attacker, defender } = useTheme();
   const decimals = useAppSelector(selectDecimals);
-  const result = useAppSelector(state => selectCalculation(state, battle).result);
+  const result = useAppSelector(state => selectResult(state, battle));
+  const { hasMustTakeLine, status, defense, bar } = useDefense(battle);
   const odds = result && describeOdds(battle, result, decimals);
   const label = GOAL_LABELS[goalOf(battle)];
   return (
@@ -45,28 +72,35 @@ export function LiveFigures({ battle }: { battle: Battle }): ReactElement {
           )}
         </View>
       </View>
-      <OddsBar bar={odds?.bar ?? []} height={4} />
+      <OddsBar bar={bar} height={4} />
       <View style={styles.line}>
         {hasTransports(battle) && (
-          <Label
-            tight
+          <MinorFigure
             testID="live-transports"
-            variant="caption"
+            label={TRANSPORTS_LABEL}
+            percent={odds?.withTransports}
             color={attacker.ink}
-            style={styles.minor}
-          >
-            {TRANSPORTS_LABEL} {odds?.withTransports ?? PENDING}
-          </Label>
+          />
         )}
-        <Label
-          tight
-          testID="live-holds"
-          variant="caption"
-          color={defender.ink}
-          style={[styles.minor, styles.holds]}
-        >
-          Defender holds {odds?.holds ?? PENDING}
-        </Label>
+        <View style={styles.defense}>
+          {hasMustTakeLine ? (
+            <Label tight testID="live-must-take" variant="brief" style={styles.minor}>
+              {MUST_TAKE_LEAD}{' '}
+              {status === 'paused' ? (
+                inSentence(howToAsk)
+              ) : (
+                <MustTakeFigures words="brief" figures="briefLabel" {...{ status, defense }} />
+              )}
+            </Label>
+          ) : (
+            <MinorFigure
+              testID="live-defender"
+              label={defenseLabelOf(battle)}
+              percent={defense?.kept}
+              color={defender.ink}
+            />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -79,5 +113,5 @@ const styles = StyleSheet.create({
   figure: { lineHeight: 30 },
   net: { minWidth: 72, alignItems: 'flex-end' },
   minor: { lineHeight: 16 },
-  holds: { marginLeft: 'auto' },
+  defense: { marginLeft: 'auto', flexShrink: 1 },
 });

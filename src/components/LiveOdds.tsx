@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { missingForces } from '../helpers/roster';
 import { describeBriefly } from '../helpers/summary';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
-import { selectCalculation } from '../reducers/calc';
+import { selectAnswer, selectStatus } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
 import type { Battle } from '../types';
 import { Announcement } from './Announcement';
@@ -19,12 +19,12 @@ const CONDITIONS_HEIGHT = 30;
 
 interface Props {
   battle: Battle;
-  /** What to do when the odds take too long to follow the edits. */
-  whenSlow: string;
+  /** What the player does to get figures that take too long to follow the edits. */
+  howToAsk: string;
   onShowOptions?: () => void;
 }
 
-function Conditions({ battle, onShowOptions }: Omit<Props, 'whenSlow'>): ReactElement {
+function Conditions({ battle, onShowOptions }: Omit<Props, 'howToAsk'>): ReactElement {
   const { muted } = useTheme();
   const minHeight = useTightRoom(CONDITIONS_HEIGHT);
   const text = describeBriefly(battle);
@@ -46,18 +46,20 @@ function Conditions({ battle, onShowOptions }: Omit<Props, 'whenSlow'>): ReactEl
 }
 
 /** The odds of the battle being edited. Its height stays the same whatever it shows. */
-export function LiveOdds({ battle, whenSlow, onShowOptions }: Props): ReactElement {
+export function LiveOdds({ battle, howToAsk, onShowOptions }: Props): ReactElement {
   const minHeight = useTightRoom(ODDS_HEIGHT);
-  const status = useAppSelector(state => selectCalculation(state, battle).status);
-  const failure = useAppSelector(state => selectCalculation(state, battle).failure);
+  const status = useAppSelector(state => selectStatus(state, battle));
+  const failure = useAppSelector(state => selectAnswer(state, battle)?.failure);
   const isStopped = status === 'paused' || status === 'cancelled';
   const message =
-    missingForces(battle.setup, battle.rosters) ?? failure ?? (isStopped ? whenSlow : null);
+    missingForces(battle.setup, battle.rosters) ??
+    failure ??
+    (isStopped ? `This battle takes longer. ${howToAsk}.` : null);
   return (
     <View testID="live-odds">
       <View style={[styles.odds, { minHeight }]}>
         {message === null ? (
-          <LiveFigures battle={battle} />
+          <LiveFigures battle={battle} howToAsk={howToAsk} />
         ) : (
           <>
             <Announcement isQueued text={message} />

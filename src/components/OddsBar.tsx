@@ -1,32 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Leaning } from '../helpers/leanings';
-import type { Odds } from '../helpers/odds';
-import type { Theme } from '../helpers/theme';
+import { BAR_PARTS } from '../helpers/defense';
+import type { Bar } from '../helpers/defense';
 import { useTheme } from './themed';
 
-export function leaningColor({ attacker, defender, even }: Theme, leaning: Leaning): string {
-  return {
-    attacker: attacker.band,
-    toAttacker: attacker.faded,
-    even,
-    toDefender: defender.faded,
-    defender: defender.band,
-  }[leaning];
-}
-
-/** Every ending, from the best for the attacker to the best for the defender. */
-export function OddsBar({ bar, height }: { bar: Odds['bar']; height: number }): ReactElement {
-  const theme = useTheme();
+/** A part whose figure isn't known yet is left empty. */
+export function OddsBar({ bar, height }: { bar: Partial<Bar>; height: number }): ReactElement {
+  const { attacker, mustTake, nobody, defender, panel } = useTheme();
+  const colors = { attacker: attacker.band, mustTake, nobody, defender: defender.band };
   return (
-    <View style={[styles.bar, { height, backgroundColor: theme.panel }]}>
-      {bar.map(({ leaning, chance }) => (
+    <View style={[styles.bar, { height, backgroundColor: panel }]}>
+      {BAR_PARTS.map(part => (
         <View
-          key={leaning}
-          testID={`bar-${leaning}`}
+          key={part}
+          testID={`bar-${part}`}
           style={{
-            width: `${Number((100 * chance).toFixed(2))}%`,
-            backgroundColor: leaningColor(theme, leaning),
+            width: `${Number((100 * (bar[part] ?? 0)).toFixed(2))}%`,
+            backgroundColor: colors[part],
           }}
         />
       ))}

@@ -20,7 +20,6 @@ export function OfferBar({ offer }: { offer: Offer }): ReactElement {
   const [backgroundColor, color] = {
     fault: [theme.signal, theme.onSignal],
     offer: [theme.ink, theme.ground],
-    advice: [theme.signalTint, theme.ink],
     remark: [theme.panel, theme.ink],
   }[tone];
 
@@ -34,7 +33,7 @@ export function OfferBar({ offer }: { offer: Offer }): ReactElement {
   return (
     // A new text makes new controls, which the rest of a double tap can't reach.
     <View key={text} testID="notice" style={[styles.bar, { backgroundColor, minHeight }]}>
-      <Announcement isQueued={tone === 'advice'} text={text} />
+      <Announcement text={text} />
       <Label tight role="alert" variant="caption" color={color} style={styles.text}>
         {text}
       </Label>

@@ -11,7 +11,7 @@ export interface Answer {
   failure: string | null;
 }
 
-export function answerFor(answers: Answer[], key: string | null): Answer | undefined {
+export function answerFor(answers: Answer[], key: string): Answer | undefined {
   return answers.find(answer => answer.key === key);
 }
 

@@ -1,6 +1,14 @@
-import type { Battle, Role, Unit, UnitKind } from '../types';
+import type { Battle, Role, Unit, UnitCounts, UnitKind } from '../types';
 import { isAlwaysLast, isDefaultOrder, unitsInOrder } from './lossOrder';
-import { aaGunOf, countGroundUnits, countUnits, kindOf } from './roster';
+import {
+  aaGunOf,
+  bombardingShips,
+  combatValue,
+  countGroundUnits,
+  countUnits,
+  kindOf,
+  opponentOf,
+} from './roster';
 
 export function countryNameOf({ edition, setup }: Battle, role: Role): string {
   const { countryId } = setup[role];
@@ -50,6 +58,18 @@ export function canCapture({ rosters, setup }: Battle): boolean {
   return countGroundUnits(rosters.attacker, setup.attacker.units) > 0;
 }
 
-export function holdsBackGroundUnit(battle: Battle, role: Role): boolean {
-  return role === 'attacker' && battle.setup.mustTake && canCapture(battle);
+/** Whether the enemy has a unit that rolls. If not, no choice of casualties matters. */
+export function isUnderFire(battle: Battle, role: Role): boolean {
+  const enemy = opponentOf(role);
+  return hasUnit(battle, enemy, unit => combatValue(unit, enemy) > 0);
+}
+
+/** The ships that get to bombard. */
+export function bombardmentIn({ edition, rosters, setup }: Battle): UnitCounts {
+  return bombardingShips(edition, rosters.attacker, setup.attacker.units);
+}
+
+/** The app knows of a landing only by its bombarding ships. */
+export function isLanding(battle: Battle): boolean {
+  return Object.keys(bombardmentIn(battle)).length > 0;
 }

@@ -1,14 +1,15 @@
 import type { Battle } from '../types';
-import { bombardingShips, countUnits } from './roster';
+import { bombardmentIn } from './battle';
+import { countUnits } from './roster';
 
 const LANDING_LIMIT = 'ship fires for each unit landed from transports.';
 
 /** Why ships that were entered don't fire, or may not. Null if they all do. */
-export function bombardmentCaveat({ edition, rosters, setup }: Battle): string | null {
+export function bombardmentCaveat(battle: Battle): string | null {
+  const { edition, rosters, setup } = battle;
   const { support } = rosters.attacker;
-  const { units } = setup.attacker;
-  const entered = countUnits(support, units);
-  const firing = countUnits(support, bombardingShips(edition, rosters.attacker, units));
+  const entered = countUnits(support, setup.attacker.units);
+  const firing = countUnits(support, bombardmentIn(battle));
   if (entered === 0) {
     return null;
   }

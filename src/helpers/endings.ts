@@ -1,17 +1,23 @@
 import { END_REASONS } from '../types';
 import type { Battle, Ending, EndReason, Result, Verdict } from '../types';
 import { canCapture, hasTransports, isOnly, kindsOf, unitTotalOf } from './battle';
-import { leaningOf } from './leanings';
-import type { Leaning } from './leanings';
+import { inSentence } from './format';
 import { ACCURACY } from './limits';
 
 /** The endings that a player would tell of in the same words. */
 export interface NamedEnding {
   verdict: Verdict;
-  leaning: Leaning;
   label: string;
   chance: number;
 }
+
+/** The endings that the name of their result suggests. */
+const PLAIN = {
+  taken: 'Territory taken',
+  cleared: 'Defender destroyed',
+  beaten: 'Attacker destroyed',
+  bothDestroyed: 'Both sides destroyed',
+};
 
 type Naming = (battle: Battle, ending: Ending) => string;
 
@@ -19,6 +25,10 @@ type Naming = (battle: Battle, ending: Ending) => string;
 function hasLostItsFleet(battle: Battle, { isCleared, attacker }: Ending): boolean {
   const broughtShips = !isOnly('aircraft', kindsOf(battle, 'attacker'));
   return broughtShips && !hasTransports(battle) && !isCleared && isOnly('aircraft', attacker);
+}
+
+function retreatOf({ setup }: Battle): string {
+  return `Attacker retreats after round ${setup.maxRounds}`;
 }
 
 function beyondReach(label: (ending: Ending) => string): Naming {
@@ -29,26 +39,24 @@ function beyondReach(label: (ending: Ending) => string): Naming {
 const NAMINGS: Record<EndReason, Naming> = {
   defenderDestroyed({ setup }, { attacker }) {
     if (setup.battleType === 'sea') {
-      return 'Defender destroyed';
+      return PLAIN.cleared;
     }
-    return attacker.includes('ground')
-      ? 'Territory taken'
-      : 'Only aircraft left: territory not taken';
+    return attacker.includes('ground') ? PLAIN.taken : 'Only aircraft left: territory not taken';
   },
   attackerDestroyed: (_, { defender, canDefenderFire }) =>
     isOnly('transports', defender) && !canDefenderFire
       ? 'Attacker destroyed, the defender has only transports'
-      : 'Attacker destroyed',
-  roundLimit: ({ setup: { maxRounds } }, { isCleared }) =>
-    `${
-      isCleared ? 'Defender’s surface ships sunk, attacker' : 'Attacker'
-    } retreats after round ${maxRounds}`,
+      : PLAIN.beaten,
+  roundLimit: (battle, { isCleared }) =>
+    isCleared
+      ? `Defender’s surface ships sunk, ${inSentence(retreatOf(battle))}`
+      : retreatOf(battle),
   aircraftLeave: battle =>
     canCapture(battle)
       ? 'Ground units lost, the aircraft leave'
       : 'The aircraft leave after round 1',
   bothDestroyed: battle =>
-    unitTotalOf(battle, 'defender') === 0 ? 'Aircraft shot down' : 'Both sides destroyed',
+    unitTotalOf(battle, 'defender') === 0 ? 'Aircraft shot down' : PLAIN.bothDestroyed,
   onlyTransports(battle, { defender, canDefenderFire }) {
     if (defender.length === 0) {
       return 'Defender destroyed, the attacker has only transports';
@@ -71,14 +79,25 @@ export function namedEndingsOf(battle: Battle, { endings }: Result): NamedEnding
   const named: NamedEnding[] = [];
   endings.forEach(ending => {
     const verdict = END_REASONS[ending.reason];
-    const leaning = leaningOf(battle, ending);
     const label = NAMINGS[ending.reason](battle, ending);
-    const same = named.find(other => other.label === label && other.leaning === leaning);
+    const same = named.find(other => other.label === label);
     if (same) {
       same.chance += ending.p;
     } else {
-      named.push({ verdict, leaning, label, chance: ending.p });
+      named.push({ verdict, label, chance: ending.p });
     }
   });
   return named.filter(({ chance }) => chance > ACCURACY).sort((a, b) => b.chance - a.chance);
+}
+
+/** Whether the defender's result is named for the attacker's retreat. */
+export function mayRetreat({ setup }: Battle): boolean {
+  return setup.maxRounds !== null || setup.aircraftRetreat === true;
+}
+
+/** Whether an ending says no more than the name of its result. */
+export function isPlain(battle: Battle, { verdict, label }: NamedEnding): boolean {
+  return verdict === 'defender' && mayRetreat(battle)
+    ? label === retreatOf(battle)
+    : Object.values(PLAIN).includes(label);
 }

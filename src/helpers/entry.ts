@@ -1,7 +1,6 @@
 import { ROLES } from '../types';
 import type {
   Battle,
-  BattleSetup,
   CountField,
   CountryTech,
   Edition,
@@ -13,8 +12,8 @@ import type {
   UnitId,
 } from '../types';
 import { idsOf, lossOrderInForce, orDefault } from './lossOrder';
-import { hasGroundOptions, byRole, countsOf, rostersOf } from './roster';
-import { techsOf } from './techs';
+import { asFought } from './options';
+import { byRole, countsOf, rostersOf } from './roster';
 
 /** Where the counts of a side's support are kept. An AA gun is never in a fleet's way. */
 export const SUPPORT_GROUPS: Record<Role, CountField['group']> = {
@@ -69,7 +68,7 @@ export function orderInForce(edition: Edition, entry: Entry, role: Role): UnitId
 
 /** The battle that the form shows, without anything that is hidden. */
 export function battleOf(edition: Edition, entry: Entry, research: CountryTech[]): Battle {
-  const { editionId, battleType, maxRounds, updatedAt } = entry;
+  const { editionId, battleType, maxRounds, aircraftRetreat, mustTake, updatedAt } = entry;
   const rosters = rostersOf(edition, research, entry);
   const sides = byRole((role): Side => {
     const side = entry[role];
@@ -79,12 +78,7 @@ export function battleOf(edition: Edition, entry: Entry, research: CountryTech[]
     };
     return { countryId: side.countryId, units, lossOrder: orderInForce(edition, entry, role) };
   });
-  const mustTake = entry.mustTake && hasGroundOptions(battleType);
-  const aircraftRetreat = entry.aircraftRetreat && hasGroundOptions(battleType);
-  const fought = { editionId, battleType, ...sides, maxRounds, aircraftRetreat, mustTake };
-  const techs = byRole(role =>
-    techsOf(edition, research, entry[role].countryId).map(({ id }) => id),
-  );
-  const setup: BattleSetup = { ...fought, updatedAt };
-  return { key: JSON.stringify([fought, techs]), edition, setup, research, rosters };
+  const options = { maxRounds, aircraftRetreat, mustTake };
+  const setup = { editionId, battleType, ...sides, ...options, updatedAt };
+  return asFought({ key: '', edition, setup, research, rosters });
 }

@@ -6,6 +6,9 @@ export const ROLE_ADJECTIVES: Record<Role, string> = {
   defender: 'defending',
 };
 
+/** Stands for a figure that is still being worked out. */
+export const PENDING = '…';
+
 /** Up to two decimals, without trailing zeros. */
 export function formatAmount(amount: number): string {
   return String(Number(amount.toFixed(2)));

@@ -1,11 +1,9 @@
 import { VERDICTS } from '../types';
 import type { Battle, Decimals, Result, Verdict } from '../types';
 import { hasTransports } from './battle';
-import { namedEndingsOf } from './endings';
+import { isPlain, mayRetreat, namedEndingsOf } from './endings';
 import type { NamedEnding } from './endings';
 import { formatNetIpc, GOAL_LABELS, goalOf, headlineChance } from './headline';
-import { holdsChance, LEANINGS } from './leanings';
-import type { Leaning } from './leanings';
 import { ACCURACY } from './limits';
 import { formatPercent, formatRestOfFirst, formatShares } from './percent';
 
@@ -17,7 +15,7 @@ export interface OddsLine {
 /** One of the three results, with its endings where its name doesn't say it all. */
 export interface VerdictOdds extends OddsLine {
   verdict: Verdict;
-  parts: (OddsLine & { leaning: Leaning })[];
+  parts: OddsLine[];
 }
 
 /** `verdict` is the result that the event is closest to. */
@@ -28,18 +26,16 @@ export interface Odds {
   headline: OddsLine;
   /** The part of the headline with every transport, if the attacker has any. */
   withTransports: string | null;
-  holds: string;
   netIpc: string;
   verdicts: VerdictOdds[];
-  bar: { leaning: Leaning; chance: number }[];
   formatChance: FormatChance;
 }
 
 /**
- * An event that is one of the three results, or that the attacker doesn't win, must not read
- * differently through rounding.
+ * Whole percents are adjusted so that the three results add up to 100. Any other figure with the
+ * same chance as one of them, or as "the attacker doesn't win", gets that same adjusted text.
  */
-function chanceFormatter(
+export function chanceFormatter(
   { pAttacker, pDefender, pDraw }: Result,
   decimals: Decimals,
 ): FormatChance {
@@ -54,22 +50,18 @@ function chanceFormatter(
   };
 }
 
-/** A result's only ending needs no line if it is the clear win that the result's name suggests. */
 function worthNaming(battle: Battle, endings: NamedEnding[]): NamedEnding[] {
-  const isObvious = ({ verdict, leaning }: NamedEnding): boolean =>
-    leaning === verdict && !(verdict === 'attacker' && goalOf(battle) === 'win');
-  return endings.every(isObvious) ? [] : endings;
+  return endings.length === 1 && isPlain(battle, endings[0]) ? [] : endings;
 }
 
 export function describeOdds(battle: Battle, result: Result, decimals: Decimals): Odds {
   const formatChance = chanceFormatter(result, decimals);
   const endings = namedEndingsOf(battle, result);
-  const mayRetreat = battle.setup.maxRounds !== null || result.pRetreat > 0;
   const verdicts: [Verdict, string, number][] = [
     ['attacker', GOAL_LABELS.win, result.pAttacker],
     [
       'defender',
-      mayRetreat ? 'Defender holds (attacker retreats)' : 'Defender wins',
+      mayRetreat(battle) ? 'Defender holds (attacker retreats)' : 'Defender wins',
       result.pDefender,
     ],
     ['draw', 'Draw', result.pDraw],
@@ -82,7 +74,6 @@ export function describeOdds(battle: Battle, result: Result, decimals: Decimals)
     withTransports: hasTransports(battle)
       ? formatChance(result.pClearedWithTransports, 'attacker')
       : null,
-    holds: formatChance(holdsChance(battle, result), 'defender'),
     netIpc: formatNetIpc(result),
     verdicts: verdicts.map(([verdict, label, chance]) => ({
       verdict,
@@ -93,13 +84,8 @@ export function describeOdds(battle: Battle, result: Result, decimals: Decimals)
         endings.filter(ending => ending.verdict === verdict),
       ).map(ending => ({
         label: ending.label,
-        leaning: ending.leaning,
         percent: formatChance(ending.chance, verdict),
       })),
-    })),
-    bar: LEANINGS.map(leaning => ({
-      leaning,
-      chance: endings.reduce((sum, part) => sum + (part.leaning === leaning ? part.chance : 0), 0),
     })),
     formatChance,
   };

@@ -27,6 +27,11 @@ export function formatPercent(chance: number, decimals: Decimals): string {
   return formatSteps(stepsOf(chance, decimals), chance, decimals);
 }
 
+/** The text for a chance that is too small to show, but may not be 0. */
+export function formatLeast(decimals: Decimals): string {
+  return formatSteps(0, 1, decimals);
+}
+
 /** Rounding each by itself could miss 100 by a full point, so they go by largest remainder. */
 function wholePercentsOf(chances: number[]): number[] {
   const shares = chances.map((chance, index) => {

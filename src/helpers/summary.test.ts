@@ -10,14 +10,14 @@ const techs = EDITIONS.anniv50.techs.map(({ id }) => id);
 const { battle } = fought(
   'anniv50',
   'land',
-  { units: { infantry: 1, bomber: 1, cruiser: 3 }, lossOrder: ['bomber'], techs },
+  { units: { infantry: 1, bomber: 1, fighter: 1, cruiser: 3 }, lossOrder: ['bomber'], techs },
   { units: { infantry: 2, fighter: 1, aaGun: 1 }, techs },
   { maxRounds: 2, mustTake: true },
 );
 
 test('a side’s summary says what was calculated', () => {
   expect(describeSide(battle, 'attacker').conditions).toBe(
-    'Shore bombardment: 1\u00a0cruiser · Max 2 rounds · Must take · Custom order: bombers, infantry · Heavy Bombers',
+    'Shore bombardment: 1\u00a0cruiser · Max 2 rounds · Must take · Custom order: bombers, infantry, fighters · Jet Fighters · Heavy Bombers',
   );
   expect(describeSide(battle, 'defender')).toEqual({
     force: '2\u00a0infantry, 1\u00a0fighter, 1\u00a0AA\u00a0gun',
@@ -27,7 +27,7 @@ test('a side’s summary says what was calculated', () => {
 
 test('the footer names what is in force', () => {
   expect(describeBriefly(battle)).toBe(
-    '2 v 3 · 1 ship bombarding · AA gun · Max 2 rounds · Must take · Custom order · 2 techs',
+    '3 v 3 · 1 ship bombarding · AA gun · Max 2 rounds · Must take · Custom order · 3 techs',
   );
 });
 
@@ -39,21 +39,19 @@ test.each([
   expect(describeSide(atSea, 'defender').conditions).toBe(conditions);
 });
 
+const BOTH = { mustTake: true, aircraftRetreat: true };
+
 test.each([
-  ['land', '1 v 1 · Aircraft leave', 'Aircraft leave when only they are left'],
-  ['sea', '1 attacking, 1 defending', ''],
-])('the retreat of aircraft is named only where it counts: %s', (type, footer, summary) => {
-  const leaving = fought(
-    'revised',
-    type,
-    { fighter: 1 },
-    { fighter: 1 },
-    { aircraftRetreat: true },
-  ).battle;
-  expect([describeBriefly(leaving), describeSide(leaving, 'attacker').conditions]).toEqual([
-    footer,
-    summary,
-  ]);
+  ['land', { tank: 1, fighter: 1 }, { aircraftRetreat: true }, 'Aircraft leave'],
+  ['land', { tank: 1, fighter: 1 }, BOTH, 'Must take'],
+  ['land', { tank: 1, fighter: 1 }, { aircraftRetreat: true, maxRounds: 2 }, 'Max 2 rounds'],
+  ['land', { fighter: 1 }, BOTH, 'Aircraft leave'],
+  ['land', { tank: 1 }, BOTH, ''],
+  ['sea', { fighter: 1 }, BOTH, ''],
+])('on %s, %j with %j names only what can act: %j', (type, attackers, options, named) => {
+  const chosen = fought('revised', type, attackers, { fighter: 1 }, options).battle;
+  expect(describeSide(chosen, 'attacker').conditions).toBe(named);
+  expect(describeBriefly(chosen).match(/Max.*|Must.*|Aircraft.*/)?.[0] ?? '').toBe(named);
 });
 
 test('a technology that is left out changes nothing', () => {

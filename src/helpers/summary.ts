@@ -1,23 +1,28 @@
 import { ROLES } from '../types';
 import type { Battle, Role } from '../types';
 import {
+  bombardmentIn,
   hasAaGun,
   hasCustomOrder,
   hasUnit,
-  holdsBackGroundUnit,
   lossOrderOf,
   unitTotalOf,
 } from './battle';
 import { formatForce, formatQuantity, inSentence } from './format';
 import { LARGE_FORCE } from './limits';
+import { AIRCRAFT_LEAVE, MUST_TAKE } from './options';
 import { relevantTechs } from './relevantTechs';
-import { bombardingShips, countsOf, countUnits, isSubmarine } from './roster';
+import { countsOf, countUnits, isSubmarine } from './roster';
 
 /** About two lines of a small phone. Beyond that, ships and technologies are counted, not named. */
 const LONGEST_NAMING = 76;
 
-function roundLimitOf({ setup: { maxRounds } }: Battle): string | false {
-  return maxRounds !== null && `Max ${formatQuantity(maxRounds, 'round')}`;
+function optionsOf({ setup: { maxRounds, aircraftRetreat, mustTake } }: Battle): string {
+  return joined([
+    maxRounds !== null && `Max ${formatQuantity(maxRounds, 'round')}`,
+    aircraftRetreat === true && AIRCRAFT_LEAVE,
+    mustTake && MUST_TAKE,
+  ]);
 }
 
 /** A player who may submerge should know that the odds are for one who doesn't. */
@@ -38,7 +43,7 @@ export function describeSide(battle: Battle, role: Role): { force: string; condi
   const { combatants, support } = rosters[role];
   const { units } = setup[role];
   const isAttacker = role === 'attacker';
-  const ships = isAttacker ? bombardingShips(edition, rosters[role], units) : {};
+  const ships = isAttacker ? bombardmentIn(battle) : {};
   const order = lossOrderOf(battle, role).map(({ pluralName }) => inSentence(pluralName));
   return {
     force: formatForce(
@@ -47,9 +52,7 @@ export function describeSide(battle: Battle, role: Role): { force: string; condi
     ),
     conditions: joined([
       Object.keys(ships).length > 0 && `Shore bombardment: ${formatForce(edition, ships)}`,
-      isAttacker && roundLimitOf(battle),
-      isAttacker && setup.aircraftRetreat === true && 'Aircraft leave when only they are left',
-      holdsBackGroundUnit(battle, role) && 'Must take',
+      isAttacker && optionsOf(battle),
       hasCustomOrder(battle, role) && `Custom order: ${order.join(', ')}`,
       ...relevantTechs(battle, role).map(({ name }) => name),
       !isAttacker && maySubmerge(battle) && 'Submarines are taken to stay and fight',
@@ -59,9 +62,9 @@ export function describeSide(battle: Battle, role: Role): { force: string; condi
 
 /** The size of the battle and all else that counts in it, for the footer. */
 export function describeBriefly(battle: Battle): string {
-  const { edition, rosters, setup } = battle;
+  const { edition, rosters } = battle;
   const [attackers, defenders] = ROLES.map(role => unitTotalOf(battle, role));
-  const ships = bombardingShips(edition, rosters.attacker, setup.attacker.units);
+  const ships = bombardmentIn(battle);
   const shipCount = countUnits(rosters.attacker.support, ships);
   const customs = ROLES.filter(role => hasCustomOrder(battle, role)).length;
   const techs = ROLES.flatMap(role => relevantTechs(battle, role));
@@ -69,9 +72,7 @@ export function describeBriefly(battle: Battle): string {
     joined([
       shipCount > 0 && `${shipNames} bombarding`,
       hasAaGun(battle) && 'AA gun',
-      roundLimitOf(battle),
-      setup.aircraftRetreat === true && 'Aircraft leave',
-      holdsBackGroundUnit(battle, 'attacker') && 'Must take',
+      optionsOf(battle),
       customs > 0 && (customs > 1 ? 'Custom orders' : 'Custom order'),
       ...techNames,
     ]);

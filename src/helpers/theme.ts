@@ -6,16 +6,15 @@ export interface SideColors {
   /** Text and marks on the ground or the tint. */
   ink: string;
   tint: string;
-  /** The part of the odds bar that only leans this side's way. */
-  faded: string;
 }
 
 export interface Theme extends Record<Role, SideColors> {
   ground: string;
   panel: string;
   line: string;
-  /** The part of the odds bar that favours neither side. */
-  even: string;
+  /** The parts of the odds bar that must-take adds, and that are neither side's. */
+  mustTake: string;
+  nobody: string;
   ink: string;
   muted: string;
   header: string;
@@ -27,7 +26,13 @@ export interface Theme extends Record<Role, SideColors> {
 }
 
 const NAVY = '#0B1F3F';
-const IN_BOTH = { onBand: '#FFFFFF', signal: '#FFCC00', onSignal: NAVY, scrim: '#020812B3' };
+const IN_BOTH = {
+  onBand: '#FFFFFF',
+  signal: '#FFCC00',
+  onSignal: NAVY,
+  scrim: '#020812B3',
+  mustTake: '#EE7385',
+};
 
 export const THEMES: Record<'light' | 'dark', Theme> = {
   light: {
@@ -35,26 +40,26 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
     ground: '#FFFFFF',
     panel: '#EDF1F7',
     line: '#C9D2DF',
-    even: '#9AA3B0',
+    nobody: '#9AA3B0',
     ink: NAVY,
     muted: '#4A5B75',
     header: NAVY,
     signalTint: '#FFEE99',
-    attacker: { band: '#C8102E', ink: '#B80E2A', tint: '#FCE9EC', faded: '#EE7385' },
-    defender: { band: '#1450B4', ink: '#1450B4', tint: '#E5EEFC', faded: '#5C95F0' },
+    attacker: { band: '#C8102E', ink: '#B80E2A', tint: '#FCE9EC' },
+    defender: { band: '#1450B4', ink: '#1450B4', tint: '#E5EEFC' },
   },
   dark: {
     ...IN_BOTH,
     ground: '#081529',
     panel: '#152A4A',
     line: '#2E456A',
-    even: '#6B7482',
+    nobody: '#6B7482',
     ink: '#F2F6FC',
     muted: '#A9B8CF',
     header: '#152A4A',
     signalTint: '#463D12',
-    attacker: { band: '#C8102E', ink: '#FF929C', tint: '#3A1628', faded: '#EE7385' },
-    defender: { band: '#1F5FCC', ink: '#8FBBFF', tint: '#122C58', faded: '#6FA4F7' },
+    attacker: { band: '#C8102E', ink: '#FF929C', tint: '#3A1628' },
+    defender: { band: '#1F5FCC', ink: '#8FBBFF', tint: '#122C58' },
   },
 };
 
@@ -72,5 +77,7 @@ export const TYPE = {
   body: { fontSize: 16, fontWeight: '400' },
   label: { fontSize: 14, fontWeight: '700' },
   small: { fontSize: 14, fontWeight: '400' },
+  briefLabel: { fontSize: 13, fontWeight: '700' },
+  brief: { fontSize: 13, fontWeight: '400' },
   caption: { fontSize: 12, fontWeight: '700' },
 } as const;

@@ -1,6 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { countryNameOf } from '../helpers/battle';
 import { battleOf } from '../helpers/entry';
+import { withMustTake } from '../helpers/options';
 import { relevantTechs } from '../helpers/relevantTechs';
 import { missingForces, rosterOf } from '../helpers/roster';
 import { techsOf } from '../helpers/techs';
@@ -18,6 +19,8 @@ const selectUnit = (_: RootState, _role: Role, unit: Unit): Unit => unit;
 
 /** The one place where what is stored becomes the battle that is fought. */
 export const selectBattle = createSelector([selectEdition, selectEntry, selectResearch], battleOf);
+
+export const mustTakeOf = weakMapMemoize(withMustTake);
 
 export const selectWhatIfs = createSelector([selectBattle, selectEntry], whatIfsOf);
 

@@ -2,49 +2,54 @@ import { createSlice, current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { answerFor, withinBounds } from '../helpers/answers';
 import type { Answer } from '../helpers/answers';
+import { missingForces } from '../helpers/roster';
 import type { Battle, Result } from '../types';
 import { appBackgrounded, appForegrounded, appStarted } from './appEvents';
 import type { RootState } from './store';
 
-/** How long a calculation runs before it waits for the player to tap Calculate. */
-const UNASKED_LIMIT_MS = 3000;
+/** For each battle, how long the engine works on figures that the player hasn't asked for. */
+const UNASKED_ALLOWANCE_MS = 3000;
 const BUSY_AFTER_MS = 200;
 const OVERDUE_AFTER_MS = 30_000;
 
-/** The engine's work for the battle in view: its odds, and then its what-ifs. */
+/** The engine's work for the battle in view. No time counts while the app is in the background. */
 interface Work {
-  status: 'idle' | 'running' | 'paused' | 'cancelled';
   /** From 0 to 1. */
   progress: number;
-  /** Neither time counts the background. */
-  elapsedMs: number;
+  /** The part of the allowance that is spent. */
+  unaskedMs: number;
   /** The time on Results, since it opened or the player chose to keep waiting. */
   waitedMs: number;
   isBusy: boolean;
+  isCancelled: boolean;
 }
 
 export interface CalcState extends Work {
-  /** The key of the battle in view. */
-  key: string | null;
+  /** The key of the battle in view, and then its key with must-take if that differs. */
+  keys: string[];
   /** Recent ones, the last used first. */
   answers: Answer[];
-  /** Whether Results is open. */
-  isRequested: boolean;
+  isResultsOpen: boolean;
   isInBackground: boolean;
   /** The battle with a loss order that is still being edited. */
   preview: Battle | null;
 }
 
-const NO_WORK: Work = { status: 'idle', progress: 0, elapsedMs: 0, waitedMs: 0, isBusy: false };
+const NO_WORK: Work = { progress: 0, unaskedMs: 0, waitedMs: 0, isBusy: false, isCancelled: false };
 
 const initialState: CalcState = {
   ...NO_WORK,
-  key: null,
+  keys: [],
   answers: [],
-  isRequested: false,
+  isResultsOpen: false,
   isInBackground: false,
   preview: null,
 };
+
+/** Calculate asks for the headline and the must-take line, but not for the what-ifs. */
+function isAskedFor({ isResultsOpen, keys }: CalcState, key: string): boolean {
+  return isResultsOpen && keys.includes(key);
+}
 
 export const calcSlice = createSlice({
   name: 'calc',
@@ -53,37 +58,32 @@ export const calcSlice = createSlice({
     battlePreviewed(state, { payload }: PayloadAction<Battle | null>) {
       state.preview = payload;
     },
-    battleChanged(state, { payload }: PayloadAction<{ key: string; isReady: boolean }>) {
-      const { key, isReady } = payload;
+    battleChanged(state, { payload: keys }: PayloadAction<string[]>) {
       const { answers } = current(state);
-      Object.assign(state, NO_WORK, { key, status: isReady ? 'running' : 'idle' });
+      Object.assign(state, NO_WORK, { keys });
       state.answers = [
-        ...answers.filter(answer => answer.key === key),
-        ...answers.filter(answer => answer.key !== key),
+        ...answers.filter(({ key }) => keys.includes(key)),
+        ...answers.filter(({ key }) => !keys.includes(key)),
       ];
     },
     resultsOpened(state) {
-      Object.assign(state, { isRequested: true, waitedMs: 0, isBusy: false });
-      if (state.status !== 'idle') {
-        state.status = 'running';
-      }
+      Object.assign(state, { isResultsOpen: true, isCancelled: false, waitedMs: 0, isBusy: false });
     },
     resultsClosed(state) {
-      const { status, key, answers } = current(state);
-      if (status === 'running' && !answerFor(answers, key)) {
-        Object.assign(state, NO_WORK, { status: 'cancelled' });
+      const { keys, answers } = current(state);
+      if (!answerFor(answers, keys[0])) {
+        Object.assign(state, NO_WORK, { isCancelled: true });
       }
-      state.isRequested = false;
+      state.isResultsOpen = false;
     },
-    timePassed(state, { payload }: PayloadAction<{ ms: number; progress: number }>) {
-      const { ms, progress } = payload;
+    timePassed(state, { payload }: PayloadAction<{ key: string; ms: number; progress: number }>) {
+      const { key, ms, progress } = payload;
       state.progress = Math.max(state.progress, progress);
-      state.elapsedMs += ms;
-      if (state.isRequested) {
+      if (isAskedFor(state, key)) {
         state.waitedMs += ms;
         state.isBusy ||= state.waitedMs >= BUSY_AFTER_MS;
-      } else if (state.status === 'running' && state.elapsedMs >= UNASKED_LIMIT_MS) {
-        state.status = 'paused';
+      } else {
+        state.unaskedMs += ms;
       }
     },
     waitingContinued(state) {
@@ -91,7 +91,6 @@ export const calcSlice = createSlice({
     },
     battleAnswered(state, { payload }: PayloadAction<{ answer: Answer; keysInUse: string[] }>) {
       state.answers = withinBounds([payload.answer, ...current(state).answers], payload.keysInUse);
-      state.elapsedMs = 0;
     },
   },
   extraReducers: builder =>
@@ -111,25 +110,40 @@ export const {
   battleAnswered,
 } = calcSlice.actions;
 
-export interface Calculation extends Omit<Work, 'status'> {
-  status: Work['status'] | 'done' | 'failed';
-  result: Result | null;
-  failure: string | null;
-}
-
 export function selectAnswer({ calc }: RootState, { key }: Battle): Answer | undefined {
   return answerFor(calc.answers, key);
 }
 
-/** A view asks by battle, so that none can show the figures of another. */
-export function selectCalculation(state: RootState, battle: Battle): Calculation {
-  const answer = selectAnswer(state, battle);
-  if (answer) {
-    return { ...NO_WORK, ...answer, status: answer.result ? 'done' : 'failed' };
-  }
-  return { ...(state.calc.key === battle.key ? state.calc : NO_WORK), result: null, failure: null };
+export function selectResult(state: RootState, battle: Battle): Result | null {
+  return selectAnswer(state, battle)?.result ?? null;
 }
 
-export function isOverdue({ waitedMs }: Calculation): boolean {
-  return waitedMs >= OVERDUE_AFTER_MS;
+/** Whether the allowance is spent, so that this battle has to wait until it is asked for. */
+export function selectIsOutOfTime({ calc }: RootState, { key }: Battle): boolean {
+  return calc.unaskedMs >= UNASKED_ALLOWANCE_MS && !isAskedFor(calc, key);
 }
+
+export type Status = 'idle' | 'running' | 'paused' | 'cancelled' | 'done' | 'failed';
+
+/** How far the battle in view has come, or its must-take line. */
+export function selectStatus(state: RootState, battle: Battle): Status {
+  const { keys, isCancelled, isInBackground } = state.calc;
+  const answer = selectAnswer(state, battle);
+  if (answer) {
+    return answer.result ? 'done' : 'failed';
+  }
+  if (!keys.includes(battle.key) || missingForces(battle.setup, battle.rosters) !== null) {
+    return 'idle';
+  }
+  if (isCancelled) {
+    return 'cancelled';
+  }
+  if (selectIsOutOfTime(state, battle)) {
+    return 'paused';
+  }
+  return isInBackground ? 'idle' : 'running';
+}
+
+export const selectIsBusy = ({ calc }: RootState): boolean => calc.isBusy;
+export const selectIsOverdue = ({ calc }: RootState): boolean => calc.waitedMs >= OVERDUE_AFTER_MS;
+export const selectProgress = ({ calc }: RootState): number => calc.progress;

@@ -7,10 +7,13 @@ import * as engine from '../services/engine';
 import { appBackgrounded, appForegrounded } from './appEvents';
 import { selectBattle, selectWhatIfs } from './battleSelectors';
 import {
-  isOverdue,
   resultsClosed,
   resultsOpened,
-  selectCalculation,
+  selectAnswer,
+  selectIsBusy,
+  selectIsOverdue,
+  selectResult,
+  selectStatus,
   waitingContinued,
 } from './calc';
 import { editionChosen } from './settings';
@@ -27,7 +30,13 @@ import { techSwitched } from './techs';
 const editionId = 'revised';
 let store;
 const battle = () => selectBattle(store.getState());
-const calc = () => selectCalculation(store.getState(), battle());
+const calc = (state = store.getState()) => ({
+  status: selectStatus(state, battle()),
+  result: selectResult(state, battle()),
+  failure: selectAnswer(state, battle())?.failure,
+  isBusy: selectIsBusy(state),
+  isOverdue: selectIsOverdue(state),
+});
 
 const tanks = count =>
   unitCountChanged({
@@ -63,6 +72,23 @@ test('the odds follow an edit, and Calculate works nothing out again', async () 
   expect(runs).toHaveLength(1);
 });
 
+test('the status is running only while the engine is', async () => {
+  slowEngine(1000);
+  const after = async (...actions) => {
+    actions.forEach(store.dispatch);
+    await wait(100);
+    return calc().status;
+  };
+  expect(await after(tanks(1))).toBe('idle');
+  enter();
+  expect(await after()).toBe('running');
+  expect(await after(appBackgrounded())).toBe('idle');
+  expect(await after(appForegrounded(), resultsOpened(), resultsClosed())).toBe('cancelled');
+  expect(await after(resultsOpened())).toBe('running');
+  await wait(1000);
+  expect(await after(resultsClosed())).toBe('done');
+});
+
 test('unasked work pauses after 3 s, and Calculate carries on with it', async () => {
   const { runs } = slowEngine(4000);
   enter();
@@ -81,7 +107,7 @@ test('Results is busy from 200 ms, and offers to stop after each 30 s in the for
   store.dispatch(resultsOpened());
   const after = async ms => {
     await wait(ms);
-    return [calc().isBusy, isOverdue(calc())];
+    return [calc().isBusy, calc().isOverdue];
   };
   expect(await after(199)).toEqual([false, false]);
   // A timer may be held up by eight slices.
@@ -180,7 +206,7 @@ test('rapid edits, switches and Calculates never show a figure for another setup
       ...[
         ...['land', 'sea'].map(battleType => battleTypeChosen({ editionId, battleType })),
         ...['classic', editionId].map(id => editionChosen(id)),
-        ...[1, null].map(maxRounds => maxRoundsChosen({ editionId, maxRounds })),
+        ...[1, 'All'].map(rounds => maxRoundsChosen({ editionId, rounds })),
         ...[true, false].flatMap(isOn => [
           mustTakeSwitched({ editionId, isOn }),
           techSwitched({ editionId, countryId: 'germany', techId: 'heavyBombers', isOn }),
@@ -202,7 +228,7 @@ test('rapid edits, switches and Calculates never show a figure for another setup
       store.subscribe(() => {
         const state = store.getState();
         [battle(), ...selectWhatIfs(state).map(whatIf => whatIf.battle)].forEach(inView => {
-          const { result } = selectCalculation(state, inView);
+          const result = selectResult(state, inView);
           shown.push(...(result ? [{ battle: inView, result }] : []));
         });
       });

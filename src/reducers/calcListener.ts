@@ -1,17 +1,20 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
-import { mayBeAdvised } from '../helpers/advice';
 import type { Answer } from '../helpers/answers';
-import { missingForces } from '../helpers/roster';
 import { battleSteps } from '../services/engine';
 import { runInSlices } from '../services/runInSlices';
 import type { Battle } from '../types';
-import { selectBattle, selectWhatIfs } from './battleSelectors';
-import { battleAnswered, battleChanged, selectAnswer, timePassed } from './calc';
+import { mustTakeOf, selectBattle, selectWhatIfs } from './battleSelectors';
+import {
+  battleAnswered,
+  battleChanged,
+  selectAnswer,
+  selectIsOutOfTime,
+  selectStatus,
+  timePassed,
+} from './calc';
 import type { AppDispatch, RootState, StartListening } from './store';
 
 const TICK_MS = 100;
-/** The footer's advice waits for this long a gap between taps. */
-const ADVICE_AFTER_MS = 250;
 
 type Api = ListenerEffectAPI<RootState, AppDispatch>;
 
@@ -24,21 +27,35 @@ function selectBattleInView(state: RootState): Battle {
   return state.calc.preview ?? selectBattle(state);
 }
 
+/** The battle in view, and then the one for its must-take line. */
+function selectMainBattles(state: RootState): Battle[] {
+  const inView = selectBattleInView(state);
+  const mustTake = mustTakeOf(inView);
+  return mustTake ? [inView, mustTake] : [inView];
+}
+
+/** Every battle whose figures the screen has a place for, in the order that they are worked out. */
+function selectWantedBattles(state: RootState): Battle[] {
+  const whatIfs = state.calc.isResultsOpen ? selectWhatIfs(state) : [];
+  return [...selectMainBattles(state), ...whatIfs.map(({ battle }) => battle)];
+}
+
+function keysOf(battles: Battle[]): string[] {
+  return battles.map(({ key }) => key);
+}
+
 /** The battle that the engine should be working out. */
 function selectNextBattle(state: RootState): Battle | undefined {
-  const { status, key, isInBackground, isRequested, preview } = state.calc;
   const inView = selectBattleInView(state);
-  if (isInBackground || status !== 'running' || key !== inView.key) {
-    return undefined;
-  }
-  const answer = selectAnswer(state, inView);
-  if (!answer) {
+  const status = selectStatus(state, inView);
+  if (status === 'running') {
     return inView;
   }
-  const whatIfs = answer.result && !preview ? selectWhatIfs(state) : [];
-  return whatIfs.find(
-    whatIf => (isRequested || mayBeAdvised(whatIf)) && !selectAnswer(state, whatIf.battle),
-  )?.battle;
+  return status === 'done' && !state.calc.isInBackground
+    ? selectWantedBattles(state).find(
+        battle => !selectAnswer(state, battle) && !selectIsOutOfTime(state, battle),
+      )
+    : undefined;
 }
 
 /** Throws once the listener is cancelled. */
@@ -49,7 +66,7 @@ async function answerOf({ key, steps }: Job, api: Api): Promise<Answer> {
     for (;;) {
       const start = Date.now();
       await delay(TICK_MS);
-      api.dispatch(timePassed({ ms: Date.now() - start, progress }));
+      api.dispatch(timePassed({ key, ms: Date.now() - start, progress }));
     }
   });
   const answer = runInSlices(steps, api.signal, share => (progress = share)).then(
@@ -61,41 +78,39 @@ async function answerOf({ key, steps }: Job, api: Api): Promise<Answer> {
 }
 
 export function listenForCalculations(startListening: StartListening): void {
-  /** Kept through a pause, so that Calculate carries on with it. */
+  /** Kept through a pause, so that Calculate, or a tap on its what-if, carries on with it. */
   let unfinished: Job | null = null;
 
   startListening({
     predicate: (_, state) =>
-      state.storage.isOpen && selectBattleInView(state).key !== state.calc.key,
+      state.storage.isOpen && selectBattleInView(state).key !== state.calc.keys[0],
     effect: (_, { dispatch, getState }) => {
-      const { key, setup, rosters } = selectBattleInView(getState());
-      dispatch(battleChanged({ key, isReady: missingForces(setup, rosters) === null }));
+      dispatch(battleChanged(keysOf(selectMainBattles(getState()))));
     },
   });
 
   startListening({
     predicate: (action, state, before) =>
       battleChanged.match(action) || selectNextBattle(state)?.key !== selectNextBattle(before)?.key,
-    effect: async (action, api) => {
+    effect: async (_, api) => {
       api.cancelActiveListeners();
       const state = api.getState();
-      const battle = selectNextBattle(state);
-      if (battleChanged.match(action) || state.calc.status === 'cancelled') {
+      const keysInUse = keysOf(selectWantedBattles(state));
+      if (unfinished && (state.calc.isCancelled || !keysInUse.includes(unfinished.key))) {
         unfinished = null;
       }
+      const battle = selectNextBattle(state);
       if (!battle) {
         return;
-      }
-      if (battle.key !== state.calc.key && !state.calc.isRequested) {
-        await api.condition((_, later) => later.calc.isRequested, ADVICE_AFTER_MS);
       }
       if (unfinished?.key !== battle.key) {
         unfinished = { key: battle.key, steps: battleSteps(battle.setup, battle.research) };
       }
       const answer = await answerOf(unfinished, api);
       unfinished = null;
-      const inUse = [selectBattleInView(state), ...selectWhatIfs(state).map(it => it.battle)];
-      api.dispatch(battleAnswered({ answer, keysInUse: inUse.map(({ key }) => key) }));
+      api.dispatch(
+        battleAnswered({ answer, keysInUse: keysOf(selectWantedBattles(api.getState())) }),
+      );
     },
   });
 }

@@ -73,7 +73,7 @@ describe('with fighters saved before tanks, and neither present', () => {
 
   test('a what-if stores its list and nothing else', () => {
     player.enter({ infantry: 1, tank: 1 }, { infantry: 1 });
-    player.apply('Attacker’s weakest first');
+    player.apply('Weakest first');
     expect(ranking()).toEqual([]);
   });
 
@@ -88,7 +88,7 @@ describe('with fighters saved before tanks, and neither present', () => {
 
 test('an order stays with its role when sides are swapped', () => {
   player.enter({ infantry: 6, tank: 2 }, { infantry: 5, bomber: 2 });
-  player.apply('Defender’s weakest first');
+  player.apply('Weakest first', 'defender');
   player.edit(sidesSwapped);
   expect(player.headline()).toBe('7.1');
   expect([ranking(), ranking('defender')]).toEqual([[], ['bomber', 'infantry']]);

@@ -1,20 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { SolvedWhatIf } from '../helpers/advice';
 import { describeCarried } from '../helpers/carriedAircraft';
 import { rankingOf } from '../helpers/entry';
-import { describeOdds } from '../helpers/odds';
 import { slownessWarning } from '../helpers/summary';
 import { usualPlaceOf } from '../helpers/usualPlace';
-import type { Battle, Decimals, Role } from '../types';
-import { selectAdvice } from './advice';
+import type { Battle, Role } from '../types';
 import { selectBattle } from './battleSelectors';
-import { selectDecimals } from './settings';
 import type { Dismissal, Form } from './setupEdit';
 import {
   carriedAircraftKept,
   carriedAircraftRemoved,
-  editUndone,
   lossOrderSaved,
   noteDismissed,
   offerDismissed,
@@ -22,7 +17,6 @@ import {
   selectForm,
   storedBattleDismissed,
   storedBattleRestored,
-  tacticApplied,
 } from './setups';
 import { faultsDismissed, selectStorageNotice, storageRetried } from './storage';
 import type { RootState } from './store';
@@ -31,7 +25,7 @@ import { selectRefusal } from './typing';
 /** A line for the player, with at most one action. */
 export interface Offer {
   text: string;
-  tone: 'fault' | 'offer' | 'advice' | 'remark';
+  tone: 'fault' | 'offer' | 'remark';
   /** The action is made at the tap, since edits carry the time. */
   accept?: { label: string; action: () => UnknownAction };
   /** Never changes the battle. */
@@ -103,31 +97,15 @@ function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | n
       };
 }
 
-function adviceOffer(form: Form, advice: SolvedWhatIf, decimals: Decimals): Offer | null {
-  const { tactic, battle, result } = advice;
-  const { headline, netIpc } = describeOdds(battle, result, decimals);
-  const action = (): UnknownAction => tacticApplied({ editionId: battle.edition.id, tactic });
-  return dismissible(
-    form,
-    { topic: 'advice', role: tactic.role },
-    {
-      text: `“${tactic.label}” would make it ${headline.percent} and ${netIpc} IPC.`,
-      tone: 'advice',
-      accept: { label: 'Apply', action },
-    },
-  );
-}
-
 /** The most urgent of those that stay until they are answered. */
 const selectStandingOffer = createSelector(
-  [selectStorageOffer, selectBattle, selectForm, selectAdvice, selectDecimals],
-  (storageOffer, battle, form, advice, decimals): Offer | null =>
+  [selectStorageOffer, selectBattle, selectForm],
+  (storageOffer, battle, form): Offer | null =>
     storageOffer ??
     restoreOffer(form) ??
     usualPlaceOffer(battle, form, 'attacker') ??
     usualPlaceOffer(battle, form, 'defender') ??
-    aircraftOffer(battle, form) ??
-    (advice && adviceOffer(form, advice, decimals)),
+    aircraftOffer(battle, form),
 );
 
 /** What the one place in Battle Setup's footer shows. */
@@ -141,18 +119,5 @@ export const selectOffer = createSelector(
       return { text: note, tone: 'remark', dismiss: noteDismissed(), givesWay: standing !== null };
     }
     return standing ?? (warning ? { text: warning, tone: 'remark' } : null);
-  },
-);
-
-/** On Results, Undo reaches back only as far as the what-ifs. */
-export const selectWhatIfUndo = createSelector(
-  [selectForm, selectNote],
-  ({ entry: { editionId }, history }, note): Offer | null => {
-    const last = history[history.length - 1];
-    if (last?.actionType === tacticApplied.type) {
-      const accept = { label: 'Undo', action: () => editUndone({ editionId }) };
-      return { text: note ?? `Applied: ${last.name}.`, tone: 'remark', accept };
-    }
-    return note ? { text: note, tone: 'remark' } : null;
   },
 );

@@ -24,7 +24,7 @@ export interface Step {
 
 /** An offer that was closed. It comes back once that side has other types, or another order. */
 export interface Dismissal {
-  topic: 'usualPlace' | 'advice';
+  topic: 'usualPlace';
   role: Role;
 }
 

@@ -137,7 +137,7 @@ describe('a full entry', () => {
     player.save(role, ['bomber', 'cruiser']);
     edit(countryChosen, { role, countryId: 'italy' });
     edit(techSwitched, { countryId: 'italy', techId: 'radar', isOn: true });
-    edit(maxRoundsChosen, { maxRounds: 2 });
+    edit(maxRoundsChosen, { rounds: 2 });
     edit(mustTakeSwitched, { isOn: true });
   });
 

@@ -6,6 +6,8 @@ import { inSentence, ROLE_ADJECTIVES } from '../helpers/format';
 import { isCount } from '../helpers/limits';
 import { parseCount } from '../helpers/parseCount';
 import { opponentOf } from '../helpers/roster';
+import { roundsOf, withRounds } from '../helpers/rounds';
+import type { Rounds } from '../helpers/rounds';
 import { withTactic } from '../helpers/whatIfs';
 import type { Tactic } from '../helpers/whatIfs';
 import { EDITION_IDS, EDITIONS } from '../services/editions';
@@ -116,20 +118,18 @@ export const setupsSlice = createSlice({
       form.entry = withRanking(EDITIONS[form.entry.editionId], current(form.entry), role, ranking);
       return { name: `the ${role}’s loss order` };
     }),
-    /** The two are one choice in one list. */
-    maxRoundsChosen: edit<{ maxRounds: number | null; aircraftRetreat?: boolean }>(
-      ({ entry }, { maxRounds, aircraftRetreat = false }) => {
-        Object.assign(entry, { maxRounds, aircraftRetreat });
-        return { name: 'Max rounds' };
-      },
-    ),
+    maxRoundsChosen: edit<{ rounds: Rounds }>((form, { rounds }) => {
+      const entry = current(form.entry);
+      form.entry = withRounds(entry, rounds);
+      return { name: `Max rounds, back to ${roundsOf(entry)}` };
+    }),
     mustTakeSwitched: edit<{ isOn: boolean }>(({ entry }, { isOn }) => {
       entry.mustTake = isOn;
       return { name: `Must take, back to ${isOn ? 'off' : 'on'}` };
     }),
     tacticApplied: edit<{ tactic: Tactic }>((form, { tactic }) => {
       form.entry = withTactic(EDITIONS[form.entry.editionId], current(form.entry), tactic);
-      return { name: tactic.label, note: `Applied: ${tactic.label}.` };
+      return { name: `the ${tactic.role}’s “${tactic.label}”` };
     }),
     carriedAircraftRemoved: edit(form => {
       ROLES.forEach(role => form.carried[role].forEach(id => delete form.entry[role].units[id]));
@@ -215,3 +215,9 @@ export const selectCountryId = (state: RootState, role: Role): CountryId =>
 export const selectCount = (state: RootState, field: CountField): number =>
   countIn(selectEntry(state), field);
 export const selectCanUndo = (state: RootState): boolean => selectForm(state).history.length > 0;
+
+/** The name of the last step, if it applied a what-if. Undo on Results reaches back no further. */
+export function selectWhatIfToUndo(state: RootState): string | null {
+  const [last] = selectForm(state).history.slice(-1);
+  return last?.actionType === tacticApplied.type ? last.name : null;
+}

@@ -49,7 +49,7 @@ const move = fc.oneof(
     const { tactic } = whatIfs[pick % whatIfs.length] ?? {};
     if (tactic) {
       const before = player.order(tactic.role).join();
-      player.apply(tactic.label);
+      player.apply(tactic.label, tactic.role);
       if (player.order(tactic.role).join() !== before) {
         saved(tactic.role, player.order(tactic.role));
       }
@@ -62,9 +62,7 @@ const move = fc.oneof(
     }),
     fc.constant(player => player.edit(sidesSwapped)),
     fc.boolean().map(isOn => player => player.edit(mustTakeSwitched, { isOn })),
-    fc
-      .constantFrom(null, 2)
-      .map(maxRounds => player => player.edit(maxRoundsChosen, { maxRounds })),
+    fc.constantFrom('All', 2).map(rounds => player => player.edit(maxRoundsChosen, { rounds })),
     fc.constant((player, saved) => {
       player.edit(setupCleared);
       ROLES.forEach(side => Object.keys(BY_DEFAULT).forEach(type => saved(side, [], type)));

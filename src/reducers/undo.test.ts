@@ -36,9 +36,9 @@ test.each([
     () => player.edit(countryChosen, { role: 'attacker', countryId: 'uk' }),
   ],
   ['the defender’s loss order', () => player.save('defender', ['bomber', 'infantry'])],
-  ['Max rounds', () => player.edit(maxRoundsChosen, { maxRounds: 2 })],
+  ['Max rounds, back to All', () => player.edit(maxRoundsChosen, { rounds: 2 })],
   ['Must take, back to off', () => player.edit(mustTakeSwitched, { isOn: true })],
-  ['Defender’s weakest first', () => player.apply('Defender’s weakest first')],
+  ['the defender’s “Weakest first”', () => player.apply('Weakest first', 'defender')],
 ])('Undo takes back and names %s', (name, change) => {
   const before = player.entry();
   change();
@@ -50,8 +50,8 @@ test.each([
 
 test('the player’s own order comes back after two what-ifs', () => {
   player.save('attacker', ['fighter', 'tank', 'infantry']);
-  player.apply('Attacker’s weakest first');
-  player.apply('Defender’s weakest first');
+  player.apply('Weakest first');
+  player.apply('Weakest first', 'defender');
   player.undo();
   player.undo();
   expect(player.order('attacker')).toEqual(['fighter', 'tank', 'infantry']);
@@ -60,7 +60,7 @@ test('the player’s own order comes back after two what-ifs', () => {
 test.each([
   ['the battle type already chosen', () => player.switchTo('land')],
   ['a second Clear', () => player.edit(setupCleared)],
-  ['the rounds already chosen', () => player.edit(maxRoundsChosen, { maxRounds: null })],
+  ['the rounds already chosen', () => player.edit(maxRoundsChosen, { rounds: 'All' })],
   ['Reset and Save of the default', () => player.reset('attacker')],
   ['refused text', () => type('x')],
   ['+ and then −', () => [1, 0].forEach(tank => player.set('attacker', { tank }))],

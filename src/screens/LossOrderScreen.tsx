@@ -10,7 +10,7 @@ import { LossOrderRow } from '../components/LossOrderRow';
 import { Note } from '../components/Note';
 import { ButtonRow, Screen } from '../components/Screen';
 import { SideBand } from '../components/SideBand';
-import { countryNameOf, holdsBackGroundUnit, lossOrderOf, movableTypesOf } from '../helpers/battle';
+import { canCapture, countryNameOf, lossOrderOf, movableTypesOf } from '../helpers/battle';
 import { battleOf, rankingOf } from '../helpers/entry';
 import { idsOf, isAlwaysLast, isDefaultOrder, weakestFirst } from '../helpers/lossOrder';
 import { moveItem } from '../helpers/moveItem';
@@ -70,7 +70,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
     <Screen
       footer={
         <>
-          <LiveOdds battle={battle} whenSlow="This battle takes longer. Save, and tap Calculate." />
+          <LiveOdds battle={battle} howToAsk="Save, and tap Calculate" />
           <ButtonRow>
             <Button label="Reset" onPress={() => setDraft({ isReset: true, list: null })} />
             <Button
@@ -100,7 +100,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
                 This side has no units to order. Add some in the battle setup.
               </Label>
             )}
-            {holdsBackGroundUnit(battle, role) && (
+            {role === 'attacker' && entry.mustTake && canCapture(battle) && (
               <Note>Must take is on: one ground unit is held back until last.</Note>
             )}
           </>

@@ -1,25 +1,30 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { shallowEqual } from 'react-redux';
 import { Announcement } from '../components/Announcement';
 import { Button } from '../components/Button';
 import { Heading, Label } from '../components/Label';
 import { BattleSummary } from '../components/results/BattleSummary';
 import { Busy } from '../components/results/Busy';
 import { ResultDetails } from '../components/results/ResultDetails';
+import { WhatIfUndo } from '../components/results/WhatIfUndo';
 import { Screen, ScrollBody } from '../components/Screen';
 import { selectBattle } from '../reducers/battleSelectors';
-import { resultsClosed, resultsOpened, selectCalculation } from '../reducers/calc';
+import { resultsClosed, resultsOpened, selectAnswer, selectIsBusy } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
+import { selectWhatIfToUndo } from '../reducers/setups';
 import type { ScreenProps } from './routes';
 
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElement {
   const dispatch = useAppDispatch();
   const battle = useAppSelector(selectBattle);
-  const shown = useAppSelector(state => {
-    const { status, isBusy, result, failure } = selectCalculation(state, battle);
-    return { isBusy: status === 'running' && isBusy, result, failure };
-  }, shallowEqual);
+  const answer = useAppSelector(state => selectAnswer(state, battle));
+  const isBusy = useAppSelector(state => !selectAnswer(state, battle) && selectIsBusy(state));
+  const stepToUndo = useAppSelector(selectWhatIfToUndo);
+  // Once there, Undo stays, so that one tap too many can't land on what lies behind it.
+  const [hasUndo, setHasUndo] = useState(false);
+  if (stepToUndo !== null && !hasUndo) {
+    setHasUndo(true);
+  }
 
   // Not `beforeRemove`, which never comes when Android destroys the activity.
   useEffect(() => {
@@ -30,15 +35,15 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
   }, [dispatch]);
 
   return (
-    <Screen>
+    <Screen footer={hasUndo && <WhatIfUndo step={stepToUndo} />}>
       <ScrollBody>
         <BattleSummary battle={battle} />
-        {shown.isBusy && <Busy battle={battle} onCancel={() => navigation.goBack()} />}
-        {shown.failure !== null && (
+        {isBusy && <Busy onCancel={() => navigation.goBack()} />}
+        {answer && answer.failure !== null && (
           <>
-            <Announcement text={shown.failure} />
+            <Announcement text={answer.failure} />
             <Heading variant="title">No result</Heading>
-            <Label role="alert">{shown.failure}</Label>
+            <Label role="alert">{answer.failure}</Label>
             <Button
               label="Back to the setup"
               variant="primary"
@@ -46,7 +51,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
             />
           </>
         )}
-        {shown.result && <ResultDetails battle={battle} result={shown.result} />}
+        {answer?.result && <ResultDetails battle={battle} result={answer.result} />}
       </ScrollBody>
     </Screen>
   );

@@ -61,16 +61,18 @@ describe('Battle Setup', () => {
     await choose('3');
     expect(conditions()).toHaveTextContent('4 v 3 · Max 3 rounds');
     await press(/^Max rounds: 3/);
-    await choose('Until only aircraft are left');
+    await choose('Aircraft leave');
     await pass(100);
     expect(conditions()).toHaveTextContent('4 v 3 · Aircraft leave');
     expect(screen.getByTestId('live-net')).toHaveTextContent('+1.6 IPC');
     await choose('Sea');
     await press('Max rounds: All');
-    expect(screen.queryByText('Until only aircraft are left')).toBeNull();
+    expect(screen.queryByText(/Aircraft leave/)).toBeNull();
+    await choose('3');
+    await press('Max rounds: 3. Then the attacker retreats');
     await choose('All');
     await choose('Land');
-    sees(/^Max rounds: Until only aircraft/);
+    sees(/^Max rounds: Aircraft leave/);
     await press('Clear');
     sees('Max rounds: All');
   });
@@ -83,10 +85,7 @@ describe('Battle Setup', () => {
     dismiss.mockRestore();
   });
 
-  test('the advice, and the offer to remove aircraft', async () => {
-    await pass(500);
-    await press('Apply');
-    expect(screen.getByTestId('live-percent')).toHaveTextContent('78.3%');
+  test('the offer to remove aircraft', async () => {
     await choose('Sea');
     await press('Remove');
     expect(count('Attacker Fighter')).toHaveDisplayValue('0');
@@ -203,7 +202,7 @@ test('Results’ plots', async () => {
   const forces = () =>
     screen.getByTestId('attacker-selected').queryAll(({ props }) => props.testID === 'force');
   expect([size(), forces().length]).toEqual([6, 4]);
-  await press(/^Show less likely forces/);
+  await press(/^Show \d+ more forces/);
   expect(forces().length).toBeGreaterThan(4);
 });
 

@@ -47,6 +47,7 @@ export interface Battle {
   /** The same for any two battles that must have the same result. */
   key: string;
   edition: Edition;
+  /** An option that can't act in this battle is off here, whatever was entered. */
   setup: BattleSetup;
   research: CountryTech[];
   rosters: Record<Role, Roster>;

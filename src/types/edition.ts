@@ -93,6 +93,8 @@ export interface EditionRules {
   aaVictims: 'lossOrder' | 'perAircraft';
   bombardmentVictimsFireBack: boolean;
   bombardmentLimitedByLanding: boolean;
+  /** Whether aircraft may retreat from a landing. The units that landed never may. */
+  aircraftMayLeaveLanding: boolean;
   defenderStrikesFirst: boolean;
   /** Submarines sunk by a first strike still roll that round. */
   struckSubmarinesFire: boolean;

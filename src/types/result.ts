@@ -49,14 +49,6 @@ export interface Chances {
   pRetreat: number;
   /** The part of `pAttacker` with a ground unit left. */
   pCapture: number;
-  /** The part of `pDraw` in which the attacker has only transports. */
-  pOnlyTransports: number;
-  /** The part of `pOnlyTransports` in which the defender has no unit left. */
-  pTransportsAlone: number;
-  /** The part of `pOnlyTransports` in which the defender can still fight, and keeps the zone. */
-  pEscortLost: number;
-  /** The part of `pDraw` in which what the defender has left is out of the attacker's reach. */
-  pStalemate: number;
   /** The endings that clear the sea zone, whichever result they count as. 0 on land. */
   pCleared: number;
   /** The part of `pCleared` with every transport. 0 if the attacker brought none. */

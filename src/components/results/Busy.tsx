@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { isOverdue, selectCalculation, waitingContinued } from '../../reducers/calc';
+import { selectIsOverdue, selectProgress, waitingContinued } from '../../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
-import type { Battle } from '../../types';
 import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { Heading, Label } from '../Label';
@@ -12,13 +11,11 @@ import { ProgressBar } from './ProgressBar';
 const BUSY = 'Calculating…';
 const OVERDUE = 'This is taking a long time. Keep waiting, or cancel and try fewer units.';
 
-export function Busy({ battle, onCancel }: { battle: Battle; onCancel: () => void }): ReactElement {
+export function Busy({ onCancel }: { onCancel: () => void }): ReactElement {
   const theme = useTheme();
   const dispatch = useAppDispatch();
-  const isLate = useAppSelector(state => isOverdue(selectCalculation(state, battle)));
-  const percent = useAppSelector(state =>
-    Math.round(100 * selectCalculation(state, battle).progress),
-  );
+  const isLate = useAppSelector(selectIsOverdue);
+  const percent = useAppSelector(state => Math.round(100 * selectProgress(state)));
   return (
     <>
       <Announcement text={isLate ? OVERDUE : BUSY} />

@@ -30,7 +30,7 @@ function Forces({ column, battle, format }: SideProps & { column: Column }): Rea
         ))}
       {hidden > 0 && (
         <Button
-          label={`Show less likely forces (${hidden})`}
+          label={`Show ${formatQuantity(Math.min(hidden, FORCES_PER_TAP), 'more force')}`}
           onPress={() => setShown(shown + FORCES_PER_TAP)}
         />
       )}
@@ -50,6 +50,7 @@ export function ColumnReadout({ columns, size, onSelect, ...side }: Props): Reac
   const { ink, tint } = useTheme()[role];
   const [isStepped, setStepped] = useState(false);
   const column = columns[size];
+  const total = columns.length - 1;
   const exactly = `${formatQuantity(size, 'unit')} left: ${format(column.chance)}`;
 
   function step(by: number): void {
@@ -72,25 +73,28 @@ export function ColumnReadout({ columns, size, onSelect, ...side }: Props): Reac
           <Label variant="title" color={ink} style={styles.centred}>
             {exactly}
           </Label>
-          <Label variant="small" style={styles.centred}>
-            {size} or more: {format(column.atLeast)}
-          </Label>
+          {size > 0 && size < total && (
+            <Label variant="small" style={styles.centred}>
+              {size} or more: {format(column.atLeast)}
+            </Label>
+          )}
         </View>
         <IconButton
           icon="right"
           label={`Next ${role} outcome`}
           color={ink}
-          disabled={size === columns.length - 1}
+          disabled={size === total}
           onPress={() => step(1)}
         />
       </View>
-      <Forces key={size} {...side} column={column} />
+      {size > 0 && <Forces key={size} {...side} column={column} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row' },
+  // The arrows keep to the top, so they stay still whatever stands between them.
+  steps: { flexDirection: 'row', alignItems: 'flex-start' },
   selection: { flex: 1, paddingVertical: SPACE.s },
   centred: { textAlign: 'center' },
   forces: { gap: SPACE.xs, paddingHorizontal: SPACE.s, paddingBottom: SPACE.s },

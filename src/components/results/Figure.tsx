@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../helpers/theme';
 import { Label } from '../Label';
@@ -6,15 +6,13 @@ import { Label } from '../Label';
 interface Props {
   label: string;
   value: string;
-  mark?: ReactNode;
   isMinor?: boolean;
 }
 
 /** A name and its number on one line. */
-export function Figure({ label, value, mark, isMinor = false }: Props): ReactElement {
+export function Figure({ label, value, isMinor = false }: Props): ReactElement {
   return (
     <View accessible style={styles.figure}>
-      {mark}
       <Label variant={isMinor ? 'small' : 'body'} style={styles.label}>
         {label}
       </Label>

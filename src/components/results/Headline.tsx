@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { defenseLabelOf } from '../../helpers/defense';
+import { PENDING } from '../../helpers/format';
 import { TRANSPORTS_LABEL } from '../../helpers/headline';
 import type { Odds } from '../../helpers/odds';
 import { SPACE } from '../../helpers/theme';
-import type { BattleType } from '../../types';
+import type { Battle } from '../../types';
 import { Announcement } from '../Announcement';
-import { Label } from '../Label';
+import { Label, useTightRoom } from '../Label';
+import { MUST_TAKE_LEAD, MustTakeFigures } from '../MustTakeFigures';
 import { OddsBar } from '../OddsBar';
 import { useTheme } from '../themed';
+import { useDefense } from '../useDefense';
 
-const HOLDS_LABELS: Record<BattleType, string> = {
-  land: 'Defender holds the territory',
-  sea: 'Defender holds the sea zone',
-};
+const FIGURE_LINE_HEIGHT = 32;
 
 interface LineProps {
   testID: string;
@@ -34,16 +35,37 @@ function Line({ testID, label, percent, color }: LineProps): ReactElement {
   );
 }
 
+/** The bar and the defender's figure. They may come after the headline, and then move nothing. */
+function Defense({ battle }: { battle: Battle }): ReactElement {
+  const { defender } = useTheme();
+  const { hasMustTakeLine, status, defense, bar } = useDefense(battle);
+  const figureHeight = useTightRoom(FIGURE_LINE_HEIGHT);
+  return (
+    <>
+      <OddsBar bar={bar} height={20} />
+      {hasMustTakeLine ? (
+        <View accessible testID="must-take">
+          <Label variant="strong">{MUST_TAKE_LEAD} </Label>
+          <Label tight variant="strong" style={{ minHeight: figureHeight }}>
+            <MustTakeFigures words="strong" figures="figure" {...{ status, defense }} />
+          </Label>
+        </View>
+      ) : (
+        <Line
+          testID="defender-figure"
+          label={defenseLabelOf(battle)}
+          percent={defense?.kept ?? PENDING}
+          color={defender.ink}
+        />
+      )}
+    </>
+  );
+}
+
 /** Each side's own chance, with the bar between them. */
-export function Headline({
-  odds,
-  battleType,
-}: {
-  odds: Odds;
-  battleType: BattleType;
-}): ReactElement {
-  const { attacker, defender } = useTheme();
-  const { headline, withTransports, holds, bar } = odds;
+export function Headline({ battle, odds }: { battle: Battle; odds: Odds }): ReactElement {
+  const { attacker } = useTheme();
+  const { headline, withTransports } = odds;
   return (
     <View style={styles.headline}>
       <Announcement isQueued text={`${headline.label} ${headline.percent}`} />
@@ -63,8 +85,7 @@ export function Headline({
           color={attacker.ink}
         />
       )}
-      <OddsBar bar={bar} height={20} />
-      <Line testID="holds" label={HOLDS_LABELS[battleType]} percent={holds} color={defender.ink} />
+      <Defense battle={battle} />
     </View>
   );
 }

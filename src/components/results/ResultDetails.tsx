@@ -3,16 +3,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasAaGun } from '../../helpers/battle';
 import { formatAmount, formatQuantity } from '../../helpers/format';
+import { ACCURACY } from '../../helpers/limits';
 import { describeOdds } from '../../helpers/odds';
+import { retreatBanOf } from '../../helpers/options';
+import { formatLeast } from '../../helpers/percent';
 import { SPACE } from '../../helpers/theme';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';
 import { ROLES } from '../../types';
 import type { Battle, Result } from '../../types';
 import { Label } from '../Label';
+import { Note } from '../Note';
 import { Figure } from './Figure';
 import { Headline } from './Headline';
 import { IpcRow } from './IpcRow';
+import { NeverShorter } from './NeverShorter';
 import { SideResult } from './SideResult';
 import { Verdicts } from './Verdicts';
 import { WhatIfs } from './WhatIfs';
@@ -23,15 +28,18 @@ interface Props {
 }
 
 export const ResultDetails = memo(function Details({ battle, result }: Props): ReactElement {
-  const odds = describeOdds(battle, result, useAppSelector(selectDecimals));
+  const decimals = useAppSelector(selectDecimals);
+  const odds = describeOdds(battle, result, decimals);
+  const retreatBan = retreatBanOf(battle);
   // The survivors lie below the answer and take longest to draw, so they come a frame after it.
   const showsSides = useDeferredValue(true, false);
   return (
-    <>
-      <Headline odds={odds} battleType={battle.setup.battleType} />
+    <NeverShorter>
+      <Headline battle={battle} odds={odds} />
+      {retreatBan !== null && <Note>{retreatBan}</Note>}
       <IpcRow result={result} />
       <Verdicts odds={odds} />
-      <WhatIfs asEntered={{ battle, result }} odds={odds} />
+      <WhatIfs battle={battle} odds={odds} />
       <View testID="other-figures" style={styles.figures}>
         <Figure label="Expected length" value={formatQuantity(result.expectedRounds, 'round')} />
         {hasAaGun(battle) && (
@@ -53,10 +61,12 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
             role={role}
             battle={battle}
             result={result}
-            format={chance => odds.formatChance(chance, role)}
+            format={chance =>
+              chance > ACCURACY ? odds.formatChance(chance, role) : formatLeast(decimals)
+            }
           />
         ))}
-    </>
+    </NeverShorter>
   );
 });
 

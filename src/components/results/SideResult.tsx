@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { countryNameOf, unitTotalOf } from '../../helpers/battle';
 import { formatForce, formatQuantity } from '../../helpers/format';
 import { likeliestIndex } from '../../helpers/outcomes';
+import { openingSizeOf } from '../../helpers/plotScale';
 import { columnsOf, likeliestSizeOf } from '../../helpers/survivors';
 import { SPACE } from '../../helpers/theme';
 import type { Outcome, Result } from '../../types';
@@ -38,11 +39,12 @@ export function SideResult({ result, ...side }: SideProps & { result: Result }):
   return (
     <View testID={`${role}-result`} style={styles.side}>
       <SideBand role={role} detail={`What ${countryNameOf(battle, role)} has left`} />
-      <SurvivalTable {...side} outcomes={outcomes} />
-      {force('Most likely survivors', mostLikely)}
-      {typical !== mostLikely &&
-        force(`If any survive, most likely ${formatQuantity(size, 'unit')}, such as`, typical)}
       <OutcomePlot {...side} columns={columns} />
+      {force('Most likely survivors', mostLikely)}
+      {/* Where the plot opens on this size, its readout lists the same force. */}
+      {size !== openingSizeOf(columns) &&
+        force(`If any survive, most likely ${formatQuantity(size, 'unit')}, such as`, typical)}
+      <SurvivalTable {...side} outcomes={outcomes} />
     </View>
   );
 }

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Odds, VerdictOdds } from '../../helpers/odds';
 import { SPACE } from '../../helpers/theme';
-import { Label } from '../Label';
-import { leaningColor } from '../OddsBar';
+import { Heading, Label } from '../Label';
 import { Flag } from '../SideBand';
 import { useTheme } from '../themed';
 import { Figure } from './Figure';
@@ -25,15 +24,7 @@ function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactEleme
         </Label>
       </View>
       {parts.map(part => (
-        <Figure
-          key={part.label}
-          isMinor
-          label={part.label}
-          value={part.percent}
-          mark={
-            <View style={[styles.swatch, { backgroundColor: leaningColor(theme, part.leaning) }]} />
-          }
-        />
+        <Figure key={part.label} isMinor label={part.label} value={part.percent} />
       ))}
     </View>
   );
@@ -42,6 +33,7 @@ function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactEleme
 export function Verdicts({ odds }: { odds: Odds }): ReactElement {
   return (
     <View style={styles.panel}>
+      <Heading>How the fighting ends</Heading>
       {odds.verdicts.map(verdict => (
         <VerdictRow key={verdict.verdict} {...verdict} />
       ))}
@@ -55,5 +47,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, flexGrow: 1, flexBasis: 150 },
   shrinks: { flexShrink: 1 },
-  swatch: { width: 12, height: 12 },
 });

@@ -4,5 +4,6 @@ import type { Battle, Role } from '../../types';
 export interface SideProps {
   role: Role;
   battle: Battle;
+  /** Never gives 0%: the engine leaves the rarest forces out, so any of them may be possible. */
   format: (chance: number) => string;
 }

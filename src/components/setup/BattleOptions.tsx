@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MUST_TAKE } from '../../helpers/options';
 import { hasGroundOptions } from '../../helpers/roster';
 import { selectRelevantTechs } from '../../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
@@ -26,7 +27,7 @@ export function BattleOptions({
       <MaxRounds />
       {hasGroundOptions(battleType) && (
         <SwitchRow
-          title="Must take"
+          title={MUST_TAKE}
           detail="The attacker keeps one ground unit until last"
           isOn={mustTake}
           onPress={() => dispatch(mustTakeSwitched({ editionId, isOn: !mustTake }))}

@@ -1,48 +1,42 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { inSentence } from '../../helpers/format';
 import { MAX_ROUNDS } from '../../helpers/limits';
+import { AIRCRAFT_LEAVE } from '../../helpers/options';
 import { hasGroundOptions } from '../../helpers/roster';
-import { selectBattle } from '../../reducers/battleSelectors';
+import { ALL_ROUNDS, roundsOf } from '../../helpers/rounds';
+import type { Rounds } from '../../helpers/rounds';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
-import { maxRoundsChosen, selectBattleType } from '../../reducers/setups';
+import { maxRoundsChosen, selectBattleType, selectEntry } from '../../reducers/setups';
 import { Choices } from '../Choices';
 import type { Choice } from '../Choices';
 import { Dialog } from '../Dialog';
+import { Label } from '../Label';
 import { LinkRow } from '../Row';
 
-const ALL = 'All';
-const UNTIL_AIRCRAFT = 'Until only aircraft are left';
 const COLUMNS = 5;
-
-type Rounds = number | typeof ALL | typeof UNTIL_AIRCRAFT;
+const WHEN_AIRCRAFT_LEAVE = 'The attacker retreats once it has only aircraft';
 
 function choiceOf(value: Rounds, span?: number): Choice<Rounds> {
   return { value, label: String(value), span };
 }
 
 const LIMITS = Array.from({ length: MAX_ROUNDS }, (_, index) => choiceOf(index + 1));
-const ON_LAND = [choiceOf(ALL), choiceOf(UNTIL_AIRCRAFT, COLUMNS - 1), ...LIMITS];
-const AT_SEA = [choiceOf(ALL, COLUMNS), ...LIMITS];
+const ON_LAND = [choiceOf(ALL_ROUNDS), choiceOf(AIRCRAFT_LEAVE, COLUMNS - 1), ...LIMITS];
+const AT_SEA = [choiceOf(ALL_ROUNDS, COLUMNS), ...LIMITS];
 
 export function MaxRounds(): ReactElement {
   const dispatch = useAppDispatch();
   const editionId = useAppSelector(selectEditionId);
   const battleType = useAppSelector(selectBattleType);
-  const chosen = useAppSelector((state): Rounds => {
-    const { maxRounds, aircraftRetreat } = selectBattle(state).setup;
-    return maxRounds ?? (aircraftRetreat ? UNTIL_AIRCRAFT : ALL);
-  });
+  const chosen = useAppSelector(state => roundsOf(selectEntry(state)));
   const [isPicking, setPicking] = useState(false);
+  const isOnLand = hasGroundOptions(battleType);
+  const retreat = chosen === AIRCRAFT_LEAVE ? WHEN_AIRCRAFT_LEAVE : 'Then the attacker retreats';
 
   function choose(rounds: Rounds): void {
-    // At sea, All stands for the land's choice too, and a tap on it must not end that.
-    if (rounds !== chosen) {
-      const maxRounds = typeof rounds === 'number' ? rounds : null;
-      dispatch(
-        maxRoundsChosen({ editionId, maxRounds, aircraftRetreat: rounds === UNTIL_AIRCRAFT }),
-      );
-    }
+    dispatch(maxRoundsChosen({ editionId, rounds }));
     setPicking(false);
   }
 
@@ -50,7 +44,7 @@ export function MaxRounds(): ReactElement {
     <>
       <LinkRow
         title="Max rounds"
-        detail={chosen === ALL ? undefined : 'Then the attacker retreats'}
+        detail={chosen === ALL_ROUNDS ? undefined : retreat}
         value={String(chosen)}
         icon="down"
         onPress={() => setPicking(true)}
@@ -60,10 +54,15 @@ export function MaxRounds(): ReactElement {
           <Choices
             label="Max rounds"
             columns={COLUMNS}
-            choices={hasGroundOptions(battleType) ? ON_LAND : AT_SEA}
+            choices={isOnLand ? ON_LAND : AT_SEA}
             value={chosen}
             onChoose={choose}
           />
+          {isOnLand && (
+            <Label variant="small" muted>
+              {AIRCRAFT_LEAVE}: {inSentence(WHEN_AIRCRAFT_LEAVE)}.
+            </Label>
+          )}
         </Dialog>
       )}
     </>

@@ -18,13 +18,7 @@ interface Props {
 
 function SetupOdds({ onShowOptions }: Pick<Props, 'onShowOptions'>): ReactElement {
   const battle = useAppSelector(selectBattle);
-  return (
-    <LiveOdds
-      battle={battle}
-      whenSlow="This battle takes longer. Tap Calculate."
-      onShowOptions={onShowOptions}
-    />
-  );
+  return <LiveOdds battle={battle} howToAsk="Tap Calculate" onShowOptions={onShowOptions} />;
 }
 
 export function SetupFooter({ onShowOptions, onClear, onCalculate }: Props): ReactElement {

@@ -69,6 +69,7 @@ export const anniv50: Edition = {
     aaVictims: 'perAircraft',
     bombardmentVictimsFireBack: true,
     bombardmentLimitedByLanding: true,
+    aircraftMayLeaveLanding: true,
     defenderStrikesFirst: true,
     struckSubmarinesFire: false,
   },

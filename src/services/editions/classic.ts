@@ -44,6 +44,7 @@ export const classic: Edition = {
     aaVictims: 'lossOrder',
     bombardmentVictimsFireBack: true,
     bombardmentLimitedByLanding: false,
+    aircraftMayLeaveLanding: false,
     defenderStrikesFirst: false,
     struckSubmarinesFire: false,
   },

@@ -45,6 +45,7 @@ export const revised: Edition = {
     aaVictims: 'perAircraft',
     bombardmentVictimsFireBack: false,
     bombardmentLimitedByLanding: false,
+    aircraftMayLeaveLanding: true,
     defenderStrikesFirst: true,
     struckSubmarinesFire: true,
   },

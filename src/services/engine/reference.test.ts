@@ -1,5 +1,6 @@
 import { inputOf } from '../../../test/battleCase';
 import { differences } from '../../../test/differences';
+import { withDrawChances } from '../../../test/drawChances';
 import cases from '../../../test/fixtures/cases.json';
 import { randomBattles } from '../../../test/randomBattles';
 import { solveByTheBook } from '../../../test/referenceSolver';
@@ -9,7 +10,10 @@ import { solveBattle } from '.';
 
 function expectAgreement(battles) {
   battles.forEach(battle => {
-    const [result, expected] = [solveBattle(...inputOf(battle)), solveByTheBook(battle)];
+    const [result, expected] = [
+      withDrawChances(solveBattle(...inputOf(battle))),
+      solveByTheBook(battle),
+    ];
     expect({ battle, wrong: differences(result, expected) }).toEqual({ battle, wrong: [] });
     for (const role of ['attacker', 'defender']) {
       const highest = Math.max(...expected[`${role}Outcomes`].map(({ p }) => p));

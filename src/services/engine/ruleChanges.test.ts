@@ -88,7 +88,7 @@ describe('submarines that submerge', () => {
         : endingOf(engagement, attacker, defender, stage),
     );
     expect(solve('sea', { carrier: 1 }, { submarine: 2 })).toMatchObject({
-      pStalemate: 1,
+      endings: [{ reason: 'submarinesSlipAway', p: 1 }],
       ipcLossDefender: 0,
     });
   });

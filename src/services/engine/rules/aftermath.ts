@@ -49,29 +49,20 @@ export function chancesOf(endings: Ending[]): Chances {
     pDraw: 0,
     pRetreat: 0,
     pCapture: 0,
-    pOnlyTransports: 0,
-    pTransportsAlone: 0,
-    pEscortLost: 0,
-    pStalemate: 0,
     pCleared: 0,
     pClearedWithTransports: 0,
   };
   endings.forEach(ending => {
-    const { reason, attacker, defender, isCleared, p } = ending;
+    const { reason, attacker, isCleared, p } = ending;
     const verdict = END_REASONS[reason];
     if (verdict === undefined) {
       throw new Error(`The ending "${reason}" is missing from END_REASONS.`);
     }
-    const hasOnlyTransports = reason === 'onlyTransports';
     chances.pAttacker += verdict === 'attacker' ? p : 0;
     chances.pDefender += verdict === 'defender' ? p : 0;
     chances.pDraw += verdict === 'draw' ? p : 0;
     chances.pRetreat += verdict === 'defender' && attacker.length > 0 ? p : 0;
     chances.pCapture += verdict === 'attacker' && attacker.includes('ground') ? p : 0;
-    chances.pOnlyTransports += hasOnlyTransports ? p : 0;
-    chances.pTransportsAlone += hasOnlyTransports && defender.length === 0 ? p : 0;
-    chances.pEscortLost += hasOnlyTransports && ending.canDefenderFire ? p : 0;
-    chances.pStalemate += reason === 'outOfReach' || reason === 'submarinesSlipAway' ? p : 0;
     chances.pCleared += isCleared ? p : 0;
     chances.pClearedWithTransports += isCleared && ending.hasEveryTransport ? p : 0;
   });

@@ -1,0 +1,143 @@
+import { atTheTable } from '../../test/atTheTable';
+import { startPhoneClock } from '../../test/phoneClock';
+import { slowEngine } from '../../test/slowEngine';
+import { wait } from '../../test/startedStore';
+import { describeOdds } from '../helpers/odds';
+import { appBackgrounded } from './appEvents';
+import { mustTakeOf, selectWhatIfs } from './battleSelectors';
+import { resultsOpened, selectResult, selectStatus } from './calc';
+import { maxRoundsChosen, mustTakeSwitched } from './setups';
+
+let player;
+const resultOf = battle => player.select(selectResult, battle);
+const tactics = () => player.select(selectWhatIfs).map(({ tactic }) => tactic.label);
+const openResults = () => player.store.dispatch(resultsOpened());
+
+async function rows() {
+  openResults();
+  await wait(1000);
+  return player.select(selectWhatIfs).map(({ tactic, battle }) => {
+    const { headline, withTransports, netIpc } = describeOdds(battle, resultOf(battle), 1);
+    return [tactic.role, tactic.label, headline.percent, withTransports, netIpc]
+      .filter(Boolean)
+      .join(' ');
+  });
+}
+
+beforeEach(async () => {
+  startPhoneClock();
+  player = await atTheTable();
+});
+
+afterEach(() => player.store.dispatch(appBackgrounded()));
+
+describe('the what-ifs', () => {
+  test.each([
+    [
+      { infantry: 2, fighter: 2 },
+      { infantry: 3 },
+      ['attacker Must take 78.3% -4.2', 'attacker Aircraft leave 42.4% +1.6'],
+    ],
+    [
+      { infantry: 6, tank: 4 },
+      { infantry: 5, fighter: 2, bomber: 2 },
+      ['defender Weakest first 50.5% +24.9'],
+    ],
+    [{ fighter: 3, bomber: 1 }, { infantry: 4 }, []],
+    [{ infantry: 1, fighter: 1 }, { aaGun: 1 }, []],
+  ])(
+    'of %j v %j are figures, and the footer offers none',
+    async (attackers, defenders, expected) => {
+      player.enter(attackers, defenders);
+      await wait(1000);
+      expect(player.offer()).toBeNull();
+      expect(await rows()).toEqual(expected);
+    },
+  );
+
+  test('give the transports’ own figure', async () => {
+    player.switchTo('sea');
+    player.enter(
+      { transport: 4, destroyer: 1, battleship: 1, fighter: 1 },
+      { submarine: 2, destroyer: 1, transport: 1 },
+    );
+    expect((await rows())[0]).toBe('attacker Transports last 72.5% 72.4% +7.0');
+    player.apply('Transports last');
+    expect(await rows()).toEqual(['attacker Weakest first 99.3% 20.3% +21.3']);
+  });
+
+  test('leave out what would be the same battle, or replace a round limit', () => {
+    player.enter({ infantry: 2, fighter: 1 }, { infantry: 2 });
+    player.edit(maxRoundsChosen, { rounds: 2 });
+    expect(tactics()).toEqual(['Must take']);
+    player.undo();
+    player.edit(mustTakeSwitched, { isOn: true });
+    expect(tactics()).toEqual([]);
+    player.undo();
+    player.save('attacker', ['fighter', 'infantry']);
+    expect(tactics()).toEqual(['Weakest first']);
+    player.choose('anniv50');
+    player.switchTo('sea');
+    player.enter({ transport: 1, destroyer: 1 }, { destroyer: 1 });
+    expect(tactics()).toEqual([]);
+  });
+
+  test.each([
+    ['classic', ['Must take']],
+    ['revised', ['Must take', 'Aircraft leave']],
+    ['anniv50', ['Must take', 'Aircraft leave']],
+  ])('of a landing in %s are %j', (edition, expected) => {
+    player.choose(edition);
+    player.enter({ infantry: 2, fighter: 1 }, { infantry: 2 });
+    expect(tactics()).toEqual(['Must take', 'Aircraft leave']);
+    player.set('attacker', { battleship: 1 }, 'bombarding');
+    expect(tactics()).toEqual(expected);
+  });
+});
+
+describe('the work for one battle', () => {
+  const statuses = () =>
+    [player.battle(), mustTakeOf(player.battle())].map(it => player.select(selectStatus, it));
+  const secondsOf = runs => runs.map(({ workedMs }) => Math.round(workedMs / 500) / 2);
+
+  function enter(ms) {
+    const { runs } = slowEngine(ms);
+    player.enter({ infantry: 2, fighter: 2 }, { infantry: 3, bomber: 1 });
+    return runs;
+  }
+
+  test('goes straight from the headline to must-take, and no further on Battle Setup', async () => {
+    const runs = enter(100);
+    await wait(110);
+    expect(statuses()).toEqual(['done', 'running']);
+    await wait(110);
+    expect(statuses()).toEqual(['done', 'done']);
+    await wait(5000);
+    expect(runs).toHaveLength(2);
+  });
+
+  test('has one allowance of 3 s, which Calculate lifts for must-take alone', async () => {
+    const runs = enter(2000);
+    await wait(60_000);
+    expect([statuses(), secondsOf(runs)]).toEqual([
+      ['done', 'paused'],
+      [2, 1],
+    ]);
+    openResults();
+    await wait(60_000);
+    expect([statuses(), secondsOf(runs)]).toEqual([
+      ['done', 'done'],
+      [2, 2],
+    ]);
+  });
+
+  test('shares it among the what-ifs, and carries on with one that is then applied', async () => {
+    const runs = enter(2000);
+    openResults();
+    await wait(60_000);
+    expect(secondsOf(runs)).toEqual([2, 2, 2, 1]);
+    player.apply('Weakest first', 'defender');
+    await wait(1100);
+    expect(statuses()).toEqual(['done', 'running']);
+  });
+});
