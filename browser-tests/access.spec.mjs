@@ -28,10 +28,16 @@ async function tour(player, check) {
   await check('rounds-dialog');
   await player.choose('5');
   await check('land-setup');
+  await player.tap('Defender loss order');
+  await player.tap('Weakest first');
+  await check('dimmed-rows');
+  await player.tap('Cancel');
   await player.count('Defender', 'Tank').fill('1');
   await player.calculate();
-  await player.button(/^Apply Must take: Takes/).waitFor();
+  await player.button(/^Apply Must take.*Takes/).waitFor();
   await check('results');
+  await player.tap(/^Apply Must take/);
+  await check('what-if-applied');
   await player.back();
   await player.choose('Sea');
   await check('sea-setup');
@@ -63,7 +69,7 @@ function clippedText(scale) {
     element.dataset.size ??= sizes[index];
     // A browser ignores the limit that a phone puts on `tight` text.
     const isTight = element.closest(
-      '[data-testid=live-odds], [data-testid=notice], [data-testid=footer]:has([aria-label=Calculate]), [data-testid=axis], [data-testid=none-left], [data-testid=what-ifs] > :not(h2)',
+      '[data-testid=live-odds], [data-testid=notice], [data-testid=footer]:has([aria-label=Calculate]), [data-testid=axis], [data-testid=none-left], [data-testid=what-ifs], [data-testid=must-take] > :last-child',
     );
     const factor = isTight ? Math.min(scale, 1.3) : scale;
     element.dataset.line ??= parseFloat(getComputedStyle(element).lineHeight);

@@ -80,7 +80,7 @@ test('an offer never comes up under the + that is being tapped', async ({ player
     await page.touchscreen.tap(x, y);
   }
   await expect(player.count('Attacker', 'Tank')).toHaveValue('5');
-  await expect(player.button('Usual place')).toBeVisible();
+  await expect(player.button('Reorder')).toBeVisible();
 });
 
 test('a tap on the footer’s conditions shows what they name', async ({ player, page }) => {
@@ -111,7 +111,7 @@ test('on a narrow phone a value keeps a word, and a name that wraps moves both c
   }
 });
 
-test('the longest storage notices keep to two lines', async ({ player, page }) => {
+test('the longest storage notices keep to their place', async ({ player, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await expect.poll(() => player.storage('count')).toBeGreaterThan(0);
   await player.storage('put', '{"version":99}', 'techs:anniv50');
@@ -127,7 +127,7 @@ test('the longest storage notices keep to two lines', async ({ player, page }) =
   await page.reload();
   for (const text of [/^Couldn’t read the saved battles and technologies/, /^A newer app/]) {
     await expect(page.getByRole('alert')).toHaveText(text);
-    expect((await page.getByRole('alert').boundingBox()).height).toBeLessThanOrEqual(28);
+    expect((await page.getByTestId('notice').boundingBox()).height).toBe(44);
     await player.tap('Dismiss notice');
   }
 });
@@ -158,7 +158,7 @@ for (const width of [320, 390]) {
       );
     const before = await places();
     expect(before[0].y).toBe(before[1].y);
-    expect(before[2].height).toBeLessThan(180);
+    expect(before[2].height).toBeLessThanOrEqual(177);
     await player.enter({ Tank: 70, Bomber: 1 }, { Infantry: 99, Artillery: 1 });
     await expect(page.getByTestId('live-net')).toBeVisible();
     expect(await places()).toEqual(before);
@@ -230,12 +230,44 @@ test('Reset all’s confirmation never opens under the finger', async ({ player,
   expect(confirming.y + confirming.height).toBeLessThan(asking.y);
 });
 
-test('holding + repeats, and letting go adds no more', async ({ player, page }) => {
-  await player.touchDrag(await centreOf(player.button('More: Attacker Tank')), [0, 0], 1000);
-  const held = await player.count('Attacker', 'Tank').inputValue();
-  expect(Number(held)).toBeGreaterThan(3);
-  await page.waitForTimeout(400);
-  await expect(player.count('Attacker', 'Tank')).toHaveValue(held);
+for (const hasFocus of [false, true]) {
+  test(`holding + repeats${
+    hasFocus ? ' while its count has the focus' : ''
+  }, and letting go adds no more`, async ({ player, page }) => {
+    if (hasFocus) {
+      await player.tap(player.count('Attacker', 'Tank'));
+    }
+    await player.touchDrag(await centreOf(player.button('More: Attacker Tank')), [0, 0], 1000);
+    const held = await player.count('Attacker', 'Tank').inputValue();
+    expect(Number(held)).toBeGreaterThan(3);
+    await page.waitForTimeout(400);
+    await expect(player.count('Attacker', 'Tank')).toHaveValue(held);
+  });
+}
+
+test('a full fleet fits the footer at 320 wide, in figures of 13 points', async ({
+  player,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await player.changeEdition('50th Anniversary');
+  await player.choose('Sea');
+  const ships = ['Transport', 'Submarine', 'Destroyer', 'Cruiser', 'Carrier', 'Battleship'];
+  const fleet = Object.fromEntries([...ships, 'Fighter'].map(name => [name, 10]));
+  await player.enter({ ...fleet, Bomber: 10 }, { ...fleet, Submarine: 1, Fighter: 1 });
+  await expect(page.getByTestId('live-net')).toBeVisible();
+  const footer = page.getByTestId('footer');
+  const pieces = await footer.getByTestId(/^brief-/).all();
+  expect(pieces).toHaveLength(15);
+  for (const piece of pieces) {
+    await expect(piece).toBeInViewport({ ratio: 0.99 });
+    expect((await piece.locator('img').boundingBox()).width).toBeGreaterThan(12);
+  }
+  expect((await footer.boundingBox()).height).toBeLessThanOrEqual(177);
+  const sizes = await footer
+    .getByText(/\d/)
+    .evaluateAll(texts => texts.map(text => parseFloat(getComputedStyle(text).fontSize)));
+  expect(Math.min(...sizes)).toBeGreaterThanOrEqual(13);
 });
 
 test('a technology chip is clear of the footer, and opens Technology', async ({ player, page }) => {

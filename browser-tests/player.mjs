@@ -101,8 +101,12 @@ export class Player {
     for (let size = 0; size <= last; size++) {
       await this.plot(side).getByTestId('column').nth(size).click();
       await expect(this.plot(side)).toHaveAttribute('aria-valuenow', String(size));
-      const forces = this.page.getByTestId(`${side.toLowerCase()}-selected`).getByTestId('force');
-      for (const text of await forces.allInnerTexts()) {
+      const readout = this.page.getByTestId(`${side.toLowerCase()}-selected`);
+      if (size === 0) {
+        const [, percent] = (await readout.innerText()).split('0 units left: ');
+        outcomes.push({ force: 'No units', percent: numberIn(percent) });
+      }
+      for (const text of await readout.getByTestId('force').allInnerTexts()) {
         const [force, percent] = text.replaceAll('\u00a0', ' ').split('\n');
         outcomes.push({ force, percent: numberIn(percent) });
       }

@@ -9,6 +9,9 @@ document.addEventListener('mousedown', event => {
   }
 });
 
+// A held + selects its count again at each step. react-native-web would end the press at that.
+window.addEventListener('select', event => event.stopPropagation(), true);
+
 // React Native's names for three things that the web has under others.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 Object.assign(HTMLInputElement.prototype, {

@@ -1,9 +1,10 @@
 import { headlineChance } from '../src/helpers/headline';
 import { rankingOf } from '../src/helpers/entry';
-import { withDraft } from '../src/helpers/orderDraft';
+import { idsOf } from '../src/helpers/lossOrder';
+import { listOf } from '../src/helpers/ranking';
 import { selectBattle, selectWhatIfs } from '../src/reducers/battleSelectors';
 import { selectOffer } from '../src/reducers/offers';
-import { editionChosen, selectEdition, selectEditionId } from '../src/reducers/settings';
+import { editionChosen, selectEditionId } from '../src/reducers/settings';
 import {
   battleTypeChosen,
   editUndone,
@@ -22,10 +23,10 @@ export async function atTheTable(storage) {
     store.dispatch(creator({ editionId: select(selectEditionId), ...payload }));
   const battle = () => select(selectBattle);
   const offer = () => select(selectOffer);
-  const saveDraft = (role, draft) => {
-    const saved = withDraft(select(selectEdition), select(selectEntry), role, draft);
-    edit(lossOrderSaved, { role, ranking: rankingOf(saved, role) });
-  };
+  /** The list that Loss Order shows for a ranking, which is the saved one when it opens. */
+  const list = (role, ranking = rankingOf(select(selectEntry), role)) =>
+    idsOf(listOf(battle(), role, ranking));
+  const save = (role, ranking = list(role)) => edit(lossOrderSaved, { role, ranking });
   return {
     store,
     select,
@@ -44,8 +45,9 @@ export async function atTheTable(storage) {
       });
     },
     switchTo: battleType => edit(battleTypeChosen, { battleType }),
-    save: (role, list) => saveDraft(role, { isReset: false, list }),
-    reset: role => saveDraft(role, { isReset: true, list: null }),
+    list,
+    save,
+    reset: role => save(role, list(role, [])),
     apply: (label, role = 'attacker') =>
       edit(tacticApplied, {
         tactic: select(selectWhatIfs)

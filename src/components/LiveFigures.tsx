@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasTransports } from '../helpers/battle';
 import { defenseLabelOf } from '../helpers/defense';
 import { inSentence, PENDING } from '../helpers/format';
-import { GOAL_LABELS, goalOf, TRANSPORTS_LABEL } from '../helpers/headline';
+import { GOAL_LABELS, goalOf, BRIEF_TRANSPORTS_LABEL } from '../helpers/headline';
 import { describeOdds } from '../helpers/odds';
 import { SPACE } from '../helpers/theme';
 import { selectResult } from '../reducers/calc';
@@ -77,7 +77,7 @@ export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
         {hasTransports(battle) && (
           <MinorFigure
             testID="live-transports"
-            label={TRANSPORTS_LABEL}
+            label={BRIEF_TRANSPORTS_LABEL}
             percent={odds?.withTransports}
             color={attacker.ink}
           />

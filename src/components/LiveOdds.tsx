@@ -27,17 +27,22 @@ interface Props {
 function Conditions({ battle, onShowOptions }: Omit<Props, 'howToAsk'>): ReactElement {
   const { muted } = useTheme();
   const minHeight = useTightRoom(CONDITIONS_HEIGHT);
-  const text = describeBriefly(battle);
+  const conditions = describeBriefly(battle);
+  const text = conditions || (onShowOptions ? 'Options' : '');
   const line = (
     <View testID="conditions" style={[styles.conditions, { minHeight }]}>
-      <Label tight variant="caption" style={styles.conditionsText}>
+      <Label tight variant="brief" style={styles.conditionsText}>
         {text}
       </Label>
       {onShowOptions && <Icon name="down" color={muted} />}
     </View>
   );
   return onShowOptions ? (
-    <Touchable label={`${text}. Show the options`} onPress={onShowOptions} style={styles.reach}>
+    <Touchable
+      label={conditions ? `${conditions}. Show the options` : text}
+      onPress={onShowOptions}
+      style={styles.reach}
+    >
       {line}
     </Touchable>
   ) : (
@@ -81,5 +86,5 @@ const styles = StyleSheet.create({
   odds: { justifyContent: 'center' },
   reach: { marginTop: -REACH, paddingTop: REACH },
   conditions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  conditionsText: { flex: 1, lineHeight: 14 },
+  conditionsText: { flex: 1, lineHeight: 15 },
 });

@@ -31,22 +31,34 @@ interface Props {
   moves?: Moves;
 }
 
-function Description({ role, unit, moves }: Props): ReactElement {
-  const count = useAppSelector(state =>
-    selectCount(state, { role, group: 'units', unitId: unit.id }),
-  );
+/** The default order goes by the printed cost, so that is given where a technology changes it. */
+function formatCost({ cost, printedCost }: Unit): string {
+  return `${cost}\u00a0IPC${cost === printedCost ? '' : ` (printed\u00a0${printedCost})`}`;
+}
+
+function Description({ role, unit, moves, count }: Props & { count: number }): ReactElement {
+  const theme = useTheme();
   const value = useAppSelector(state => selectUnitValue(state, role, unit));
+  const isAbsent = count === 0;
+  const detail = moves
+    ? `${valueNameOf(unit, role)} ${value} · ${formatCost(unit)}`
+    : 'Always lost last';
   return (
     <>
-      <Silhouette isLarge role={role} unit={unit} />
+      <View style={isAbsent && styles.dimmed}>
+        <Silhouette
+          size="large"
+          unitId={unit.id}
+          color={isAbsent ? theme.muted : theme[role].ink}
+        />
+      </View>
       <View accessible style={styles.text}>
-        <Label variant="strong">
-          {unit.name} <Label>×{count}</Label>
+        <Label variant={isAbsent ? 'body' : 'strong'} muted={isAbsent}>
+          {unit.name}
+          {!isAbsent && <Label> ×{count}</Label>}
         </Label>
         <Label variant="small" muted>
-          {moves
-            ? `${valueNameOf(unit, role)} ${value} · ${unit.cost}\u00a0IPC`
-            : 'Always lost last'}
+          {isAbsent ? 'not in this battle' : detail}
         </Label>
       </View>
     </>
@@ -59,14 +71,21 @@ const TOUCH_ONLY = { accessible: false, tabIndex: -1 } as const;
 export function LossOrderRow(props: Props): ReactElement {
   const { role, unit, moves } = props;
   const theme = useTheme();
-  const { ink, tint } = theme[role];
+  const count = useAppSelector(state =>
+    selectCount(state, { role, group: 'units', unitId: unit.id }),
+  );
+  const { ink, tint } = count > 0 ? theme[role] : { ink: theme.muted, tint: theme.ground };
   if (!moves) {
     return (
       <View
         testID={`order-${unit.id}`}
-        style={[styles.row, styles.fixed, { backgroundColor: theme.panel }]}
+        style={[
+          styles.row,
+          styles.fixed,
+          { backgroundColor: theme.panel, borderColor: theme.panel },
+        ]}
       >
-        <Description {...props} />
+        <Description {...props} count={count} />
       </View>
     );
   }
@@ -74,7 +93,13 @@ export function LossOrderRow(props: Props): ReactElement {
   return (
     <View
       testID={`order-${unit.id}`}
-      style={[styles.row, { backgroundColor: isDragged ? theme.signalTint : tint }]}
+      style={[
+        styles.row,
+        {
+          backgroundColor: isDragged ? theme.signalTint : tint,
+          borderColor: count > 0 ? tint : theme.line,
+        },
+      ]}
     >
       <Pressable {...TOUCH_ONLY} testID={`grip-${unit.id}`} style={styles.grip} onPressIn={onDrag}>
         <Icon name="grip" color={ink} />
@@ -86,7 +111,7 @@ export function LossOrderRow(props: Props): ReactElement {
         delayLongPress={HOLD_MS}
         {...(needsHolding ? { onLongPress: onDrag } : { onPressIn: onDrag })}
       >
-        <Description {...props} />
+        <Description {...props} count={count} />
       </Pressable>
       <IconButton
         icon="up"
@@ -107,8 +132,15 @@ export function LossOrderRow(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', minHeight: 52, marginHorizontal: SPACE.m, marginBottom: 2 },
+  row: {
+    flexDirection: 'row',
+    minHeight: 52,
+    marginHorizontal: SPACE.m,
+    marginBottom: 2,
+    borderWidth: 1,
+  },
   fixed: { alignItems: 'center', paddingLeft: TOUCH_TARGET },
+  dimmed: { opacity: 0.5 },
   grip: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, paddingLeft: SPACE.s, paddingVertical: SPACE.xs },

@@ -4,47 +4,53 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
 import { useAppDispatch } from '../reducers/hooks';
 import type { Offer } from '../reducers/offers';
+import type { Role } from '../types';
 import { Announcement } from './Announcement';
 import { IconButton } from './IconButton';
 import { Label, useTightRoom } from './Label';
 import { useTheme } from './themed';
 import { Touchable } from './Touchable';
 
-const GIVE_WAY_MS = 4000;
+const NOTE_MS = 4000;
 
-export function OfferBar({ offer }: { offer: Offer }): ReactElement {
-  const { text, tone, accept, dismiss, givesWay } = offer;
+interface Props {
+  offer: Offer;
+  onReorder?: (role: Role) => void;
+}
+
+export function OfferBar({ offer, onReorder }: Props): ReactElement {
+  const { text, tone, accept, reorder, dismiss } = offer;
   const theme = useTheme();
   const dispatch = useAppDispatch();
   const minHeight = useTightRoom(TOUCH_TARGET);
   const [backgroundColor, color] = {
     fault: [theme.signal, theme.onSignal],
     offer: [theme.ink, theme.ground],
-    remark: [theme.panel, theme.ink],
+    note: [theme.panel, theme.ink],
   }[tone];
 
+  const button = accept
+    ? { label: accept.label, onPress: () => dispatch(accept.action()) }
+    : reorder && { label: 'Reorder', onPress: () => onReorder?.(reorder) };
+
   useEffect(() => {
-    if (givesWay && dismiss) {
-      const timer = setTimeout(() => dispatch(dismiss), GIVE_WAY_MS);
+    if (tone === 'note' && dismiss) {
+      const timer = setTimeout(() => dispatch(dismiss), NOTE_MS);
       return () => clearTimeout(timer);
     }
-  }, [givesWay, dismiss, dispatch]);
+  }, [tone, dismiss, dispatch]);
 
   return (
     // A new text makes new controls, which the rest of a double tap can't reach.
     <View key={text} testID="notice" style={[styles.bar, { backgroundColor, minHeight }]}>
       <Announcement text={text} />
-      <Label tight role="alert" variant="caption" color={color} style={styles.text}>
+      <Label tight role="alert" variant="briefLabel" color={color} style={styles.text}>
         {text}
       </Label>
-      {accept && (
-        <Touchable
-          label={accept.label}
-          onPress={() => dispatch(accept.action())}
-          style={styles.action}
-        >
+      {button && (
+        <Touchable {...button} style={styles.action}>
           <Label tight variant="label" color={color} style={styles.actionText}>
-            {accept.label}
+            {button.label}
           </Label>
         </Touchable>
       )}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { SPACE } from '../helpers/theme';
-import type { Role, UnitType } from '../types';
+import type { Role, UnitId, UnitType } from '../types';
 import { Label } from './Label';
 import { SILHOUETTES } from './silhouettes';
 import { useTheme } from './themed';
@@ -12,17 +12,20 @@ interface Props {
   unit: UnitType;
 }
 
-export function Silhouette({
-  role,
-  unit,
-  isLarge = false,
-}: Props & { isLarge?: boolean }): ReactElement {
+interface SilhouetteProps {
+  unitId: UnitId;
+  color: string;
+  size: 'brief' | 'small' | 'large';
+}
+
+export function Silhouette({ unitId, color, size }: SilhouetteProps): ReactElement {
   return (
     <Image
       aria-hidden
-      source={SILHOUETTES[unit.id]}
-      tintColor={useTheme()[role].ink}
-      style={isLarge ? styles.large : styles.small}
+      source={SILHOUETTES[unitId]}
+      tintColor={color}
+      resizeMode="contain"
+      style={styles[size]}
     />
   );
 }
@@ -31,7 +34,7 @@ export function Silhouette({
 export const UnitName = memo(function UnitNameView({ role, unit }: Props): ReactElement {
   return (
     <View style={styles.name}>
-      <Silhouette role={role} unit={unit} />
+      <Silhouette size="small" unitId={unit.id} color={useTheme()[role].ink} />
       <Label variant="label" style={styles.shrinks}>
         {unit.name}
       </Label>
@@ -40,6 +43,7 @@ export const UnitName = memo(function UnitNameView({ role, unit }: Props): React
 });
 
 const styles = StyleSheet.create({
+  brief: { width: 30, height: 19, flexShrink: 1 },
   small: { width: 32, height: 20 },
   large: { width: 40, height: 25 },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, flexGrow: 1, flexShrink: 1 },

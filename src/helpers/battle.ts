@@ -1,18 +1,19 @@
 import type { Battle, Role, Unit, UnitCounts, UnitKind } from '../types';
-import { isAlwaysLast, isDefaultOrder, unitsInOrder } from './lossOrder';
+import { countryNameIn } from './format';
+import { isDefaultOrder, unitsInOrder } from './lossOrder';
 import {
   aaGunOf,
   bombardingShips,
   combatValue,
   countGroundUnits,
+  countsOf,
   countUnits,
   kindOf,
   opponentOf,
 } from './roster';
 
 export function countryNameOf({ edition, setup }: Battle, role: Role): string {
-  const { countryId } = setup[role];
-  return edition.countries.find(({ id }) => id === countryId)?.name ?? countryId;
+  return countryNameIn(edition, setup[role].countryId);
 }
 
 export function unitTotalOf({ rosters, setup }: Battle, role: Role): number {
@@ -22,11 +23,6 @@ export function unitTotalOf({ rosters, setup }: Battle, role: Role): number {
 /** The types that fight on one side, first lost first. */
 export function lossOrderOf({ rosters, setup }: Battle, role: Role): Unit[] {
   return unitsInOrder(rosters[role].combatants, setup[role].lossOrder);
-}
-
-/** Those of them whose place the player may choose. */
-export function movableTypesOf(battle: Battle, role: Role): Unit[] {
-  return lossOrderOf(battle, role).filter(unit => !isAlwaysLast(unit));
 }
 
 export function hasUnit(battle: Battle, role: Role, test: (unit: Unit) => boolean): boolean {
@@ -67,6 +63,13 @@ export function isUnderFire(battle: Battle, role: Role): boolean {
 /** The ships that get to bombard. */
 export function bombardmentIn({ edition, rosters, setup }: Battle): UnitCounts {
   return bombardingShips(edition, rosters.attacker, setup.attacker.units);
+}
+
+/** The side's units that fire once and can't be hit: its bombarding ships, or its AA guns. */
+export function oneShotUnitsOf(battle: Battle, role: Role): UnitCounts {
+  return role === 'attacker'
+    ? bombardmentIn(battle)
+    : countsOf(battle.rosters.defender.support, battle.setup.defender.units);
 }
 
 /** The app knows of a landing only by its bombarding ships. */

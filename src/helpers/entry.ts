@@ -61,7 +61,7 @@ export function withRanking(edition: Edition, entry: Entry, role: Role, ranking:
 }
 
 /** The types that one side has in this battle, first lost first. */
-export function orderInForce(edition: Edition, entry: Entry, role: Role): UnitId[] {
+function orderInForce(edition: Edition, entry: Entry, role: Role): UnitId[] {
   const ranked = { units: entry[role].units, lossOrder: rankingOf(entry, role) };
   return idsOf(lossOrderInForce(edition, entry.battleType, role, ranked));
 }

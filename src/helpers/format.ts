@@ -1,4 +1,4 @@
-import type { Edition, Role, UnitCounts } from '../types';
+import type { CountryId, Edition, Role, UnitCounts } from '../types';
 
 export const ROLE_NAMES: Record<Role, string> = { attacker: 'Attacker', defender: 'Defender' };
 export const ROLE_ADJECTIVES: Record<Role, string> = {
@@ -8,6 +8,10 @@ export const ROLE_ADJECTIVES: Record<Role, string> = {
 
 /** Stands for a figure that is still being worked out. */
 export const PENDING = '…';
+
+export function countryNameIn({ countries }: Edition, countryId: CountryId): string {
+  return countries.find(({ id }) => id === countryId)?.name ?? countryId;
+}
 
 /** Up to two decimals, without trailing zeros. */
 export function formatAmount(amount: number): string {

@@ -13,6 +13,8 @@ export const GOAL_LABELS: Record<Goal, string> = {
 };
 
 export const TRANSPORTS_LABEL = 'With every transport';
+/** For the footer and a column's heading, which have less room. */
+export const BRIEF_TRANSPORTS_LABEL = 'Every transport';
 
 export function goalOf(battle: Battle): Goal {
   if (battle.setup.battleType === 'land') {

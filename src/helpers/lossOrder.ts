@@ -1,5 +1,5 @@
 import type { BattleType, Edition, Role, Side, Unit, UnitId, UnitType } from '../types';
-import { combatValue, isCombatant } from './roster';
+import { isCombatant } from './roster';
 
 type Ordered = Pick<Side, 'units' | 'lossOrder'>;
 
@@ -11,16 +11,12 @@ export function idsOf(types: UnitType[]): UnitId[] {
   return types.map(({ id }) => id);
 }
 
-export function isSameOrder(a: UnitId[], b: UnitId[]): boolean {
-  return a.join() === b.join();
-}
-
 export function unitsInOrder(units: Unit[], order: UnitId[]): Unit[] {
   return order.flatMap(id => units.filter(unit => unit.id === id));
 }
 
 /** The ranked types first, and then the rest, cheapest first. */
-function inLossOrder(edition: Edition, types: UnitType[], ranking: UnitId[]): UnitType[] {
+export function inLossOrder(edition: Edition, types: UnitType[], ranking: UnitId[]): UnitType[] {
   const place = (unit: UnitType): number => {
     const index = ranking.indexOf(unit.id);
     return index < 0 ? ranking.length : index;
@@ -55,24 +51,4 @@ export function isDefaultOrder(edition: Edition, order: UnitId[]): boolean {
 /** What to store for a ranking. One that is the default is no ranking at all. */
 export function orDefault(edition: Edition, ranking: UnitId[]): UnitId[] {
   return isDefaultOrder(edition, ranking) ? [] : ranking;
-}
-
-/** Lowest combat value first, then cheapest. */
-export function weakestFirst(units: Unit[], role: Role): Unit[] {
-  const strength = (unit: Unit): number =>
-    combatValue(unit, role) * (role === 'attacker' ? unit.attackDice : 1);
-  return [...units].sort((a, b) => strength(a) - strength(b) || a.printedCost - b.printedCost);
-}
-
-/**
- * The ranking with each new type straight after the last ranked one that precedes it by default, or
- * at the front if there is none.
- */
-export function inUsualPlaces(edition: Edition, ranking: UnitId[], newTypes: UnitId[]): UnitId[] {
-  const byDefault = idsOf(inLossOrder(edition, edition.unitTypes, []));
-  const predecessorOf = (id: UnitId): UnitId | undefined =>
-    ranking.filter(ranked => byDefault.indexOf(ranked) < byDefault.indexOf(id)).pop();
-  const followersOf = (ranked?: UnitId): UnitId[] =>
-    byDefault.filter(id => newTypes.includes(id) && predecessorOf(id) === ranked);
-  return [...followersOf(), ...ranking.flatMap(id => [id, ...followersOf(id)])];
 }

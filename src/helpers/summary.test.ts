@@ -27,7 +27,7 @@ test('a side’s summary says what was calculated', () => {
 
 test('the footer names what is in force', () => {
   expect(describeBriefly(battle)).toBe(
-    '3 v 3 · 1 ship bombarding · AA gun · Max 2 rounds · Must take · Custom order · 3 techs',
+    '1 ship · AA gun · Max 2 rounds · Must take · Custom order · 3 techs',
   );
 });
 
@@ -51,7 +51,7 @@ test.each([
 ])('on %s, %j with %j names only what can act: %j', (type, attackers, options, named) => {
   const chosen = fought('revised', type, attackers, { fighter: 1 }, options).battle;
   expect(describeSide(chosen, 'attacker').conditions).toBe(named);
-  expect(describeBriefly(chosen).match(/Max.*|Must.*|Aircraft.*/)?.[0] ?? '').toBe(named);
+  expect(describeBriefly(chosen)).toBe(named);
 });
 
 test('a technology that is left out changes nothing', () => {

@@ -14,7 +14,7 @@ import { AIRCRAFT_LEAVE, MUST_TAKE } from './options';
 import { relevantTechs } from './relevantTechs';
 import { countsOf, countUnits, isSubmarine } from './roster';
 
-/** About two lines of a small phone. Beyond that, ships and technologies are counted, not named. */
+/** About two lines of a small phone. A longer line counts ships and technologies instead. */
 const LONGEST_NAMING = 76;
 
 function optionsOf({ setup: { maxRounds, aircraftRetreat, mustTake } }: Battle): string {
@@ -60,36 +60,33 @@ export function describeSide(battle: Battle, role: Role): { force: string; condi
   };
 }
 
-/** The size of the battle and all else that counts in it, for the footer. */
+/** All that counts in the battle besides its forces, for the footer. It may be empty. */
 export function describeBriefly(battle: Battle): string {
   const { edition, rosters } = battle;
-  const [attackers, defenders] = ROLES.map(role => unitTotalOf(battle, role));
   const ships = bombardmentIn(battle);
   const shipCount = countUnits(rosters.attacker.support, ships);
   const customs = ROLES.filter(role => hasCustomOrder(battle, role)).length;
   const techs = ROLES.flatMap(role => relevantTechs(battle, role));
-  const conditions = (shipNames: string, techNames: string[]): string =>
+  const isLarge = ROLES.some(role => unitTotalOf(battle, role) > LARGE_FORCE);
+  const conditions = (shipNames: string, techNames: string[], warning: string): string =>
     joined([
-      shipCount > 0 && `${shipNames} bombarding`,
+      shipCount > 0 && shipNames,
       hasAaGun(battle) && 'AA gun',
       optionsOf(battle),
       customs > 0 && (customs > 1 ? 'Custom orders' : 'Custom order'),
       ...techNames,
+      isLarge && warning,
     ]);
-  const named = conditions(formatForce(edition, ships), [
-    ...new Set(techs.map(({ name }) => name)),
-  ]);
-  const counted = conditions(
-    formatQuantity(shipCount, 'ship'),
-    techs.length > 0 ? [formatQuantity(techs.length, 'tech')] : [],
+  const named = conditions(
+    `${formatForce(edition, ships)} bombarding`,
+    [...new Set(techs.map(({ name }) => name))],
+    `Over ${LARGE_FORCE} units on a side: this may be slow`,
   );
-  return named
-    ? joined([`${attackers} v ${defenders}`, named.length > LONGEST_NAMING ? counted : named])
-    : `${attackers} attacking, ${defenders} defending`;
-}
-
-export function slownessWarning(battle: Battle): string | null {
-  return ROLES.some(role => unitTotalOf(battle, role) > LARGE_FORCE)
-    ? `Over ${LARGE_FORCE} units on a side: this may be slow.`
-    : null;
+  return named.length <= LONGEST_NAMING
+    ? named
+    : conditions(
+        formatQuantity(shipCount, 'ship'),
+        techs.length > 0 ? [formatQuantity(techs.length, 'tech')] : [],
+        'May be slow',
+      );
 }

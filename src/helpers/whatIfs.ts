@@ -1,9 +1,11 @@
 import { ROLES } from '../types';
 import type { Battle, Edition, Entry, Role, UnitId } from '../types';
-import { canCapture, isUnderFire, movableTypesOf } from './battle';
-import { battleOf, withRanking } from './entry';
-import { idsOf, weakestFirst } from './lossOrder';
+import { canCapture, isUnderFire } from './battle';
+import { battleOf, rankingOf, withRanking } from './entry';
 import { AIRCRAFT_LEAVE, mayAircraftLeave, MUST_TAKE } from './options';
+import { transportsLast, weakestFirst } from './ranking';
+
+export const WEAKEST_FIRST = 'Weakest first';
 
 /** A choice that one side could make: an option to switch on, or a loss order. */
 export type Tactic = { label: string; role: Role } & (
@@ -28,26 +30,21 @@ function optionsOf(battle: Battle): Tactic[] {
   return canCapture(battle) && mayAircraftLeave(battle) ? [mustTake, leave] : [mustTake];
 }
 
-function ordersOf(battle: Battle): Tactic[] {
-  const attackers = movableTypesOf(battle, 'attacker');
+function ordersOf(battle: Battle, entry: Entry): Tactic[] {
   return [
     {
       label: 'Transports last',
       role: 'attacker',
-      ranking: idsOf([...attackers].sort((a, b) => Number(b.canAttack) - Number(a.canAttack))),
+      ranking: transportsLast(battle, 'attacker', rankingOf(entry, 'attacker')),
     },
-    ...ROLES.map(role => ({
-      label: 'Weakest first',
-      role,
-      ranking: idsOf(weakestFirst(movableTypesOf(battle, role), role)),
-    })),
+    ...ROLES.map(role => ({ label: WEAKEST_FIRST, role, ranking: weakestFirst(battle, role) })),
   ];
 }
 
 /** The tactics that the rules allow, and that would make this a different battle. */
 export function whatIfsOf(battle: Battle, entry: Entry): WhatIf[] {
   const { edition, research, key } = battle;
-  return [...optionsOf(battle), ...ordersOf(battle)]
+  return [...optionsOf(battle), ...ordersOf(battle, entry)]
     .filter(({ role }) => isUnderFire(battle, role))
     .map(tactic => ({
       tactic,

@@ -1,32 +1,78 @@
 import { atTheTable } from '../../test/atTheTable';
 import { startPhoneClock } from '../../test/phoneClock';
 import { hasCustomOrder } from '../helpers/battle';
+import { rankingOf } from '../helpers/entry';
+import { moveItem } from '../helpers/moveItem';
 import { setupCleared, sidesSwapped } from './setups';
 
 let player;
-const ranking = (role = 'attacker') => player.entry()[role].lossOrders.land;
+const ranking = (role = 'attacker') => rankingOf(player.entry(), role);
 
 beforeEach(async () => {
   startPhoneClock();
   player = await atTheTable();
 });
 
-test('a new type that is in its usual place at the end gets no offer', () => {
-  player.enter({}, { infantry: 1, bomber: 1 });
-  player.save('defender', ['bomber', 'infantry']);
-  player.enter({ infantry: 7, tank: 4 }, { infantry: 6, fighter: 2, bomber: 1 });
-  expect([player.headline(), player.offer()]).toEqual(['64.5', null]);
+test('a new type behind a ranked one is named until the order is saved', () => {
+  player.switchTo('sea');
+  player.enter({ transport: 1, destroyer: 1, battleship: 1 });
+  player.save('attacker', ['destroyer', 'battleship', 'transport']);
+  player.enter({ submarine: 3, destroyer: 1, battleship: 1 }, { destroyer: 4 });
+  expect(player.headline()).toBe('81.6');
+  expect(player.offer()).toEqual({
+    text: 'New to the attacker’s order: submarines, lost after battleships.',
+    tone: 'offer',
+    reorder: 'attacker',
+  });
+  expect(player.list('attacker')).toEqual(['destroyer', 'battleship', 'transport', 'submarine']);
+  player.save('attacker', ['submarine', 'destroyer', 'battleship', 'transport']);
+  expect([player.headline(), player.offer()]).toEqual(['88.7', null]);
 });
 
-test('a Save with a change stores the list on screen and nothing else', () => {
+test('"Transports last" from the default order ranks every type', () => {
   player.choose('classic');
+  player.switchTo('sea');
+  player.enter({ transport: 2, battleship: 1 }, { battleship: 1 });
+  player.apply('Transports last');
+  player.enter({ battleship: 1, submarine: 2, fighter: 1 }, { transport: 1, battleship: 2 });
+  expect([player.headline(), player.offer()]).toEqual(['78.7', null]);
+  expect(ranking().join(' ')).toBe('submarine fighter bomber carrier battleship transport');
+});
+
+test('"Transports last" in a saved order moves only the transports', () => {
+  player.switchTo('sea');
+  player.enter({ transport: 1, submarine: 1, battleship: 1 }, { destroyer: 1 });
+  player.save('attacker', ['battleship', 'transport', 'bomber', 'submarine']);
+  player.apply('Transports last');
+  expect(ranking()).toEqual(['battleship', 'bomber', 'submarine', 'transport']);
+});
+
+test('"Weakest first" ranks every type, so none is ever new to it', () => {
+  player.enter({ tank: 1 }, { infantry: 1, bomber: 1 });
+  player.apply('Weakest first', 'defender');
+  player.enter({ tank: 1 }, { artillery: 1, fighter: 1, bomber: 1, tank: 1 });
+  expect([player.order('defender'), player.offer()]).toEqual([
+    ['bomber', 'artillery', 'tank', 'fighter'],
+    null,
+  ]);
+});
+
+test('a move among the present types keeps the places of the absent ones', () => {
   player.enter({ infantry: 1, tank: 1, fighter: 1, bomber: 1 });
-  player.save('attacker', ['infantry', 'tank', 'bomber', 'fighter']);
-  player.enter({ infantry: 1, fighter: 1 });
-  player.save('attacker', ['fighter', 'infantry']);
-  expect(ranking()).toEqual(['fighter', 'infantry']);
-  player.enter({ infantry: 6, tank: 3 }, { infantry: 7 });
-  expect(player.headline()).toBe('86.7');
+  player.save('attacker', ['infantry', 'fighter', 'bomber', 'tank']);
+  player.enter({ infantry: 1, artillery: 1, tank: 1 });
+  player.save('attacker', moveItem(player.list('attacker'), 4, 3));
+  player.enter({ infantry: 2, tank: 1, fighter: 2, bomber: 1 }, { infantry: 5 });
+  expect([player.headline(), player.offer()]).toEqual(['91.4', null]);
+});
+
+test('Anniversary transports are never new, or on the list to move', () => {
+  player.choose('anniv50');
+  player.switchTo('sea');
+  player.enter({ submarine: 1, cruiser: 1 });
+  player.save('attacker', ['cruiser', 'submarine']);
+  player.set('attacker', { transport: 1 });
+  expect([player.list('attacker'), player.offer()]).toEqual([['cruiser', 'submarine'], null]);
 });
 
 describe('with fighters saved before tanks, and neither present', () => {
@@ -36,45 +82,35 @@ describe('with fighters saved before tanks, and neither present', () => {
     player.enter({ infantry: 1, artillery: 1 });
   });
 
-  test('a Save without a change stores nothing', () => {
-    const before = player.entry();
-    player.save('attacker', ['infantry', 'artillery']);
-    expect(player.entry()).toBe(before);
-    player.enter({ infantry: 6, tank: 2, fighter: 2 }, { infantry: 9 });
-    expect(player.headline()).toBe('37.8');
-    expect(player.offer().text).toBe('Attacker loses infantry after tanks.');
-    player.accept();
-    expect([player.headline(), player.offer()]).toEqual(['75.2', null]);
+  test('the footer says nothing, and a Save without a change stores the list as shown', () => {
+    expect(player.offer()).toBeNull();
+    player.save('attacker');
+    expect(ranking()).toEqual(['fighter', 'tank', 'infantry', 'artillery']);
   });
 
-  test('Reset and Save stores the default, though the list looks the same', () => {
+  test('Reset and Save stores the default', () => {
     player.reset('attacker');
     expect(ranking()).toEqual([]);
   });
 
-  test('one tap puts every new type in its usual place', () => {
-    player.enter({ infantry: 1, artillery: 1, tank: 1, bomber: 1 });
-    expect(player.offer().text).toBe('Attacker loses infantry and artillery after tanks.');
-    player.accept();
-    expect(ranking()).toEqual(['infantry', 'artillery', 'fighter', 'tank', 'bomber']);
+  test('the line names the new types, and goes with them', () => {
+    const after = units => {
+      player.set('attacker', units);
+      return player.offer()?.text.replace('New to the attacker’s order: ', '');
+    };
+    expect(after({ tank: 1 })).toBe('infantry and artillery, lost after tanks.');
+    expect(after({ bomber: 1, fighter: 1 })).toBe('3 types, lost after tanks.');
+    expect(after({ infantry: 0, artillery: 0, tank: 0 })).toBe('bombers, lost after fighters.');
+    expect(after({ bomber: 0 })).toBeUndefined();
   });
 
-  test('dismissing the offer changes nothing, and the next battle gets it again', () => {
-    player.enter({ infantry: 6, tank: 2 });
-    const before = player.entry();
+  test('the line yields to the aircraft that came along', () => {
+    player.switchTo('sea');
+    player.set('attacker', { fighter: 1 });
+    player.switchTo('land');
+    expect(player.offer().text).toBe('1 attacking aircraft came along.');
     player.dismiss();
-    expect(player.entry()).toBe(before);
-    player.set('attacker', { infantry: 7 });
-    expect(player.offer()).toBeNull();
-    player.set('attacker', { tank: 0 });
-    player.set('attacker', { tank: 3 });
-    expect(player.offer().accept.label).toBe('Usual place');
-  });
-
-  test('a what-if stores its list and nothing else', () => {
-    player.enter({ infantry: 1, tank: 1 }, { infantry: 1 });
-    player.apply('Weakest first');
-    expect(ranking()).toEqual([]);
+    expect(player.offer().reorder).toBe('attacker');
   });
 
   test('Clear says that it has reset the order, and only then', () => {
@@ -91,7 +127,10 @@ test('an order stays with its role when sides are swapped', () => {
   player.apply('Weakest first', 'defender');
   player.edit(sidesSwapped);
   expect(player.headline()).toBe('7.1');
-  expect([ranking(), ranking('defender')]).toEqual([[], ['bomber', 'infantry']]);
+  expect([ranking(), ranking('defender')]).toEqual([
+    [],
+    ['bomber', 'infantry', 'artillery', 'tank', 'fighter'],
+  ]);
 });
 
 test('an order belongs to land or to sea', () => {
@@ -108,7 +147,7 @@ test('a ranked type keeps its place while it is absent', () => {
   player.enter({ infantry: 6, tank: 3, fighter: 2 }, { infantry: 10 });
   player.save('attacker', ['infantry', 'fighter', 'tank']);
   player.set('attacker', { infantry: 0 });
-  player.save('attacker', ['fighter', 'tank']);
+  player.save('attacker');
   player.set('attacker', { infantry: 6 });
   expect([player.headline(), player.offer()]).toEqual(['79.1', null]);
 });

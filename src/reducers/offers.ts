@@ -2,17 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { describeCarried } from '../helpers/carriedAircraft';
 import { rankingOf } from '../helpers/entry';
-import { slownessWarning } from '../helpers/summary';
-import { usualPlaceOf } from '../helpers/usualPlace';
+import { describeRefusal } from '../helpers/parseCount';
+import { describeNewTypes } from '../helpers/ranking';
 import type { Battle, Role } from '../types';
 import { selectBattle } from './battleSelectors';
-import type { Dismissal, Form } from './setupEdit';
+import { isRefused } from './form';
+import type { Form } from './form';
+import { selectEditionId } from './settings';
 import {
   carriedAircraftKept,
   carriedAircraftRemoved,
-  lossOrderSaved,
   noteDismissed,
-  offerDismissed,
   refusalDismissed,
   selectForm,
   storedBattleDismissed,
@@ -20,21 +20,19 @@ import {
 } from './setups';
 import { faultsDismissed, selectStorageNotice, storageRetried } from './storage';
 import type { RootState } from './store';
-import { selectRefusal } from './typing';
 
-/** A line for the player, with at most one action. */
+/** A line for the player, with at most one button. */
 export interface Offer {
   text: string;
-  tone: 'fault' | 'offer' | 'remark';
+  /** A note goes away by itself. */
+  tone: 'fault' | 'offer' | 'note';
   /** The action is made at the tap, since edits carry the time. */
   accept?: { label: string; action: () => UnknownAction };
+  /** In place of `accept`, the side whose Loss Order the button opens. */
+  reorder?: Role;
   /** Never changes the battle. */
   dismiss?: UnknownAction;
-  /** Another offer waits behind this one, which therefore goes by itself. */
-  givesWay?: boolean;
 }
-
-const selectNote = (state: RootState): string | null => state.setups.note;
 
 export const selectStorageOffer = createSelector([selectStorageNotice], (notice): Offer | null => {
   if (!notice) {
@@ -50,38 +48,32 @@ export const selectStorageOffer = createSelector([selectStorageNotice], (notice)
   };
 });
 
-function restoreOffer({ entry: { editionId }, setAside, history }: Form): Offer | null {
-  return setAside && !history.some(step => step.actionType === storedBattleRestored.type)
+/** By itself, so that it stays the same offer, with the same timer, until the next note. */
+const selectNoteOffer = createSelector(
+  [(state: RootState) => selectForm(state).note, selectEditionId],
+  (note, editionId): Offer | null =>
+    note && { text: note.text, tone: 'note', dismiss: noteDismissed({ editionId }) },
+);
+
+function refusalOffer({ entry: { editionId }, typing }: Form): Offer | null {
+  return isRefused(typing)
     ? {
-        text: 'The battle from last time has been read.',
-        tone: 'fault',
-        accept: { label: 'Restore', action: () => storedBattleRestored({ editionId }) },
-        dismiss: storedBattleDismissed({ editionId }),
+        text: describeRefusal(typing.text, typing.before.count),
+        tone: 'offer',
+        dismiss: refusalDismissed({ editionId }),
       }
     : null;
 }
 
-/** Null once it has been dismissed. */
-function dismissible(
-  { entry: { editionId }, dismissals }: Form,
-  { topic, role }: Dismissal,
-  offer: Omit<Offer, 'dismiss'>,
-): Offer | null {
-  return dismissals.some(other => other.topic === topic && other.role === role)
-    ? null
-    : { ...offer, dismiss: offerDismissed({ editionId, topic, role }) };
-}
-
-function usualPlaceOffer(battle: Battle, form: Form, role: Role): Offer | null {
-  const usual = usualPlaceOf(battle, role, rankingOf(form.entry, role));
-  if (!usual) {
-    return null;
-  }
-  const { text, ranking } = usual;
-  const action = (): UnknownAction =>
-    lossOrderSaved({ editionId: battle.edition.id, role, ranking });
-  const accept = { label: 'Usual place', action };
-  return dismissible(form, { topic: 'usualPlace', role }, { text, tone: 'offer', accept });
+function restoreOffer({ entry: { editionId }, setAside }: Form): Offer | null {
+  return (
+    setAside && {
+      text: 'The battle from last time has been read.',
+      tone: 'fault',
+      accept: { label: 'Restore', action: () => storedBattleRestored({ editionId }) },
+      dismiss: storedBattleDismissed({ editionId }),
+    }
+  );
 }
 
 function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | null {
@@ -97,27 +89,20 @@ function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | n
       };
 }
 
-/** The most urgent of those that stay until they are answered. */
-const selectStandingOffer = createSelector(
-  [selectStorageOffer, selectBattle, selectForm],
-  (storageOffer, battle, form): Offer | null =>
+function reorderOffer(battle: Battle, { entry }: Form, role: Role): Offer | null {
+  const text = describeNewTypes(battle, role, rankingOf(entry, role));
+  return text === null ? null : { text, tone: 'offer', reorder: role };
+}
+
+/** What the one place in Battle Setup's footer shows: the most urgent of these. */
+export const selectOffer = createSelector(
+  [selectNoteOffer, selectStorageOffer, selectBattle, selectForm],
+  (noteOffer, storageOffer, battle, form): Offer | null =>
+    refusalOffer(form) ??
+    noteOffer ??
     storageOffer ??
     restoreOffer(form) ??
-    usualPlaceOffer(battle, form, 'attacker') ??
-    usualPlaceOffer(battle, form, 'defender') ??
-    aircraftOffer(battle, form),
-);
-
-/** What the one place in Battle Setup's footer shows. */
-export const selectOffer = createSelector(
-  [selectRefusal, selectNote, selectStandingOffer, state => slownessWarning(selectBattle(state))],
-  (refusal, note, standing, warning): Offer | null => {
-    if (refusal) {
-      return { text: refusal, tone: 'offer', dismiss: refusalDismissed() };
-    }
-    if (note) {
-      return { text: note, tone: 'remark', dismiss: noteDismissed(), givesWay: standing !== null };
-    }
-    return standing ?? (warning ? { text: warning, tone: 'remark' } : null);
-  },
+    aircraftOffer(battle, form) ??
+    reorderOffer(battle, form, 'attacker') ??
+    reorderOffer(battle, form, 'defender'),
 );

@@ -308,7 +308,7 @@ test('the app starts in a valid state from arbitrary, truncated and altered JSON
         expect(EDITION_IDS).toContain(settings.activeEdition);
         expect([0, 1, 2]).toContain(settings.decimals);
         for (const id of EDITION_IDS) {
-          const { entry } = setups.forms[id];
+          const { entry } = setups[id];
           const [attacker, defender] = [entry.attacker, entry.defender].map(side => ({
             ...side,
             units: { ...side.units, infantry: 1, fighter: 1 },

@@ -12,7 +12,7 @@ const SETUP_DEBOUNCE_MS = 300;
 export function storedValues({ settings, setups, techs }: RootState): StoredValues {
   const values: StoredValues = { settings };
   EDITION_IDS.forEach(id => {
-    values[`setup:${id}`] = setups.forms[id].entry;
+    values[`setup:${id}`] = setups[id].entry;
     values[`techs:${id}`] = techs[id];
   });
   return values;
@@ -23,7 +23,7 @@ function needsWritingAtOnce(state: RootState, before: RootState): boolean {
 }
 
 function hasEditedBattle({ setups }: RootState, before: RootState): boolean {
-  return EDITION_IDS.some(id => setups.forms[id].entry !== before.setups.forms[id].entry);
+  return EDITION_IDS.some(id => setups[id].entry !== before.setups[id].entry);
 }
 
 export function listenForPersistence(

@@ -1,57 +1,18 @@
 import { current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import type { Carried } from '../helpers/carriedAircraft';
-import { isSameEntry, isSameField, orderInForce } from '../helpers/entry';
-import { isSameOrder } from '../helpers/lossOrder';
-import { EDITIONS } from '../services/editions';
-import type { CountField, EditionId, Entry, Role } from '../types';
+import { isSameEntry, isSameField } from '../helpers/entry';
+import type { CountField, EditionId } from '../types';
+import { isRefused, NOTHING_PENDING } from './form';
+import type { Form, Step, Typing } from './form';
 
-/** The text last typed into a count. If it is refused, it stays to be explained. */
-export interface Typing {
-  field: CountField;
-  text: string;
-  /** The count to go back to if the text isn't one. */
-  countBefore: number;
-  isFinished: boolean;
-}
+export const MOST_STEPS = 200;
+/** Changes to one count that follow each other within this time are one step. */
+const SAME_STEP_MS = 2000;
 
-/** A change that Undo can take back. */
-export interface Step {
-  actionType: string;
-  name: string;
-  before: { entry: Entry; carried: Carried };
-}
-
-/** An offer that was closed. It comes back once that side has other types, or another order. */
-export interface Dismissal {
-  topic: 'usualPlace';
-  role: Role;
-}
-
-/** One edition's battle. Only its entry is stored. */
-export interface Form {
-  entry: Entry;
-  carried: Carried;
-  history: Step[];
-  dismissals: Dismissal[];
-  isTouched: boolean;
-  /** A stored battle that was read only after the player had begun another. */
-  setAside: Entry | null;
-}
-
-export interface SetupsState {
-  forms: Record<EditionId, Form>;
-  typing: Typing | null;
-  /** The count whose further changes belong to the last step. */
-  run: CountField | null;
-  /** What the last change did, where the form doesn't make that plain. */
-  note: string | null;
-}
+export type SetupsState = Record<EditionId, Form>;
 
 /** What an edit says of itself. */
-export interface Change {
-  /** Follows "Undone:". */
-  name: string;
+export interface Change extends Pick<Step, 'name'> {
   note?: string;
   field?: CountField;
   typing?: Typing;
@@ -67,10 +28,16 @@ export interface Edit<T> {
   ): void;
 }
 
-function renewOffers(form: Form, before: Entry): void {
-  const edition = EDITIONS[before.editionId];
-  form.dismissals = form.dismissals.filter(({ role }) =>
-    isSameOrder(orderInForce(edition, before, role), orderInForce(edition, form.entry, role)),
+function joinsLastStep(
+  { openCount, entry }: Form,
+  field: CountField | null,
+  time: string,
+): boolean {
+  return (
+    field !== null &&
+    openCount !== null &&
+    isSameField(field, openCount) &&
+    Date.parse(time) - Date.parse(entry.updatedAt) < SAME_STEP_MS
   );
 }
 
@@ -78,45 +45,39 @@ function renewOffers(form: Form, before: Entry): void {
  * A change to one edition's battle. It ends any typing, and joins the history unless it changes
  * nothing. The action carries the time, so that reducers need no clock.
  */
-export function edit<T = object>(
-  apply: (form: Form, payload: T, typing: Typing | null) => Change,
-): Edit<T> {
+export function edit<T = object>(apply: (form: Form, payload: T) => Change): Edit<T> {
   return {
     prepare: payload => ({ payload, meta: { time: new Date().toISOString() } }),
     reducer(state, { type, payload, meta }) {
-      const form = state.forms[payload.editionId];
-      const { entry, carried } = current(form);
-      const { name, note = null, field = null, typing = null } = apply(form, payload, state.typing);
-      state.typing = typing;
+      const form = state[payload.editionId];
+      const earlier = current(form);
+      const { entry, carried, setAside } = earlier;
+      const { name, note, field = null, typing = null } = apply(form, payload);
+      form.typing = typing;
       if (isSameEntry(entry, form.entry)) {
         form.entry = entry;
         return;
       }
-      const run = field && state.run && isSameField(field, state.run) ? form.history.pop() : null;
-      const step = run ?? { actionType: type, name, before: { entry, carried } };
+      // Only Restore uses up what was set aside. Undoing any other step must leave that alone.
+      const before = { entry, carried, ...(setAside && !form.setAside && { setAside }) };
+      const joined = joinsLastStep(earlier, field, meta.time) ? form.history.pop() : undefined;
+      const step = joined ?? { actionType: type, name, before };
       const isBackAtStart = isSameEntry(step.before.entry, form.entry);
       if (isBackAtStart) {
         form.entry = step.before.entry;
       } else {
         form.entry = { ...form.entry, updatedAt: meta.time };
-        form.history.push(step);
+        form.history = [...current(form).history, step].slice(-MOST_STEPS);
       }
-      form.isTouched = true;
-      renewOffers(form, entry);
-      state.run = isBackAtStart ? null : field;
-      state.note = note;
+      form.openCount = isBackAtStart ? null : field;
+      form.note = note ? { text: note } : null;
     },
   };
 }
 
-export function undo(state: SetupsState, editionId: EditionId): void {
-  const form = state.forms[editionId];
-  const step = form.history.pop();
-  if (step) {
-    const { entry } = form;
-    Object.assign(form, step.before);
-    renewOffers(form, entry);
-    state.typing = state.run = null;
-    state.note = `Undone: ${step.name}.`;
-  }
+/** Refused text has changed nothing, so the refusal is all that Undo then takes back. */
+export function undo(form: Form): void {
+  const step = isRefused(form.typing) ? undefined : form.history.pop();
+  Object.assign(form, NOTHING_PENDING, step?.before);
+  form.note = step ? { text: `Undone: ${step.name}.` } : null;
 }

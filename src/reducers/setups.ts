@@ -1,8 +1,8 @@
 import { createSlice, current, isAnyOf } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { aircraftIn, NONE_CARRIED } from '../helpers/carriedAircraft';
-import { countIn, emptySide, isSameEntry, isSameField, withRanking } from '../helpers/entry';
-import { inSentence, ROLE_ADJECTIVES } from '../helpers/format';
+import { countIn, emptySide, isSameField, withRanking } from '../helpers/entry';
+import { countryNameIn, inSentence, ROLE_ADJECTIVES } from '../helpers/format';
 import { isCount } from '../helpers/limits';
 import { parseCount } from '../helpers/parseCount';
 import { opponentOf } from '../helpers/roster';
@@ -16,39 +16,26 @@ import { ROLES } from '../types';
 import type { BattleType, CountField, CountryId, EditionId, Entry, Role, UnitId } from '../types';
 import { storageRead } from './appEvents';
 import { resultsOpened } from './calc';
+import { formOf, isRefused, NOTHING_PENDING, withStored } from './form';
+import type { Form } from './form';
 import { editionChosen, selectEditionId } from './settings';
 import { edit, undo } from './setupEdit';
-import type { Change, Dismissal, Form, SetupsState } from './setupEdit';
+import type { Change, SetupsState } from './setupEdit';
 import type { RootState } from './store';
 
 type InEdition<T = object> = PayloadAction<T & { editionId: EditionId }>;
 
-const NOTHING_PENDING = { typing: null, run: null, note: null };
+const initialState: SetupsState = Object.fromEntries(
+  EDITION_IDS.map(id => [id, formOf(defaultEntry(id))]),
+);
 
-function formOf(entry: Entry): Form {
-  return {
-    entry,
-    carried: NONE_CARRIED,
-    history: [],
-    dismissals: [],
-    isTouched: false,
-    setAside: null,
-  };
-}
-
-const initialState: SetupsState = {
-  forms: Object.fromEntries(EDITION_IDS.map(id => [id, formOf(defaultEntry(id))])),
-  ...NOTHING_PENDING,
-};
-
+/** The count is then the player's own, and no longer one that came along. */
 function setCount({ entry, carried }: Form, field: CountField, count: number): Change {
   const { role, group, unitId } = field;
   const unit = EDITIONS[entry.editionId].unitTypes.find(({ id }) => id === unitId);
   const whose = group === 'bombarding' ? group : ROLE_ADJECTIVES[role];
-  const name = `${whose} ${inSentence(unit?.pluralName ?? unitId)}, back to ${countIn(
-    entry,
-    field,
-  )}`;
+  const types = inSentence(unit?.pluralName ?? unitId);
+  const name = `${whose} ${types}, back to ${countIn(entry, field)}`;
   if (count === 0) {
     delete entry[role][group][unitId];
   } else if (isCount(count)) {
@@ -56,15 +43,6 @@ function setCount({ entry, carried }: Form, field: CountField, count: number): C
   }
   carried[role] = carried[role].filter(id => id !== unitId);
   return { name, field };
-}
-
-/** A battle is one whole, so a stored one either fills an untouched form or waits beside it. */
-function receive(form: Form, stored: Entry): void {
-  if (!form.isTouched) {
-    form.entry = stored;
-  } else if (![form.entry, defaultEntry(stored.editionId)].some(it => isSameEntry(it, stored))) {
-    form.setAside = stored;
-  }
 }
 
 export const setupsSlice = createSlice({
@@ -82,11 +60,14 @@ export const setupsSlice = createSlice({
     /** Choosing the other side's country swaps the two. */
     countryChosen: edit<{ role: Role; countryId: CountryId }>(({ entry }, { role, countryId }) => {
       const opponent = entry[opponentOf(role)];
+      const names = ROLES.map(side =>
+        countryNameIn(EDITIONS[entry.editionId], entry[side].countryId),
+      );
       if (opponent.countryId === countryId) {
         opponent.countryId = entry[role].countryId;
       }
       entry[role].countryId = countryId;
-      return { name: 'the change of country' };
+      return { name: `countries, back to ${names.join(' v ')}` };
     }),
     /** A loss order suits attack or defense, and so stays with its role. */
     sidesSwapped: edit(form => {
@@ -101,17 +82,23 @@ export const setupsSlice = createSlice({
       setCount(form, field, count),
     ),
     /** Valid text counts as it is typed, so Calculate never misses it. */
-    countTyped: edit<{ field: CountField; text: string }>((form, { field, text }, typing) => {
+    countTyped: edit<{ field: CountField; text: string }>((form, { field, text }) => {
+      const { entry, carried, typing } = current(form);
       const isContinued = typing && !typing.isFinished && isSameField(typing.field, field);
-      const countBefore = isContinued ? typing.countBefore : countIn(form.entry, field);
-      return {
-        ...setCount(form, field, parseCount(text) ?? countBefore),
-        typing: { field, text, countBefore, isFinished: false },
-      };
+      const before = isContinued ? typing.before : { count: countIn(entry, field), carried };
+      const count = parseCount(text);
+      const change = setCount(form, field, count ?? before.count);
+      if (count === null) {
+        form.carried = before.carried;
+      }
+      return { ...change, typing: { field, text, before, isFinished: false } };
     }),
-    typingFinished({ typing }) {
-      if (typing) {
-        typing.isFinished = true;
+    /** By Done, or by a tap elsewhere. */
+    countLeft(forms, { payload }: InEdition) {
+      const form = forms[payload.editionId];
+      form.openCount = null;
+      if (form.typing) {
+        form.typing.isFinished = true;
       }
     },
     lossOrderSaved: edit<{ role: Role; ranking: UnitId[] }>((form, { role, ranking }) => {
@@ -149,40 +136,37 @@ export const setupsSlice = createSlice({
     }),
     storedBattleRestored: edit(form => {
       form.entry = form.setAside ?? form.entry;
+      form.setAside = null;
       form.carried = NONE_CARRIED;
       return { name: 'Restore', note: 'Saved battle restored.' };
     }),
-    editUndone: (state, { payload }: InEdition) => undo(state, payload.editionId),
-    refusalDismissed(state) {
-      state.typing = null;
+    editUndone: (forms, { payload }: InEdition) => undo(forms[payload.editionId]),
+    refusalDismissed(forms, { payload }: InEdition) {
+      forms[payload.editionId].typing = null;
     },
-    noteDismissed(state) {
-      state.note = null;
+    noteDismissed(forms, { payload }: InEdition) {
+      forms[payload.editionId].note = null;
     },
-    offerDismissed({ forms }, { payload: { editionId, topic, role } }: InEdition<Dismissal>) {
-      forms[editionId].dismissals.push({ topic, role });
-    },
-    carriedAircraftKept({ forms }, { payload }: InEdition) {
+    carriedAircraftKept(forms, { payload }: InEdition) {
       forms[payload.editionId].carried = NONE_CARRIED;
     },
-    storedBattleDismissed({ forms }, { payload }: InEdition) {
+    storedBattleDismissed(forms, { payload }: InEdition) {
       forms[payload.editionId].setAside = null;
     },
   },
   extraReducers: builder =>
     builder
-      .addCase(storageRead, ({ forms }, { payload }) => {
+      .addCase(storageRead, (forms, { payload }) => {
         EDITION_IDS.forEach(id => {
           const stored = payload[`setup:${id}`];
           if (stored) {
-            receive(forms[id], stored);
+            forms[id] = withStored(current(forms[id]), stored);
           }
         });
       })
-      .addMatcher(isAnyOf(editionChosen, resultsOpened), state => ({
-        ...state,
-        ...NOTHING_PENDING,
-      })),
+      .addMatcher(isAnyOf(editionChosen, resultsOpened), forms => {
+        EDITION_IDS.forEach(id => Object.assign(forms[id], NOTHING_PENDING));
+      }),
 });
 
 export const {
@@ -191,7 +175,7 @@ export const {
   sidesSwapped,
   unitCountChanged,
   countTyped,
-  typingFinished,
+  countLeft,
   lossOrderSaved,
   maxRoundsChosen,
   mustTakeSwitched,
@@ -202,19 +186,22 @@ export const {
   editUndone,
   refusalDismissed,
   noteDismissed,
-  offerDismissed,
   carriedAircraftKept,
   storedBattleDismissed,
 } = setupsSlice.actions;
 
-export const selectForm = (state: RootState): Form => state.setups.forms[selectEditionId(state)];
+export const selectForm = (state: RootState): Form => state.setups[selectEditionId(state)];
 export const selectEntry = (state: RootState): Entry => selectForm(state).entry;
 export const selectBattleType = (state: RootState): BattleType => selectEntry(state).battleType;
 export const selectCountryId = (state: RootState, role: Role): CountryId =>
   selectEntry(state)[role].countryId;
 export const selectCount = (state: RootState, field: CountField): number =>
   countIn(selectEntry(state), field);
-export const selectCanUndo = (state: RootState): boolean => selectForm(state).history.length > 0;
+
+export function selectCanUndo(state: RootState): boolean {
+  const { history, typing } = selectForm(state);
+  return history.length > 0 || isRefused(typing);
+}
 
 /** The name of the last step, if it applied a what-if. Undo on Results reaches back no further. */
 export function selectWhatIfToUndo(state: RootState): string | null {

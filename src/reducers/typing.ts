@@ -1,29 +1,21 @@
 import { isSameField } from '../helpers/entry';
-import { describeRefusal, parseCount } from '../helpers/parseCount';
 import type { CountField } from '../types';
-import type { Typing } from './setupEdit';
+import { isRefused } from './form';
+import { selectForm } from './setups';
 import type { RootState } from './store';
 
-function isRefused(typing: Typing | null): typing is Typing {
-  return typing !== null && parseCount(typing.text) === null;
-}
-
 /** The text that a field shows in place of its count while it is typed in. */
-export function selectTypedText(
-  { setups: { typing } }: RootState,
-  field: CountField,
-): string | null {
+export function selectTypedText(state: RootState, field: CountField): string | null {
+  const { typing } = selectForm(state);
   return typing && !typing.isFinished && isSameField(typing.field, field) ? typing.text : null;
 }
 
-export function selectIsRefused({ setups: { typing } }: RootState, field: CountField): boolean {
+export function selectIsRefused(state: RootState, field: CountField): boolean {
+  const { typing } = selectForm(state);
   return isRefused(typing) && isSameField(typing.field, field);
 }
 
-export function selectIsTypingRefusedText({ setups: { typing } }: RootState): boolean {
+export function selectIsTypingRefusedText(state: RootState): boolean {
+  const { typing } = selectForm(state);
   return isRefused(typing) && !typing.isFinished;
-}
-
-export function selectRefusal({ setups: { typing } }: RootState): string | null {
-  return isRefused(typing) ? describeRefusal(typing.text, typing.countBefore) : null;
 }

@@ -1,8 +1,10 @@
 import { atTheTable } from '../../test/atTheTable';
 import { startPhoneClock } from '../../test/phoneClock';
+import { wait } from '../../test/startedStore';
 import { resultsOpened } from './calc';
 import {
   countryChosen,
+  countLeft,
   countTyped,
   maxRoundsChosen,
   mustTakeSwitched,
@@ -32,7 +34,7 @@ test.each([
   ['Swap sides', () => player.edit(sidesSwapped)],
   ['the switch to sea', () => player.switchTo('sea')],
   [
-    'the change of country',
+    'countries, back to Germany v USSR',
     () => player.edit(countryChosen, { role: 'attacker', countryId: 'uk' }),
   ],
   ['the defender’s loss order', () => player.save('defender', ['bomber', 'infantry'])],
@@ -62,7 +64,7 @@ test.each([
   ['a second Clear', () => player.edit(setupCleared)],
   ['the rounds already chosen', () => player.edit(maxRoundsChosen, { rounds: 'All' })],
   ['Reset and Save of the default', () => player.reset('attacker')],
-  ['refused text', () => type('x')],
+  ['refused text', () => ['x', ''].forEach(type)],
   ['+ and then −', () => [1, 0].forEach(tank => player.set('attacker', { tank }))],
 ])('%s is no step', (_, tap) => {
   const before = player.entry();
@@ -72,7 +74,7 @@ test.each([
   expect(player.entry()).toEqual(before);
 });
 
-test('a run on one field is one step, until Results or an Undo', () => {
+test('changes to one count are one step, until Results or an Undo', () => {
   ['1', '12'].forEach(type);
   player.set('attacker', { tank: 13 });
   player.store.dispatch(resultsOpened());
@@ -95,10 +97,55 @@ test('each edition has its own history', () => {
   expect(tanks()).toBe(2);
 });
 
-test('an Undo ends a refusal', () => {
-  player.edit(setupCleared);
-  type('150');
+test.each([
+  ['Done or a loss of focus', () => player.edit(countLeft), 12],
+  ['2 s', () => wait(2000), 12],
+  ['another count', () => player.set('defender', { tank: 1 }), 12],
+  ['just under 2 s', () => wait(1999), 2],
+])('12 is typed, and after %s, + and Undo', async (_, pause, expected) => {
+  ['1', '12'].forEach(type);
+  await pause();
+  player.set('attacker', { tank: 13 });
   player.undo();
-  expect(player.offer().text).toBe('Undone: Clear.');
-  expect(player.offer().givesWay).toBe(false);
+  expect(tanks()).toBe(expected);
+});
+
+test('a held + is one step, however long it is held', async () => {
+  for (let tank = 3; tank < 50; tank++) {
+    player.set('attacker', { tank });
+    await wait(90);
+  }
+  player.undo();
+  expect(tanks()).toBe(2);
+});
+
+test('Undo of a refusal clears only the refusal, also with no step behind it', () => {
+  const before = player.entry();
+  ['1', '15', '150'].forEach(type);
+  player.undo();
+  expect([player.entry(), player.offer()]).toEqual([before, null]);
+  player.choose('classic');
+  type('x');
+  expect(player.select(selectCanUndo)).toBe(true);
+  player.undo();
+  expect([player.select(selectCanUndo), player.offer()]).toEqual([false, null]);
+});
+
+test('the note for Max rounds names the choice that came back', () => {
+  ['Aircraft leave', 3, 'All'].forEach(rounds => player.edit(maxRoundsChosen, { rounds }));
+  ['3', 'Aircraft leave', 'All'].forEach(value => {
+    player.undo();
+    expect(player.offer().text).toBe(`Undone: Max rounds, back to ${value}.`);
+  });
+});
+
+test('the last 200 steps are kept', () => {
+  for (let step = 1; step <= 250; step++) {
+    player.set(step % 2 ? 'attacker' : 'defender', { tank: step % 99 });
+  }
+  let steps = 0;
+  for (; player.select(selectCanUndo); steps++) {
+    player.undo();
+  }
+  expect([steps, tanks()]).toEqual([200, 49]);
 });

@@ -39,10 +39,12 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
     form.current?.showOptions();
   }
 
+  function openLossOrder(role: Role): void {
+    navigation.navigate('LossOrder', { role });
+  }
+
   function lossOrderButton(role: Role): ReactElement {
-    return (
-      <LossOrderButton role={role} onPress={() => navigation.navigate('LossOrder', { role })} />
-    );
+    return <LossOrderButton role={role} onPress={() => openLossOrder(role)} />;
   }
 
   function openTechnology(): void {
@@ -61,6 +63,7 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
         footer={
           <SetupFooter
             onShowOptions={showOptions}
+            onReorder={openLossOrder}
             onClear={clear}
             onCalculate={() => navigation.navigate('Results')}
           />

@@ -10,35 +10,35 @@ import { LossOrderRow } from '../components/LossOrderRow';
 import { Note } from '../components/Note';
 import { ButtonRow, Screen } from '../components/Screen';
 import { SideBand } from '../components/SideBand';
-import { canCapture, countryNameOf, lossOrderOf, movableTypesOf } from '../helpers/battle';
-import { battleOf, rankingOf } from '../helpers/entry';
-import { idsOf, isAlwaysLast, isDefaultOrder, weakestFirst } from '../helpers/lossOrder';
+import { canCapture, countryNameOf, lossOrderOf } from '../helpers/battle';
+import { battleOf, rankingOf, withRanking } from '../helpers/entry';
+import { idsOf, isAlwaysLast, isDefaultOrder } from '../helpers/lossOrder';
 import { moveItem } from '../helpers/moveItem';
-import { withDraft } from '../helpers/orderDraft';
-import type { Draft } from '../helpers/orderDraft';
+import { listOf, weakestFirst } from '../helpers/ranking';
 import { SPACE } from '../helpers/theme';
+import { WEAKEST_FIRST } from '../helpers/whatIfs';
 import { selectBattle } from '../reducers/battleSelectors';
 import { battlePreviewed } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { lossOrderSaved, selectEntry } from '../reducers/setups';
-import type { Unit } from '../types';
+import type { UnitId } from '../types';
 import type { ScreenProps } from './routes';
 
 export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>): ReactElement {
   const { role } = route.params;
   const dispatch = useAppDispatch();
-  const { edition, research } = useAppSelector(selectBattle);
+  const saved = useAppSelector(selectBattle);
   const entry = useAppSelector(selectEntry);
-  const [draft, setDraft] = useState<Draft>({ isReset: false, list: null });
+  const { edition, research } = saved;
+  const { editionId, battleType } = entry;
+  const [ranking, setRanking] = useState(rankingOf(entry, role));
   const drag = useRef<Move | null>(null);
-  const edited = useMemo(
-    () => withDraft(edition, entry, role, draft),
-    [edition, entry, role, draft],
+  const list = useMemo(() => listOf(saved, role, ranking), [saved, role, ranking]);
+  const battle = useMemo(
+    () => battleOf(edition, withRanking(edition, entry, role, idsOf(list)), research),
+    [edition, entry, role, list, research],
   );
-  const battle = useMemo(() => battleOf(edition, edited, research), [edition, edited, research]);
-  const { editionId, battleType } = battle.setup;
   const inForce = lossOrderOf(battle, role);
-  const movable = movableTypesOf(battle, role);
 
   useEffect(() => {
     dispatch(battlePreviewed(battle));
@@ -50,19 +50,12 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
     [dispatch],
   );
 
-  function listing(units: Unit[]): Draft {
-    return { ...draft, list: idsOf(units) };
-  }
-
-  function moving({ from, to }: Move): Draft {
-    return listing(moveItem(movable, from, to));
+  function after(move: Move | null): UnitId[] {
+    return idsOf(move ? moveItem(list, move.from, move.to) : list);
   }
 
   function save(): void {
-    const saved = drag.current ? withDraft(edition, entry, role, moving(drag.current)) : edited;
-    if (saved !== entry) {
-      dispatch(lossOrderSaved({ editionId, role, ranking: rankingOf(saved, role) }));
-    }
+    dispatch(lossOrderSaved({ editionId, role, ranking: after(drag.current) }));
     navigation.goBack();
   }
 
@@ -72,11 +65,8 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
         <>
           <LiveOdds battle={battle} howToAsk="Save, and tap Calculate" />
           <ButtonRow>
-            <Button label="Reset" onPress={() => setDraft({ isReset: true, list: null })} />
-            <Button
-              label="Weakest first"
-              onPress={() => setDraft(listing(weakestFirst(movable, role)))}
-            />
+            <Button label="Reset" onPress={() => setRanking([])} />
+            <Button label={WEAKEST_FIRST} onPress={() => setRanking(weakestFirst(saved, role))} />
             <Button label="Save" variant="primary" onPress={save} />
           </ButtonRow>
         </>
@@ -84,9 +74,9 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
     >
       <LossOrderList
         role={role}
-        units={movable}
+        units={list}
         drag={drag}
-        onMove={move => setDraft(moving(move))}
+        onMove={move => setRanking(after(move))}
         header={
           <>
             <SideBand
@@ -95,7 +85,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
                 battleType === 'land' ? 'on land' : 'at sea'
               }`}
             />
-            {inForce.length === 0 && (
+            {inForce.length + list.length === 0 && (
               <Label variant="small" muted>
                 This side has no units to order. Add some in the battle setup.
               </Label>
@@ -111,9 +101,9 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
               <LossOrderRow key={unit.id} role={role} unit={unit} />
             ))}
             <Label variant="small" muted style={styles.text}>
-              {isDefaultOrder(edition, rankingOf(edited, role))
-                ? 'By default, the cheapest type is lost first.'
-                : 'A type keeps its place while it is absent, and new types are lost last. Reset brings back the default order.'}
+              {isDefaultOrder(edition, idsOf(list))
+                ? 'By default, the type with the lowest printed cost is lost first.'
+                : 'A type that isn’t listed joins at the end. Reset brings back the default order.'}
             </Label>
           </View>
         }

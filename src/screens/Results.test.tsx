@@ -90,7 +90,7 @@ test('at sea, the transports’ figure stands in the footer, the headline and ea
   );
   expect(['live-percent', 'live-transports', 'live-defender', 'live-net'].map(read)).toEqual([
     '99.3%',
-    'With every transport 20.3%',
+    'Every transport 20.3%',
     'Defender keeps it 0.4%',
     '+21.3 IPC',
   ]);
@@ -126,7 +126,9 @@ describe('a capital that the attacker would take with must-take', () => {
       expect(screen.queryByText(/97\.7|holds|keeps it/)).toBeNull();
     }
     expect(read('headline')).toBe('Takes the territory | 2.3%');
+    expect(screen.getByText('How the fighting ends without must take')).toBeOnTheScreen();
     await press(/^Apply Must take/);
+    expect(screen.getByText('How the fighting ends')).toBeOnTheScreen();
     expect(read('defender-figure')).toBe('Defender keeps it | 23.3%');
   });
 

@@ -1,9 +1,10 @@
 // Every control, pressed once, with what the player then sees.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { button, count, enter, notice, openBattle, pass, press } from '../../test/openApp';
 import { startPhoneClock } from '../../test/phoneClock';
 import { selectSettings } from '../reducers/settings';
+import { techSwitched } from '../reducers/techs';
 
 const choose = name => fireEvent.press(screen.getByRole('radio', { name }));
 const toggle = name => fireEvent.press(screen.getByRole('switch', { name }));
@@ -24,12 +25,19 @@ beforeEach(async () => {
 
 describe('Battle Setup', () => {
   test('steppers, Swap sides, Clear and Undo', async () => {
-    const forces = () => screen.getByTestId('forces');
+    const forces = () =>
+      screen.getByTestId('forces').children.map(({ props }) => props['aria-label']);
     await press('More: Defender Tank');
     await press('Fewer: Attacker Infantry');
-    expect(forces()).toHaveTextContent('1 infantry, 2 fighters3 infantry, 1 tank');
+    expect(forces()).toEqual([
+      'Attacker: 1\u00a0infantry, 2\u00a0fighters',
+      'Defender: 3\u00a0infantry, 1\u00a0tank',
+    ]);
     await press('Swap sides');
-    expect(forces()).toHaveTextContent('3 infantry, 1 tank1 infantry, 2 fighters');
+    expect(forces()).toEqual([
+      'Attacker: 3\u00a0infantry, 1\u00a0tank',
+      'Defender: 1\u00a0infantry, 2\u00a0fighters',
+    ]);
     await press('Clear');
     expect(count('Attacker Infantry')).toHaveDisplayValue('0');
     for (let step = 0; step < 7; step++) {
@@ -39,11 +47,48 @@ describe('Battle Setup', () => {
     expect(button('Undo')).toBeDisabled();
   });
 
+  test('the footer lists the forces in loss order, and then what fires once', async () => {
+    await enter({ Battleship: 3 }, { 'AA gun': 1 });
+    await press(/^Attacker loss order/);
+    await press('Move Fighter up');
+    await press('Save');
+    const pieces = role =>
+      within(screen.getByTestId(`${role}-force`))
+        .getAllByTestId(/^brief-/, { includeHiddenElements: true })
+        .map(({ props, children }) => `${children[0].children[0]} ${props.testID.slice(6)}`);
+    expect(pieces('attacker')).toEqual(['2 fighter', '2 infantry', '3 battleship']);
+    expect(pieces('defender')).toEqual(['3 infantry', '1 aaGun']);
+    expect(
+      screen.getByLabelText('Attacker: 2 fighters, 2 infantry, 3 battleships bombarding'),
+    ).toBeOnTheScreen();
+  });
+
+  test('each note has its own 4 s, and then the forces return', async () => {
+    await press('Swap sides');
+    await press('Swap sides');
+    await press('Undo');
+    await pass(3000);
+    await press('Undo');
+    await pass(3900);
+    expect(notice()).toHaveTextContent('Undone: Swap sides.');
+    await pass(200);
+    expect(screen.getByTestId('forces')).toBeOnTheScreen();
+  });
+
+  test('Done ends the step that Undo takes back', async () => {
+    await fireEvent(count('Attacker Tank'), 'focus');
+    await fireEvent.changeText(count('Attacker Tank'), '12');
+    await fireEvent(count('Attacker Tank'), 'blur');
+    await press('More: Attacker Tank');
+    await press('Undo');
+    expect(count('Attacker Tank')).toHaveDisplayValue('12');
+  });
+
   test('a side of over 60 units is warned of', async () => {
     await enter({}, { Infantry: 60 });
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(conditions()).toHaveTextContent('Options');
     await press('More: Defender Infantry');
-    expect(notice()).toHaveTextContent('Over 60 units on a side: this may be slow.');
+    expect(conditions()).toHaveTextContent('Over 60 units on a side: this may be slow');
   });
 
   test('the country pickers', async () => {
@@ -59,11 +104,11 @@ describe('Battle Setup', () => {
   test('Max rounds, whose choice for aircraft counts as All at sea and is kept', async () => {
     await press(/^Max rounds/);
     await choose('3');
-    expect(conditions()).toHaveTextContent('4 v 3 · Max 3 rounds');
+    expect(conditions()).toHaveTextContent('Max 3 rounds');
     await press(/^Max rounds: 3/);
     await choose('Aircraft leave');
     await pass(100);
-    expect(conditions()).toHaveTextContent('4 v 3 · Aircraft leave');
+    expect(conditions()).toHaveTextContent('Aircraft leave');
     expect(screen.getByTestId('live-net')).toHaveTextContent('+1.6 IPC');
     await choose('Sea');
     await press('Max rounds: All');
@@ -80,7 +125,7 @@ describe('Battle Setup', () => {
   test('Must take, and the line that names it', async () => {
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await toggle(/^Must take/);
-    await press('4 v 3 · Must take. Show the options');
+    await press('Must take. Show the options');
     expect(dismiss).toHaveBeenCalledTimes(1);
     dismiss.mockRestore();
   });
@@ -98,15 +143,20 @@ describe('Battle Setup', () => {
     expect(count('Attacker Fighter')).toHaveDisplayValue('2');
   });
 
-  test.each(['Attacker', 'Defender'])('the %s’s offer of the usual place', async side => {
+  test.each(['Attacker', 'Defender'])('the %s’s new type leads to Loss Order', async side => {
     await enter({ Infantry: 0, Tank: 1, Fighter: 1 }, { Infantry: 0, Tank: 1, Fighter: 1 });
     await press(new RegExp(`^${side} loss order`));
     await press('Move Tank down');
     await press('Save');
     await press(`More: ${side} Infantry`);
-    expect(notice()).toHaveTextContent(`${side} loses infantry after tanks.`);
-    await press('Usual place');
-    sees(`${side} loss order, custom: Infantry, Fighter, Tank`);
+    expect(notice()).toHaveTextContent(/infantry, lost after tanks/);
+    expect(screen.queryByRole('button', { name: 'Dismiss notice' })).toBeNull();
+    await press('Reorder');
+    await press('Cancel');
+    await press('Reorder');
+    await press('Save');
+    sees(`${side} loss order, custom: Fighter, Tank, Infantry`);
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 });
 
@@ -121,7 +171,7 @@ describe('Loss Order', () => {
     await press('Move Infantry down');
     expect(order()).toBe('fighter infantry tank');
     await press('Weakest first');
-    expect(order()).toBe('infantry tank fighter');
+    expect(order()).toBe('infantry artillery tank fighter bomber');
     await press('Move Tank up');
     await press('Reset');
     expect(order()).toBe('infantry tank fighter');
@@ -137,17 +187,41 @@ describe('Loss Order', () => {
       ['Move Tank up', 'Move Tank down'],
       'custom: Infantry, Fighter, Tank',
     ],
+    ['after a move of its row changes', ['Move Fighter up'], 'custom: Fighter, Infantry, Tank'],
     ['after Reset drops', ['Reset'], 'order: Infantry, Tank, Fighter'],
   ])('a Save %s the place of an absent type', async (_, taps, shown) => {
     await press('Save');
     await enter({ Fighter: 0 });
     await press(/^Attacker loss order/);
+    expect(screen.getByTestId('order-fighter')).toHaveTextContent('Fighternot in this battle');
     for (const name of [...taps, 'Save']) {
       await press(name);
     }
     await enter({ Fighter: 1 });
     sees(new RegExp(`${shown}$`));
   });
+});
+
+test('with Improved Shipyards, Loss Order gives the printed cost that the default goes by', async () => {
+  await press('Settings');
+  await press(/^Edition/);
+  await press(/^50th/);
+  await choose('Sea');
+  await enter({ Bomber: 1, Carrier: 1 });
+  await act(() =>
+    store.dispatch(
+      techSwitched({
+        editionId: 'anniv50',
+        countryId: 'germany',
+        techId: 'improvedShipyards',
+        isOn: true,
+      }),
+    ),
+  );
+  await press(/^Attacker loss order/);
+  expect(order()).toBe('bomber carrier');
+  expect(screen.getByTestId('order-carrier')).toHaveTextContent(/11 IPC \(printed 14\)/);
+  expect(screen.getByText(/lowest printed cost is lost first/)).toBeOnTheScreen();
 });
 
 test('Technology counts only what changes the battle, and Reset all asks first', async () => {

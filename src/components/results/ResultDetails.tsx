@@ -38,7 +38,7 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
       <Headline battle={battle} odds={odds} />
       {retreatBan !== null && <Note>{retreatBan}</Note>}
       <IpcRow result={result} />
-      <Verdicts odds={odds} />
+      <Verdicts battle={battle} odds={odds} />
       <WhatIfs battle={battle} odds={odds} />
       <View testID="other-figures" style={styles.figures}>
         <Figure label="Expected length" value={formatQuantity(result.expectedRounds, 'round')} />

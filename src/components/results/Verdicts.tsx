@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Odds, VerdictOdds } from '../../helpers/odds';
 import { SPACE } from '../../helpers/theme';
+import { mustTakeOf } from '../../reducers/battleSelectors';
+import type { Battle } from '../../types';
 import { Heading, Label } from '../Label';
 import { Flag } from '../SideBand';
 import { useTheme } from '../themed';
@@ -30,10 +32,10 @@ function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactEleme
   );
 }
 
-export function Verdicts({ odds }: { odds: Odds }): ReactElement {
+export function Verdicts({ battle, odds }: { battle: Battle; odds: Odds }): ReactElement {
   return (
     <View style={styles.panel}>
-      <Heading>How the fighting ends</Heading>
+      <Heading>How the fighting ends{mustTakeOf(battle) && ' without must take'}</Heading>
       {odds.verdicts.map(verdict => (
         <VerdictRow key={verdict.verdict} {...verdict} />
       ))}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasTransports } from '../../helpers/battle';
 import { PENDING } from '../../helpers/format';
-import { GOAL_LABELS, goalOf, TRANSPORTS_LABEL } from '../../helpers/headline';
+import { GOAL_LABELS, goalOf, BRIEF_TRANSPORTS_LABEL } from '../../helpers/headline';
 import type { Odds } from '../../helpers/odds';
 import { SPACE } from '../../helpers/theme';
 import type { Battle } from '../../types';
@@ -12,7 +12,7 @@ import { Label, useTightRoom } from '../Label';
 const COLUMN_WIDTH = 58;
 
 export function headingsOf(battle: Battle): string[] {
-  const transports = hasTransports(battle) ? [TRANSPORTS_LABEL] : [];
+  const transports = hasTransports(battle) ? [BRIEF_TRANSPORTS_LABEL] : [];
   return [GOAL_LABELS[goalOf(battle)], ...transports, 'Attacker’s net IPC'];
 }
 
@@ -49,10 +49,10 @@ export const rowStyles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'flex-end',
-    columnGap: 2,
+    columnGap: 3,
     paddingHorizontal: 6,
     paddingVertical: SPACE.xs,
   },
-  name: { flexGrow: 1, flexBasis: 100 },
+  name: { flexGrow: 1, flexBasis: 98 },
   cell: { textAlign: 'right' },
 });

@@ -5,7 +5,7 @@ import type { GestureResponderEvent, TextInputInstance } from 'react-native';
 import { TOUCH_TARGET, TYPE } from '../../helpers/theme';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
-import { countTyped, typingFinished } from '../../reducers/setups';
+import { countLeft, countTyped } from '../../reducers/setups';
 import { selectIsRefused, selectTypedText } from '../../reducers/typing';
 import type { CountField } from '../../types';
 import { useTapGuard } from '../tapGuard';
@@ -32,10 +32,10 @@ export function CountInput({ field, label, count }: Props): ReactElement {
   useEffect(
     () => () => {
       if (hasFocus) {
-        dispatch(typingFinished());
+        dispatch(countLeft({ editionId }));
       }
     },
-    [hasFocus, dispatch],
+    [hasFocus, editionId, dispatch],
   );
 
   // Android's Back hides the keypad and leaves the focus, so the next tap would select nothing.

@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import { editUndone, selectCanUndo } from '../../reducers/setups';
 import { selectIsTypingRefusedText } from '../../reducers/typing';
+import type { Role } from '../../types';
 import { Button } from '../Button';
 import { LiveOdds } from '../LiveOdds';
 import { ButtonRow } from '../Screen';
@@ -12,6 +13,7 @@ import { OfferPlace } from './OfferPlace';
 
 interface Props {
   onShowOptions: () => void;
+  onReorder: (role: Role) => void;
   onClear: () => void;
   onCalculate: () => void;
 }
@@ -21,7 +23,12 @@ function SetupOdds({ onShowOptions }: Pick<Props, 'onShowOptions'>): ReactElemen
   return <LiveOdds battle={battle} howToAsk="Tap Calculate" onShowOptions={onShowOptions} />;
 }
 
-export function SetupFooter({ onShowOptions, onClear, onCalculate }: Props): ReactElement {
+export function SetupFooter({
+  onShowOptions,
+  onReorder,
+  onClear,
+  onCalculate,
+}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const editionId = useAppSelector(selectEditionId);
   const canUndo = useAppSelector(selectCanUndo);
@@ -30,7 +37,7 @@ export function SetupFooter({ onShowOptions, onClear, onCalculate }: Props): Rea
   return (
     <>
       <SetupOdds onShowOptions={onShowOptions} />
-      <OfferPlace />
+      <OfferPlace onReorder={onReorder} />
       <ButtonRow>
         <Button tight label="Clear" onPress={onClear} />
         <Button

@@ -5,11 +5,19 @@ import format2 from '../../../test/fixtures/stored-format-2.json';
 import format3 from '../../../test/fixtures/stored-format-3.json';
 import { randomBattles } from '../../../test/randomBattles';
 import { battleOf } from '../../helpers/entry';
+import { byRole } from '../../helpers/roster';
 import { EDITIONS } from '../editions';
 import { solveBattle } from '../engine';
 import { decode, encode } from './formats';
 
 const migrated = setup => decode(`setup:${setup.editionId}`, JSON.stringify(setup)).value;
+
+function expectSameOdds(entry, setup, research) {
+  const now = battleOf(EDITIONS[setup.editionId], entry, research);
+  const expected = solveBattle(setup, research);
+  delete expected.mostLikely;
+  expect(differences(solveBattle(now.setup, research), expected)).toEqual([]);
+}
 
 test.each(Object.entries(stored))('%s of format 1 opens whole', (key, text) => {
   const { value, isRepaired } = decode(key, text);
@@ -44,9 +52,24 @@ test('the battle on screen keeps its odds', () => {
     // Format 1 stored the engine's input as it is. An order may leave out types that came later.
     const [setup, research] = inputOf({ ...battle, aircraftRetreat: undefined });
     setup.attacker.lossOrder = setup.attacker.lossOrder.slice(index % 3);
-    const now = battleOf(EDITIONS[setup.editionId], migrated(setup), research);
-    const expected = solveBattle(setup, research);
-    delete expected.mostLikely;
-    expect(differences(solveBattle(now.setup, research), expected)).toEqual([]);
+    expectSameOdds(migrated(setup), setup, research);
+  });
+});
+
+test.each([2, 3])('an order stored in format %i is fought as it was stored', version => {
+  const battles = [...randomBattles(7, 40, 'land', 1, 6), ...randomBattles(8, 40, 'sea', 1, 5)];
+  battles.forEach((battle, index) => {
+    const [setup, research] = inputOf({ ...battle, aircraftRetreat: false });
+    setup.attacker.lossOrder = setup.attacker.lossOrder.slice(index % 3);
+    const sides = byRole(role => {
+      const { countryId, units, lossOrder } = setup[role];
+      return {
+        countryId,
+        units,
+        bombarding: units,
+        lossOrders: { land: lossOrder, sea: lossOrder },
+      };
+    });
+    expectSameOdds(migrated({ ...setup, ...sides, version }), setup, research);
   });
 });

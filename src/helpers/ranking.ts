@@ -1,0 +1,57 @@
+// A ranking is a saved loss order. Unlike the order in force, it may hold types that are absent.
+import type { Battle, Role, Unit, UnitId } from '../types';
+import { formatList, inSentence } from './format';
+import { idsOf, inLossOrder, isAlwaysLast, unitsInOrder } from './lossOrder';
+import { combatValue } from './roster';
+
+const MOST_NAMES = 2;
+
+/** Every type that the side could have in this battle type, and whose place may be chosen. */
+function rankableTypesOf({ edition, rosters }: Battle, role: Role, ranking: UnitId[]): Unit[] {
+  const order = idsOf(inLossOrder(edition, edition.unitTypes, ranking));
+  return unitsInOrder(rosters[role].combatants, order).filter(unit => !isAlwaysLast(unit));
+}
+
+export function isPresent({ setup }: Battle, role: Role, { id }: Unit): boolean {
+  return setup[role].lossOrder.includes(id);
+}
+
+/** The list on Loss Order: the ranked types, present or not, and then the other present ones. */
+export function listOf(battle: Battle, role: Role, ranking: UnitId[]): Unit[] {
+  return rankableTypesOf(battle, role, ranking).filter(
+    unit => ranking.includes(unit.id) || isPresent(battle, role, unit),
+  );
+}
+
+/** Ranks every type by its hits in a round, and those that score alike in default order. */
+export function weakestFirst(battle: Battle, role: Role): UnitId[] {
+  const strength = (unit: Unit): number =>
+    combatValue(unit, role) * (role === 'attacker' ? unit.attackDice : 1);
+  const types = rankableTypesOf(battle, role, []);
+  return idsOf(
+    [...types].sort((a, b) => strength(a) - strength(b) || types.indexOf(a) - types.indexOf(b)),
+  );
+}
+
+/** From the default order this ranks every type. In a saved one it moves only the transports. */
+export function transportsLast(battle: Battle, role: Role, ranking: UnitId[]): UnitId[] {
+  const types = (ranking.length > 0 ? listOf : rankableTypesOf)(battle, role, ranking);
+  return idsOf([
+    ...types.filter(({ canAttack }) => canAttack),
+    ...types.filter(({ canAttack }) => !canAttack),
+  ]);
+}
+
+/** Names the types that have joined at the end, if that puts them behind a ranked type. */
+export function describeNewTypes(battle: Battle, role: Role, ranking: UnitId[]): string | null {
+  const present = listOf(battle, role, ranking).filter(unit => isPresent(battle, role, unit));
+  const newTypes = present.filter(({ id }) => !ranking.includes(id));
+  const lastRanked = present.filter(({ id }) => ranking.includes(id)).pop();
+  if (!lastRanked || newTypes.length === 0) {
+    return null;
+  }
+  const nameOf = ({ pluralName }: Unit): string => inSentence(pluralName);
+  const names =
+    newTypes.length > MOST_NAMES ? `${newTypes.length} types` : formatList(newTypes.map(nameOf));
+  return `New to the ${role}’s order: ${names}, lost after ${nameOf(lastRanked)}.`;
+}

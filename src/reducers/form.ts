@@ -1,0 +1,63 @@
+import { NONE_CARRIED } from '../helpers/carriedAircraft';
+import type { Carried } from '../helpers/carriedAircraft';
+import { isSameEntry } from '../helpers/entry';
+import { parseCount } from '../helpers/parseCount';
+import { defaultEntry } from '../services/storage';
+import type { CountField, Entry } from '../types';
+
+/** The text last typed into a count. If it is refused, it stays to be explained. */
+export interface Typing {
+  field: CountField;
+  text: string;
+  /** What to go back to if the text isn't a count. */
+  before: { count: number; carried: Carried };
+  isFinished: boolean;
+}
+
+/** A change that Undo can take back. */
+export interface Step {
+  actionType: string;
+  /** Follows "Undone:". */
+  name: string;
+  before: Pick<Form, 'entry' | 'carried'> & Partial<Pick<Form, 'setAside'>>;
+}
+
+/** One edition's battle. Only its entry is stored. */
+export interface Form {
+  entry: Entry;
+  carried: Carried;
+  history: Step[];
+  /** A stored battle that was read only after the player had begun another. */
+  setAside: Entry | null;
+  typing: Typing | null;
+  /** The count that the last step changed, while more changes to it may still join that step. */
+  openCount: CountField | null;
+  /** What the last change did. It is an object, so that the same words twice are two notes. */
+  note: { text: string } | null;
+}
+
+export const NOTHING_PENDING = { typing: null, openCount: null, note: null };
+
+export function formOf(entry: Entry): Form {
+  return { entry, carried: NONE_CARRIED, history: [], setAside: null, ...NOTHING_PENDING };
+}
+
+export function isRefused(typing: Typing | null): typing is Typing {
+  return typing !== null && parseCount(typing.text) === null;
+}
+
+/**
+ * The form once the stored battle has been read. Two battles are never merged: the stored one
+ * fills a form that is like a fresh one, and is otherwise set aside.
+ */
+export function withStored(form: Form, stored: Entry): Form {
+  const fresh = defaultEntry(stored.editionId);
+  if (isSameEntry(form.entry, stored)) {
+    return { ...form, entry: stored };
+  }
+  if (isSameEntry(form.entry, fresh)) {
+    // Without its history, since an Undo would put another battle over the stored one.
+    return formOf(stored);
+  }
+  return isSameEntry(stored, fresh) ? form : { ...form, setAside: stored };
+}
