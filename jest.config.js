@@ -10,11 +10,13 @@ const shared = {
   ],
 };
 
-function project(platform, root) {
+function project(platform, folder) {
   return {
     ...shared,
     displayName: platform,
-    roots: [`<rootDir>/${root}`],
+    // `test` is a root so that `--findRelatedTests` can follow imports through its helpers.
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: [`<rootDir>/${folder}/**/*.test.{ts,tsx}`],
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     globals: { TESTED_PLATFORM: platform },
   };

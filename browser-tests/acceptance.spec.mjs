@@ -128,7 +128,9 @@ test('9. Returning to a setup', async ({ player, page }) => {
   await player.pick('Max rounds', '3');
   await expect(page.getByTestId('live-net')).toBeVisible();
   const shown = () =>
-    Promise.all(['form', 'live-odds'].map(id => page.getByTestId(id).ariaSnapshot()));
+    Promise.all(
+      ['form', 'live-odds', 'conditions', 'forces'].map(id => page.getByTestId(id).ariaSnapshot()),
+    );
   const before = await shown();
   await expect
     .poll(async () => JSON.stringify(await player.storage('get', 'setup:anniv50')))

@@ -55,6 +55,9 @@ test('with the keypad up on the smallest phone, the count and its refusal both s
   await page.setViewportSize({ width: 320, height: 568 });
   await player.tap(field);
   await page.setViewportSize({ width: 320, height: 568 - 216 - 44 });
+  await expect(page.getByTestId('forces')).toHaveCount(0);
+  await expect(page.getByTestId('conditions')).toHaveCount(0);
+  expect((await page.getByTestId('form').boundingBox()).height).toBeGreaterThan(140);
   await field.pressSequentially('x');
   await expect(field).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });

@@ -12,6 +12,16 @@ document.addEventListener('mousedown', event => {
 // A held + selects its count again at each step. react-native-web would end the press at that.
 window.addEventListener('select', event => event.stopPropagation(), true);
 
+// A phone runs idle callbacks back to back. Chromium starts one in each idle period, which may be
+// 50 ms apart. A message waits only for the input, timers and drawing that are ahead of it.
+const idleCallbacks = [];
+const { port1, port2 } = new MessageChannel();
+port1.onmessage = () => idleCallbacks.shift()();
+window.requestIdleCallback = callback => {
+  idleCallbacks.push(callback);
+  port2.postMessage(null);
+};
+
 // React Native's names for three things that the web has under others.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 Object.assign(HTMLInputElement.prototype, {

@@ -47,6 +47,11 @@ export function checkSigning() {
     /release \{\s*signingConfig signingConfigs\.release/,
     'Play refuses a release that is signed with the debug key.',
   );
+  assert.match(
+    read('android/app/build.gradle'),
+    /taskGraph\.whenReady[^]*throw new GradleException\([^]*docs\/releasing\.md/,
+    'A release without its key must stop before it is compiled, and say where to look.',
+  );
 }
 
 export function checkVersions() {

@@ -1,6 +1,7 @@
 /**
  * AsyncStorage's stand-in. Add a key to `failingReads` or `failingWrites` to make it reject. While
- * a key is in `held`, its calls wait for `release`.
+ * a key is in `held`, its calls wait for `release`. A read that waits answers with the value that was
+ * stored when it was made, as a slow disk's would.
  */
 export function memoryStorage(initial = {}) {
   const items = new Map(Object.entries(initial));
@@ -31,7 +32,10 @@ export function memoryStorage(initial = {}) {
         .forEach(resolve => resolve());
     },
     json: key => JSON.parse(items.get(key)),
-    getItem: jest.fn(key => call(failingReads, key, () => items.get(key) ?? null)),
+    getItem: jest.fn(key => {
+      const value = items.get(key) ?? null;
+      return call(failingReads, key, () => value);
+    }),
     setItem: jest.fn((key, value) => call(failingWrites, key, () => items.set(key, value))),
     removeItem: jest.fn(key => call(failingWrites, key, () => items.delete(key))),
   };

@@ -20,7 +20,7 @@ function randomSide(
   size: number,
 ): CaseSide {
   const techs = edition.techs.filter(() => random() < 0.3);
-  const { combatants, support } = rosterOf(edition, techs, type, role);
+  const { combatants, oneShot } = rosterOf(edition, techs, type, role);
   const chosen = combatants.filter(({ id }) => random() < (id === 'destroyer' ? 0.6 : 0.85));
   const types = chosen.length > 0 ? chosen : combatants;
   const lots = types.flatMap(({ id }) => Array.from({ length: 1 + random() * 6 }, () => id));
@@ -30,7 +30,7 @@ function randomSide(
     units[id] = (units[id] ?? 0) + 1;
   }
   if (random() < 0.5) {
-    support.forEach(({ id }) => (units[id] = 1 + Math.floor(random() * 3)));
+    oneShot.forEach(({ id }) => (units[id] = 1 + Math.floor(random() * 3)));
   }
   const shuffled = types
     .map(({ id }) => ({ id, place: random() }))

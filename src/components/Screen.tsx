@@ -13,6 +13,8 @@ interface Props {
   footer?: ReactNode;
   /** The footer has a place for offers, and shows storage notices there. */
   hasOffers?: boolean;
+  /** Hears the height that the content and the footer share. */
+  onHeight?: (height: number) => void;
   children?: ReactNode;
 }
 
@@ -22,11 +24,13 @@ function StorageNotice(): ReactElement | null {
 }
 
 /** The frame under the header, clear of the phone's edges. */
-export function Screen({ footer, hasOffers = false, children }: Props): ReactElement {
+export function Screen({ footer, hasOffers = false, onHeight, children }: Props): ReactElement {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   return (
     <View
+      testID="screen"
+      onLayout={onHeight && (({ nativeEvent }) => onHeight(nativeEvent.layout.height - bottom))}
       style={[styles.screen, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
     >
       <View style={styles.body}>{children}</View>

@@ -16,3 +16,9 @@ test('small answers are bounded by their number', () => {
   const answers = Array.from({ length: 2 * MOST_ANSWERS }, (_, index) => answer(`${index}`, 1));
   expect(withinBounds(answers, [])).toEqual(answers.slice(0, MOST_ANSWERS));
 });
+
+test('an answer that is too large to keep takes no older one with it', () => {
+  const answers = [answer('a', 1), answer('b', MOST_OUTCOMES), answer('c', MOST_OUTCOMES - 1)];
+  expect(keysOf(withinBounds(answers, []))).toBe('ac');
+  expect(keysOf(withinBounds(answers, ['b']))).toBe('abc');
+});

@@ -19,13 +19,19 @@ function outcomesIn({ result }: Answer): number {
   return result ? result.attackerOutcomes.length + result.defenderOutcomes.length : 0;
 }
 
-/** Of answers that are listed newest first, those that are in use and as many others as fit. */
+/** Keeps the answers that are in use, and then, in the order given, as many others as fit. */
 export function withinBounds(answers: Answer[], keysInUse: string[]): Answer[] {
-  const isInUse = ({ key }: Answer): boolean => keysInUse.includes(key);
+  let others = 0;
   let outcomes = 0;
-  return answers.filter(
-    (answer, index) =>
-      isInUse(answer) ||
-      ((outcomes += outcomesIn(answer)) <= MOST_OUTCOMES && index < MOST_ANSWERS),
-  );
+  return answers.filter(answer => {
+    if (keysInUse.includes(answer.key)) {
+      return true;
+    }
+    const fits = others < MOST_ANSWERS && outcomes + outcomesIn(answer) <= MOST_OUTCOMES;
+    if (fits) {
+      others++;
+      outcomes += outcomesIn(answer);
+    }
+    return fits;
+  });
 }

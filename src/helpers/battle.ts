@@ -4,13 +4,13 @@ import { isDefaultOrder, unitsInOrder } from './lossOrder';
 import {
   aaGunOf,
   bombardingShips,
-  combatValue,
   countGroundUnits,
   countsOf,
   countUnits,
   kindOf,
   opponentOf,
 } from './roster';
+import { strengthOf } from './unitValue';
 
 export function countryNameOf({ edition, setup }: Battle, role: Role): string {
   return countryNameIn(edition, setup[role].countryId);
@@ -57,7 +57,7 @@ export function canCapture({ rosters, setup }: Battle): boolean {
 /** Whether the enemy has a unit that rolls. If not, no choice of casualties matters. */
 export function isUnderFire(battle: Battle, role: Role): boolean {
   const enemy = opponentOf(role);
-  return hasUnit(battle, enemy, unit => combatValue(unit, enemy) > 0);
+  return hasUnit(battle, enemy, unit => strengthOf(unit, enemy) > 0);
 }
 
 /** The ships that get to bombard. */
@@ -69,7 +69,7 @@ export function bombardmentIn({ edition, rosters, setup }: Battle): UnitCounts {
 export function oneShotUnitsOf(battle: Battle, role: Role): UnitCounts {
   return role === 'attacker'
     ? bombardmentIn(battle)
-    : countsOf(battle.rosters.defender.support, battle.setup.defender.units);
+    : countsOf(battle.rosters.defender.oneShot, battle.setup.defender.units);
 }
 
 /** The app knows of a landing only by its bombarding ships. */

@@ -7,9 +7,9 @@ const LANDING_LIMIT = 'ship fires for each unit landed from transports.';
 /** Why ships that were entered don't fire, or may not. Null if they all do. */
 export function bombardmentCaveat(battle: Battle): string | null {
   const { edition, rosters, setup } = battle;
-  const { support } = rosters.attacker;
-  const entered = countUnits(support, setup.attacker.units);
-  const firing = countUnits(support, bombardmentIn(battle));
+  const { oneShot } = rosters.attacker;
+  const entered = countUnits(oneShot, setup.attacker.units);
+  const firing = countUnits(oneShot, bombardmentIn(battle));
   if (entered === 0) {
     return null;
   }

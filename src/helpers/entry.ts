@@ -15,8 +15,11 @@ import { idsOf, lossOrderInForce, orDefault } from './lossOrder';
 import { asFought } from './options';
 import { byRole, countsOf, rostersOf } from './roster';
 
-/** Where the counts of a side's support are kept. An AA gun is never in a fleet's way. */
-export const SUPPORT_GROUPS: Record<Role, CountField['group']> = {
+/**
+ * Where an entry keeps each side's one-shot units. Bombarding ships have counts of their own, since
+ * the same types also form its fleet. An AA gun has no other use, so it is among `units`.
+ */
+export const ONE_SHOT_GROUPS: Record<Role, CountField['group']> = {
   attacker: 'bombarding',
   defender: 'units',
 };
@@ -74,7 +77,7 @@ export function battleOf(edition: Edition, entry: Entry, research: CountryTech[]
     const side = entry[role];
     const units = {
       ...countsOf(rosters[role].combatants, side.units),
-      ...countsOf(rosters[role].support, side[SUPPORT_GROUPS[role]]),
+      ...countsOf(rosters[role].oneShot, side[ONE_SHOT_GROUPS[role]]),
     };
     return { countryId: side.countryId, units, lossOrder: orderInForce(edition, entry, role) };
   });

@@ -2,7 +2,7 @@
 import type { Battle, Role, Unit, UnitId } from '../types';
 import { formatList, inSentence } from './format';
 import { idsOf, inLossOrder, isAlwaysLast, unitsInOrder } from './lossOrder';
-import { combatValue } from './roster';
+import { strengthOf } from './unitValue';
 
 const MOST_NAMES = 2;
 
@@ -25,11 +25,11 @@ export function listOf(battle: Battle, role: Role, ranking: UnitId[]): Unit[] {
 
 /** Ranks every type by its hits in a round, and those that score alike in default order. */
 export function weakestFirst(battle: Battle, role: Role): UnitId[] {
-  const strength = (unit: Unit): number =>
-    combatValue(unit, role) * (role === 'attacker' ? unit.attackDice : 1);
   const types = rankableTypesOf(battle, role, []);
   return idsOf(
-    [...types].sort((a, b) => strength(a) - strength(b) || types.indexOf(a) - types.indexOf(b)),
+    [...types].sort(
+      (a, b) => strengthOf(a, role) - strengthOf(b, role) || types.indexOf(a) - types.indexOf(b),
+    ),
   );
 }
 

@@ -43,26 +43,26 @@ export function rosterOf(
   role: Role,
 ): Roster {
   const effects = techs.flatMap(effectsOf);
-  const roster: Roster = { combatants: [], support: [] };
+  const roster: Roster = { combatants: [], oneShot: [] };
   edition.unitTypes.forEach(type => {
-    const mayLendSupport = type.domain === (role === 'attacker' ? 'sea' : 'land');
+    const mayFireOnce = type.domain === (role === 'attacker' ? 'sea' : 'land');
     if (isCombatant(type, battleType, role)) {
       roster.combatants.push(applyEffects(type, effects));
-    } else if (battleType === 'land' && mayLendSupport) {
-      roster.support.push(applyEffects(type, effects));
+    } else if (battleType === 'land' && mayFireOnce) {
+      roster.oneShot.push(applyEffects(type, effects));
     }
   });
   return {
     combatants: roster.combatants,
-    support: roster.support.filter(unit =>
+    oneShot: roster.oneShot.filter(unit =>
       role === 'attacker' ? unit.special.includes('bombard') : isAaGun(unit),
     ),
   };
 }
 
 /** The gun that fires, whether or not it can be hit. */
-export function aaGunOf({ combatants, support }: Roster, counts: UnitCounts): Unit | undefined {
-  return support.concat(combatants).find(unit => isAaGun(unit) && counts[unit.id]);
+export function aaGunOf({ combatants, oneShot }: Roster, counts: UnitCounts): Unit | undefined {
+  return oneShot.concat(combatants).find(unit => isAaGun(unit) && counts[unit.id]);
 }
 
 export function isSubmarine(unit: UnitType): boolean {
@@ -111,10 +111,6 @@ export function rostersOf(
   );
 }
 
-export function combatValue(unit: UnitType, role: Role): number {
-  return role === 'attacker' ? unit.attack : unit.defense;
-}
-
 export function countUnits(types: UnitType[], counts: UnitCounts): number {
   return types.reduce((total, { id }) => total + (counts[id] ?? 0), 0);
 }
@@ -124,11 +120,11 @@ export function missingForces(setup: BattleSetup, rosters: Record<Role, Roster>)
   const attackers = countUnits(rosters.attacker.combatants, setup.attacker.units);
   const defenders =
     countUnits(rosters.defender.combatants, setup.defender.units) +
-    countUnits(rosters.defender.support, setup.defender.units);
+    countUnits(rosters.defender.oneShot, setup.defender.units);
   if (attackers > 0) {
     return defenders > 0 ? null : 'Add a defending unit.';
   }
-  if (countUnits(rosters.attacker.support, setup.attacker.units) > 0) {
+  if (countUnits(rosters.attacker.oneShot, setup.attacker.units) > 0) {
     return 'Add an attacking unit. Ships can’t attack land alone.';
   }
   return defenders > 0 ? 'Add an attacking unit.' : 'Add a unit to each side.';
@@ -153,7 +149,7 @@ export function bombardingShips(
   const landing = countGroundUnits(attacker, counts);
   let places = landing === 0 || edition.rules.bombardmentLimitedByLanding ? landing : Infinity;
   const ships: UnitCounts = {};
-  [...attacker.support]
+  [...attacker.oneShot]
     .sort((a, b) => b.attack - a.attack)
     .forEach(({ id }) => {
       const firing = Math.min(counts[id] ?? 0, places);

@@ -1,10 +1,14 @@
-import { battleFrom } from '../../test/battleCase';
 import { fought } from '../../test/examples';
-import { randomBattles } from '../../test/randomBattles';
 import { EDITIONS } from '../services/editions';
-import { solveBattle } from '../services/engine';
-import { relevantTechs } from './relevantTechs';
-import { describeBriefly, describeSide } from './summary';
+import { relevantTechs } from '../services/relevantTechs';
+import * as summary from './summary';
+
+const describeSide = (of, role) => summary.describeSide(of, role, relevantTechs(of, role));
+const describeBriefly = of =>
+  summary.describeBriefly(
+    of,
+    ['attacker', 'defender'].flatMap(role => relevantTechs(of, role)),
+  );
 
 const techs = EDITIONS.anniv50.techs.map(({ id }) => id);
 const { battle } = fought(
@@ -52,26 +56,4 @@ test.each([
   const chosen = fought('revised', type, attackers, { fighter: 1 }, options).battle;
   expect(describeSide(chosen, 'attacker').conditions).toBe(named);
   expect(describeBriefly(chosen)).toBe(named);
-});
-
-test('a technology that is left out changes nothing', () => {
-  const resultOf = ({ setup, research }) => solveBattle(setup, research);
-  [...randomBattles(7, 150, 'land', 1, 5), ...randomBattles(8, 60, 'sea', 1, 4)].forEach(random => {
-    const whole = battleFrom(random);
-    const side = role => ({
-      ...random[role],
-      techs: relevantTechs(whole, role).map(({ id }) => id),
-    });
-    const listed = battleFrom({
-      ...random,
-      attacker: side('attacker'),
-      defender: side('defender'),
-    });
-    const { pAttacker, ipcLossAttacker, ipcLossDefender } = resultOf(whole);
-    expect(resultOf(listed)).toMatchObject({
-      pAttacker: expect.closeTo(pAttacker, 6),
-      ipcLossAttacker: expect.closeTo(ipcLossAttacker, 4),
-      ipcLossDefender: expect.closeTo(ipcLossDefender, 4),
-    });
-  });
 });

@@ -1,5 +1,5 @@
 import { ROLES } from '../types';
-import type { Battle, Role } from '../types';
+import type { Battle, Role, Tech } from '../types';
 import {
   bombardmentIn,
   hasAaGun,
@@ -11,7 +11,6 @@ import {
 import { formatForce, formatQuantity, inSentence } from './format';
 import { LARGE_FORCE } from './limits';
 import { AIRCRAFT_LEAVE, MUST_TAKE } from './options';
-import { relevantTechs } from './relevantTechs';
 import { countsOf, countUnits, isSubmarine } from './roster';
 
 /** About two lines of a small phone. A longer line counts ships and technologies instead. */
@@ -38,9 +37,13 @@ function joined(parts: (string | false)[]): string {
 }
 
 /** One side's force, and all else on its part that the odds depend on. */
-export function describeSide(battle: Battle, role: Role): { force: string; conditions: string } {
+export function describeSide(
+  battle: Battle,
+  role: Role,
+  techs: Tech[],
+): { force: string; conditions: string } {
   const { edition, rosters, setup } = battle;
-  const { combatants, support } = rosters[role];
+  const { combatants, oneShot } = rosters[role];
   const { units } = setup[role];
   const isAttacker = role === 'attacker';
   const ships = isAttacker ? bombardmentIn(battle) : {};
@@ -48,25 +51,24 @@ export function describeSide(battle: Battle, role: Role): { force: string; condi
   return {
     force: formatForce(
       edition,
-      isAttacker ? countsOf(combatants, units) : countsOf([...combatants, ...support], units),
+      isAttacker ? countsOf(combatants, units) : countsOf([...combatants, ...oneShot], units),
     ),
     conditions: joined([
       Object.keys(ships).length > 0 && `Shore bombardment: ${formatForce(edition, ships)}`,
       isAttacker && optionsOf(battle),
       hasCustomOrder(battle, role) && `Custom order: ${order.join(', ')}`,
-      ...relevantTechs(battle, role).map(({ name }) => name),
+      ...techs.map(({ name }) => name),
       !isAttacker && maySubmerge(battle) && 'Submarines are taken to stay and fight',
     ]),
   };
 }
 
 /** All that counts in the battle besides its forces, for the footer. It may be empty. */
-export function describeBriefly(battle: Battle): string {
+export function describeBriefly(battle: Battle, techs: Tech[]): string {
   const { edition, rosters } = battle;
   const ships = bombardmentIn(battle);
-  const shipCount = countUnits(rosters.attacker.support, ships);
+  const shipCount = countUnits(rosters.attacker.oneShot, ships);
   const customs = ROLES.filter(role => hasCustomOrder(battle, role)).length;
-  const techs = ROLES.flatMap(role => relevantTechs(battle, role));
   const isLarge = ROLES.some(role => unitTotalOf(battle, role) > LARGE_FORCE);
   const conditions = (shipNames: string, techNames: string[], warning: string): string =>
     joined([

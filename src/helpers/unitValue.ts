@@ -1,4 +1,5 @@
 import type { Role, Unit } from '../types';
+import { rollOf } from './dice';
 import { isAaGun } from './roster';
 
 const VALUE_NAMES: Record<Role, string> = { attacker: 'Attack', defender: 'Defense' };
@@ -15,6 +16,13 @@ export function valueNameOf(unit: Unit, role: Role, isBrief: boolean = false): s
  * What a unit hits on: "3", "4×2" for several dice, or "1–2" when only some infantry have support.
  */
 export function formatUnitValue(unit: Unit, role: Role, values: number[]): string {
-  const dice = role === 'attacker' && unit.attackDice > 1 ? `×${unit.attackDice}` : '';
-  return isAaGun(unit) ? String(unit.antiAircraft) : values.join('–') + dice;
+  const { dice } = rollOf(unit, role);
+  const times = dice > 1 ? `×${dice}` : '';
+  return isAaGun(unit) ? String(unit.antiAircraft) : values.join('–') + times;
+}
+
+/** The hits that a unit scores in an average round, without artillery support. */
+export function strengthOf(unit: Unit, role: Role): number {
+  const { dice, chance } = rollOf(unit, role);
+  return dice * chance;
 }

@@ -2,13 +2,13 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { countryNameOf } from '../helpers/battle';
 import { battleOf } from '../helpers/entry';
 import { withMustTake } from '../helpers/options';
-import { relevantTechs } from '../helpers/relevantTechs';
-import { missingForces, rosterOf } from '../helpers/roster';
+import { byRole, missingForces, rosterOf } from '../helpers/roster';
 import { techsOf } from '../helpers/techs';
 import { formatUnitValue } from '../helpers/unitValue';
 import { whatIfsOf } from '../helpers/whatIfs';
 import { hitValuesOf } from '../services/engine';
-import type { Role, Unit } from '../types';
+import { relevantTechs } from '../services/relevantTechs';
+import type { Battle, Role, Tech, Unit } from '../types';
 import { selectEdition } from './settings';
 import { selectBattleType, selectCountryId, selectEntry } from './setups';
 import type { RootState } from './store';
@@ -29,7 +29,13 @@ export const selectTechs = createSelector(
   techsOf,
 );
 
-export const selectRelevantTechs = createSelector([selectBattle, selectRole], relevantTechs);
+export const relevantTechsOf = weakMapMemoize(
+  (battle: Battle): Record<Role, Tech[]> => byRole(role => relevantTechs(battle, role)),
+);
+
+export function selectRelevantTechs(state: RootState, role: Role): Tech[] {
+  return relevantTechsOf(selectBattle(state))[role];
+}
 
 /** Unlike the battle's own, it stays the same while counts change. */
 export const selectRoster = createSelector(

@@ -2,6 +2,7 @@ import { atTheTable } from '../../test/atTheTable';
 import { memoryStorage } from '../../test/memoryStorage';
 import { startPhoneClock } from '../../test/phoneClock';
 import { wait } from '../../test/startedStore';
+import { selectCanUndo, setupCleared } from './setups';
 import { storageRetried } from './storage';
 
 const KEY = 'setup:revised';
@@ -71,5 +72,98 @@ describe.each([
     player.dismiss();
     await expectBattle(entered);
     expect(player.offer()).toBeNull();
+  });
+});
+
+describe('a stored battle that is read late', () => {
+  const tanks = () => player.entry().attacker.units.tank;
+  let storage;
+  let player;
+
+  async function reopen(fault, text = storage.items.get(KEY)) {
+    storage.items.set(KEY, text);
+    storage[fault].add(KEY);
+    player = await atTheTable(storage);
+    await wait(2000);
+  }
+
+  async function retry() {
+    storage.failingReads.clear();
+    player.store.dispatch(storageRetried());
+    await wait(300);
+  }
+
+  beforeEach(async () => {
+    storage = memoryStorage();
+    player = await atTheTable(storage);
+    player.enter({ tank: 8 });
+    await wait(300);
+  });
+
+  test.each([
+    ['Undo', () => player.undo()],
+    ['−', () => player.set('attacker', { tank: 0 })],
+    ['Clear', () => player.edit(setupCleared)],
+  ])('fills a form that is empty again after + and %s', async (_, takeBack) => {
+    await reopen('failingReads');
+    player.set('attacker', { tank: 1 });
+    await wait(3000);
+    takeBack();
+    await retry();
+    expect([tanks(), storage.json(KEY).attacker.units.tank]).toEqual([8, 8]);
+    expect([player.offer(), player.select(selectCanUndo)]).toEqual([null, false]);
+  });
+
+  test('is no longer said to be unsaved once the edit is undone', async () => {
+    await reopen('failingReads');
+    player.set('attacker', { tank: 1 });
+    await wait(300);
+    player.undo();
+    player.dismiss();
+    await wait(300);
+    expect(player.offer().text).toBe('Couldn’t read the saved Revised battle.');
+  });
+
+  test('is still offered after an Undo of an earlier step', async () => {
+    await reopen('failingReads');
+    player.enter({ tank: 1 }, { tank: 1 });
+    await retry();
+    player.undo();
+    player.dismiss();
+    expect(player.offer().accept.label).toBe('Restore');
+  });
+
+  test('is not offered if it is the battle on screen, and Undo stays', async () => {
+    await reopen('failingReads');
+    player.enter({ tank: 8 });
+    await retry();
+    expect([player.offer(), player.select(selectCanUndo)]).toEqual([null, true]);
+  });
+
+  test('is not offered if it is empty', async () => {
+    player.edit(setupCleared);
+    await wait(300);
+    await reopen('failingReads');
+    player.enter({ tank: 3 });
+    await retry();
+    expect([tanks(), player.offer()]).toEqual([3, null]);
+  });
+
+  test('from a newer release doesn’t keep the entered battle from being saved', async () => {
+    await reopen('failingReads', '{"version":4}');
+    player.enter({ tank: 3 });
+    await retry();
+    expect([storage.json(KEY).attacker.units, player.offer()]).toEqual([{ tank: 3 }, null]);
+  });
+
+  test('by an overdue read, after a later read and a Clear, changes nothing', async () => {
+    await reopen('held');
+    storage.held.clear();
+    await retry();
+    player.edit(setupCleared);
+    await wait(300);
+    storage.release();
+    await wait(300);
+    expect([tanks(), storage.json(KEY).attacker.units]).toEqual([undefined, {}]);
   });
 });

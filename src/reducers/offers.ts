@@ -38,8 +38,7 @@ export const selectStorageOffer = createSelector([selectStorageNotice], (notice)
   if (!notice) {
     return null;
   }
-  const { kind, text } = notice;
-  const mayRetry = kind === 'unsaved' || kind === 'unread';
+  const { kind, text, mayRetry } = notice;
   return {
     text,
     tone: 'fault',

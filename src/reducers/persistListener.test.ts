@@ -12,7 +12,7 @@ import { appBackgrounded } from './appEvents';
 import { storedValues } from './persistListener';
 import { decimalsChosen, editionChosen } from './settings';
 import { faultsDismissed, selectIsOpen, selectStorageNotice, storageRetried } from './storage';
-import { techSwitched } from './techs';
+import { techsReset, techSwitched } from './techs';
 
 const parsed = Object.fromEntries(
   Object.entries(stored).map(([key, text]) => [
@@ -214,22 +214,52 @@ describe('a value from a newer release', () => {
   test.each([
     [
       'setup:anniv50',
+      4,
       '50th Anniversary battle',
       store => setCounts(store, 'attacker', { tank: 1 }),
     ],
-    ['techs:anniv50', '50th Anniversary technologies', store => store.dispatch(toggleRadar)],
-  ])('in %s is left, with the reason, until it is edited', async (key, name, edit) => {
-    const newer = '{"version":99,"armies":[]}';
-    const { storage, store } = await start({ ...stored, [key]: newer });
-    [decimalsChosen(0), appBackgrounded()].forEach(store.dispatch);
-    await wait(5000);
-    expect(storage.items.get(key)).toBe(newer);
-    expect(noticeIn(store)).toBe(`A newer app saved the ${name}. An edit replaces that.`);
-    edit(store);
-    await wait(300);
-    expect(noticeIn(store)).toBeNull();
-    expect(valuesIn(await startedStore(storage))).toEqual(valuesIn(store));
-  });
+    ['techs:anniv50', 2, '50th Anniversary technologies', store => store.dispatch(toggleRadar)],
+    ['settings', 2, 'settings', store => store.dispatch(editionChosen('classic'))],
+  ])(
+    'in %s, of version %i, is left, with the reason, until it is edited',
+    async (key, version, name, edit) => {
+      const newer = JSON.stringify({ version, armies: [] });
+      const { storage, store } = await start({ ...stored, [key]: newer });
+      [techsReset('classic'), appBackgrounded()].forEach(store.dispatch);
+      await wait(5000);
+      expect(storage.items.get(key)).toBe(newer);
+      expect(noticeIn(store)).toBe(`A newer app saved the ${name}. An edit replaces that.`);
+      edit(store);
+      await wait(300);
+      expect(noticeIn(store)).toBeNull();
+      expect(valuesIn(await startedStore(storage))).toEqual(valuesIn(store));
+    },
+  );
+});
+
+test('every Retry shows that it was tried, and a later fault starts afresh', async () => {
+  const { storage, store } = await start(stored, ({ held }) => held.add('settings'));
+  const UNREAD = 'Couldn’t read the saved settings.';
+  await wait(2000);
+  for (const retry of [1, 2]) {
+    store.dispatch(storageRetried());
+    expect(selectStorageNotice(store.getState())).toMatchObject({
+      text: 'Trying again…',
+      mayRetry: false,
+    });
+    await wait(2000);
+    expect(selectStorageNotice(store.getState())).toMatchObject({
+      text: `${UNREAD} Retry ${retry} failed.`,
+      mayRetry: true,
+    });
+  }
+  store.dispatch(storageRetried());
+  storage.release();
+  await wait(0);
+  storage.failingWrites.add('settings');
+  store.dispatch(decimalsChosen(0));
+  await wait(0);
+  expect(noticeIn(store)).toBe('Couldn’t save the settings.');
 });
 
 test('a notice names several keys by their kinds', async () => {

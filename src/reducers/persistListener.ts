@@ -4,7 +4,7 @@ import { EDITION_IDS } from '../services/editions';
 import { createKeeper } from '../services/storage';
 import type { KeyValueStorage, StoredValues } from '../services/storage';
 import { appBackgrounded, appForegrounded, appStarted, storageRead } from './appEvents';
-import { faultFound, faultMended, storageOpened, storageRetried } from './storage';
+import { faultFound, faultMended, retryEnded, storageOpened, storageRetried } from './storage';
 import type { RootState, StartListening } from './store';
 
 const SETUP_DEBOUNCE_MS = 300;
@@ -51,8 +51,16 @@ export function listenForPersistence(
   });
 
   startListening({
-    matcher: isAnyOf(appBackgrounded, appForegrounded, storageRetried),
+    matcher: isAnyOf(appBackgrounded, appForegrounded),
     effect: keeper.sync,
+  });
+
+  startListening({
+    actionCreator: storageRetried,
+    effect: async () => {
+      await keeper.sync();
+      dispatch(retryEnded());
+    },
   });
 
   startListening({

@@ -76,7 +76,7 @@ test('the footer names ships that are left from the last landing', () => {
   player.set(role, { battleship: 2 }, 'bombarding');
   play('revised', { infantry: 3, tank: 1 }, { infantry: 3, aaGun: 1 });
   expect(player.headline()).toBe('94.3');
-  expect(describeBriefly(player.battle())).toBe('2\u00a0battleships bombarding · AA gun');
+  expect(describeBriefly(player.battle(), [])).toBe('2\u00a0battleships bombarding · AA gun');
 });
 
 describe('aircraft that come along on a switch', () => {
@@ -225,7 +225,7 @@ test('shown values follow artillery support and technologies, on and off', () =>
 
 test('an AA gun shows the value that it fires on, with and without radar', () => {
   const value = () =>
-    select(selectUnitValue, 'defender', select(selectRoster, 'defender').support[0]);
+    select(selectUnitValue, 'defender', select(selectRoster, 'defender').oneShot[0]);
   play('anniv50');
   expect(value()).toBe('1');
   edit(techSwitched, { countryId: 'ussr', techId: 'radar', isOn: true });

@@ -3,10 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTightRoom } from '../components/Label';
 import { Screen } from '../components/Screen';
 import { BattleChoice } from '../components/setup/BattleChoice';
 import { BattleOptions } from '../components/setup/BattleOptions';
-import { Combatants, Support } from '../components/setup/Forces';
+import { Combatants, OneShotUnits } from '../components/setup/Forces';
 import { FormBody } from '../components/setup/FormBody';
 import type { FormHandle } from '../components/setup/FormBody';
 import { LossOrderButton } from '../components/setup/LossOrderButton';
@@ -19,6 +20,9 @@ import { setupCleared } from '../reducers/setups';
 import type { Role } from '../types';
 import type { ScreenProps } from './routes';
 
+/** In less height than this, as above a small phone's keypad, the whole footer would hide the form. */
+const ROOMY_HEIGHT = 300;
+
 export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): ReactElement {
   const dispatch = useAppDispatch();
   const editionId = useAppSelector(selectEditionId);
@@ -26,6 +30,8 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
   // The keyboard covers the home bar, so the room kept for that may go under it.
   const keyboardOffset = useHeaderHeight() - useSafeAreaInsets().bottom;
   const [timesCleared, setTimesCleared] = useState(0);
+  const roomyHeight = useTightRoom(ROOMY_HEIGHT);
+  const [isCramped, setCramped] = useState(false);
 
   useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
 
@@ -60,8 +66,10 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
     >
       <Screen
         hasOffers
+        onHeight={height => setCramped(height < roomyHeight)}
         footer={
           <SetupFooter
+            isCramped={isCramped}
             onShowOptions={showOptions}
             onReorder={openLossOrder}
             onClear={clear}
@@ -75,7 +83,7 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
           ref={form}
           options={
             <>
-              <Support />
+              <OneShotUnits />
               <SideGrid rows={[lossOrderButton]} />
               <BattleOptions onOpenTechnology={openTechnology} />
               <TechChips onPress={openTechnology} />

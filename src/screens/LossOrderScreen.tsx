@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
+import { Conditions } from '../components/Conditions';
 import { Label } from '../components/Label';
 import { LiveOdds } from '../components/LiveOdds';
 import { LossOrderList } from '../components/LossOrderList';
@@ -64,6 +65,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
       footer={
         <>
           <LiveOdds battle={battle} howToAsk="Save, and tap Calculate" />
+          <Conditions battle={battle} />
           <ButtonRow>
             <Button label="Reset" onPress={() => setRanking([])} />
             <Button label={WEAKEST_FIRST} onPress={() => setRanking(weakestFirst(saved, role))} />

@@ -1,6 +1,6 @@
 // What only a phone does, driven by the events that React Native's own modules listen for.
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, TextInput } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, TextInput, View } from 'react-native';
 import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
 import { button, count, emit, moveApp, openApp, openBattle, pass, press } from '../../test/openApp';
@@ -145,6 +145,32 @@ describe('a count with the focus', () => {
     const { paddingBottom } = Object.assign({}, ...frame.props.style.flat());
     expect(paddingBottom).toBeGreaterThan(200);
     expect(paddingBottom).toBeLessThan(300);
+  });
+
+  test('is scrolled clear of the footer once the keypad is up', async () => {
+    await openApp();
+    const field = { measureInWindow: done => done(0, 400, 50, 44) };
+    const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
+    View.prototype.measureInWindow.mockImplementationOnce(done => done(0, 64, 390, 200));
+    await emit('keyboardDidShow', {
+      endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 300 },
+    });
+    focused.mockRestore();
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 188, animated: false });
+  });
+
+  test('in a short window has a footer without forces or options, but with refusals', async () => {
+    await openBattle({ Tank: 1 }, { Infantry: 1 });
+    const shownAt = async height => {
+      await fireEvent(screen.getByTestId('screen'), 'layout', {
+        nativeEvent: { layout: { height } },
+      });
+      return ['live-odds', 'conditions', 'forces', 'notice'].filter(id => screen.queryByTestId(id));
+    };
+    expect(await shownAt(244)).toEqual(['live-odds']);
+    expect(await shownAt(504)).toEqual(['live-odds', 'conditions', 'forces']);
+    await fireEvent.changeText(count('Attacker Tank'), '150');
+    expect(await shownAt(244)).toEqual(['live-odds', 'notice']);
   });
 
   test('doesn’t make a dialog swallow its first tap', async () => {

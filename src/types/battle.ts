@@ -39,7 +39,7 @@ export interface CountryTech {
 export interface Roster {
   combatants: Unit[];
   /** AA guns or bombarding ships: they fire once and can't be hit. */
-  support: Unit[];
+  oneShot: Unit[];
 }
 
 /** A setup with all that is needed to calculate and describe it. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { countryNameOf } from '../../helpers/battle';
 import { describeSide } from '../../helpers/summary';
 import { SPACE } from '../../helpers/theme';
+import { relevantTechsOf } from '../../reducers/battleSelectors';
 import { ROLES } from '../../types';
 import type { Battle } from '../../types';
 import { Label } from '../Label';
@@ -14,7 +15,7 @@ export function BattleSummary({ battle }: { battle: Battle }): ReactElement {
   return (
     <View testID="summary" style={styles.summary}>
       {ROLES.map(role => {
-        const { force, conditions } = describeSide(battle, role);
+        const { force, conditions } = describeSide(battle, role, relevantTechsOf(battle)[role]);
         return (
           <View key={role} accessible style={[styles.side, { borderColor: theme[role].band }]}>
             <Label variant="small">

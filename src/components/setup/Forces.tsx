@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { bombardmentCaveat } from '../../helpers/bombardment';
-import { SUPPORT_GROUPS } from '../../helpers/entry';
+import { ONE_SHOT_GROUPS } from '../../helpers/entry';
 import { byRole } from '../../helpers/roster';
 import { SPACE } from '../../helpers/theme';
 import { selectBattle, selectRoster } from '../../reducers/battleSelectors';
@@ -17,7 +17,7 @@ import type { GridRow } from './SideGrid';
 import { SideHeader } from './SideHeader';
 import { UnitRow } from './UnitRow';
 
-const SUPPORT_NAMES: Record<Role, string> = {
+const ONE_SHOT_NAMES: Record<Role, string> = {
   attacker: 'Shore bombardment',
   defender: 'Anti-aircraft',
 };
@@ -27,7 +27,7 @@ function useUnitRows(part: keyof Roster): GridRow[] {
   const length = Math.max(...ROLES.map(role => rosters[role][part].length));
   return Array.from({ length }, (_, index) => (role: Role) => {
     const unit = rosters[role][part][index];
-    const group = part === 'support' ? SUPPORT_GROUPS[role] : 'units';
+    const group = part === 'oneShot' ? ONE_SHOT_GROUPS[role] : 'units';
     return unit && <UnitRow key={unit.id} role={role} group={group} unit={unit} />;
   });
 }
@@ -38,9 +38,9 @@ export function Combatants(): ReactElement {
   return <SideGrid rows={[sideHeader, ...useUnitRows('combatants')]} />;
 }
 
-const supportHeading: GridRow = role => (
+const oneShotHeading: GridRow = role => (
   <Heading variant="caption" muted>
-    {SUPPORT_NAMES[role]}
+    {ONE_SHOT_NAMES[role]}
   </Heading>
 );
 
@@ -50,12 +50,12 @@ function BombardmentCaveat(): ReactElement | null {
 }
 
 /** Bombarding ships and AA guns. */
-export function Support(): ReactElement | null {
+export function OneShotUnits(): ReactElement | null {
   const styles = useStyles();
-  const rows = useUnitRows('support');
+  const rows = useUnitRows('oneShot');
   return rows.length === 0 ? null : (
-    <View style={styles.support}>
-      <SideGrid rows={[supportHeading, ...rows]} />
+    <View style={styles.oneShot}>
+      <SideGrid rows={[oneShotHeading, ...rows]} />
       <BombardmentCaveat />
     </View>
   );
@@ -63,6 +63,6 @@ export function Support(): ReactElement | null {
 
 const useStyles = themed(theme =>
   StyleSheet.create({
-    support: { gap: SPACE.s, paddingTop: SPACE.s, borderTopWidth: 1, borderColor: theme.line },
+    oneShot: { gap: SPACE.s, paddingTop: SPACE.s, borderTopWidth: 1, borderColor: theme.line },
   }),
 );

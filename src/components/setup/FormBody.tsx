@@ -1,6 +1,6 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import type { ScrollViewInstance, ViewInstance } from 'react-native';
 import { SPACE } from '../../helpers/theme';
 import { ScrollBody } from '../Screen';
@@ -23,7 +23,7 @@ export function FormBody({ ref, children, options }: Props): ReactElement {
   const optionsView = useRef<ViewInstance>(null);
   const offset = useRef(0);
 
-  function revealField(): void {
+  const revealField = useCallback((): void => {
     const field = TextInput.State.currentlyFocusedInput();
     frame.current?.measureInWindow((_x, top, _width, height) =>
       field?.measureInWindow((_fieldX, fieldTop, _fieldWidth, fieldHeight) => {
@@ -34,7 +34,13 @@ export function FormBody({ ref, children, options }: Props): ReactElement {
         }
       }),
     );
-  }
+  }, []);
+
+  // On iOS the layout comes as the keypad starts to rise, and a scroll then stops at the old bounds.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealField);
+    return () => subscription.remove();
+  }, [revealField]);
 
   useImperativeHandle(ref, () => ({
     showOptions: () =>

@@ -7,23 +7,36 @@ import { editUndone, selectCanUndo } from '../../reducers/setups';
 import { selectIsTypingRefusedText } from '../../reducers/typing';
 import type { Role } from '../../types';
 import { Button } from '../Button';
+import { Conditions } from '../Conditions';
 import { LiveOdds } from '../LiveOdds';
 import { ButtonRow } from '../Screen';
+import { ForcesInBrief } from './ForcesInBrief';
 import { OfferPlace } from './OfferPlace';
 
 interface Props {
+  /** Leaves out the options line and the forces. */
+  isCramped: boolean;
   onShowOptions: () => void;
   onReorder: (role: Role) => void;
   onClear: () => void;
   onCalculate: () => void;
 }
 
-function SetupOdds({ onShowOptions }: Pick<Props, 'onShowOptions'>): ReactElement {
+function SetupOdds({
+  isCramped,
+  onShowOptions,
+}: Pick<Props, 'isCramped' | 'onShowOptions'>): ReactElement {
   const battle = useAppSelector(selectBattle);
-  return <LiveOdds battle={battle} howToAsk="Tap Calculate" onShowOptions={onShowOptions} />;
+  return (
+    <>
+      <LiveOdds battle={battle} howToAsk="Tap Calculate" />
+      {!isCramped && <Conditions battle={battle} onShowOptions={onShowOptions} />}
+    </>
+  );
 }
 
 export function SetupFooter({
+  isCramped,
   onShowOptions,
   onReorder,
   onClear,
@@ -36,8 +49,8 @@ export function SetupFooter({
   const isTypingRefusedText = useAppSelector(selectIsTypingRefusedText);
   return (
     <>
-      <SetupOdds onShowOptions={onShowOptions} />
-      <OfferPlace onReorder={onReorder} />
+      <SetupOdds isCramped={isCramped} onShowOptions={onShowOptions} />
+      <OfferPlace onReorder={onReorder}>{!isCramped && <ForcesInBrief />}</OfferPlace>
       <ButtonRow>
         <Button tight label="Clear" onPress={onClear} />
         <Button

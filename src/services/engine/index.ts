@@ -5,6 +5,7 @@ import { createSolver, solve } from './solve';
 
 export { BattleTooLargeError, InvalidSetupError } from './errors';
 export { hitValuesOf } from './rules/hitValues';
+export { rollsAlike } from './rules/rollsAlike';
 
 /**
  * Works a battle out in short steps, each of which yields the progress from 0 to 1. Stop calling

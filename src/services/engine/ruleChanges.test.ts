@@ -1,9 +1,11 @@
 // The kinds of rule change that a newcomer tries. Each must be right, or stop with its cause.
-import { inputOf } from '../../../test/battleCase';
+import { battleFrom, inputOf } from '../../../test/battleCase';
+import * as dice from '../../helpers/dice';
+import { weakestFirst } from '../../helpers/ranking';
 import * as roster from '../../helpers/roster';
+import { formatUnitValue } from '../../helpers/unitValue';
 import { solveBattle } from '.';
 import { afterLosing } from './rules/casualties';
-import * as dice from './rules/dice';
 import * as endings from './rules/endings';
 import { AIRCRAFT, SUBMARINES } from './rules/targeting';
 
@@ -32,6 +34,17 @@ test.each([
   expect(defenderOutcomes[0]).toEqual({ units: {}, p: expect.closeTo(8 / 9, 9) });
 });
 
+test('a second die in defense shows on the form, and counts in "Weakest first"', () => {
+  change(dice, 'rollOf', (rollOf, unit, role, hasSupport) => ({
+    ...rollOf(unit, role, hasSupport),
+    dice: unit.id === 'infantry' && role === 'defender' ? 2 : 1,
+  }));
+  const side = { units: { infantry: 1 } };
+  const battle = battleFrom({ edition: 'revised', type: 'land', attacker: side, defender: side });
+  expect(weakestFirst(battle, 'defender').join(' ')).toBe('bomber artillery tank infantry fighter');
+  expect(formatUnitValue(battle.rosters.defender.combatants[0], 'defender', [2])).toBe('2×2');
+});
+
 test.each([
   [{ chance: 4 }, /between 0 and 1/],
   [{ dice: 1.5 }, /whole number of dice/],
@@ -45,7 +58,7 @@ test('an AA gun that can be a casualty still fires once, and only at aircraft', 
     const { attacker, defender } = rostersOf(...args);
     return {
       attacker,
-      defender: { combatants: [...defender.combatants, ...defender.support], support: [] },
+      defender: { combatants: [...defender.combatants, ...defender.oneShot], oneShot: [] },
     };
   });
   change(

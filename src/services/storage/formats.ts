@@ -12,7 +12,8 @@ interface Format {
   kind: string;
   fresh: StoredValue;
   validate: (stored: unknown) => Validated<StoredValue>;
-  version?: number;
+  /** The first format of any key has no `version` field. */
+  version: number;
 }
 
 export const FORMATS: Record<StorageKey, Format> = {
@@ -21,6 +22,7 @@ export const FORMATS: Record<StorageKey, Format> = {
     kind: 'settings',
     fresh: DEFAULT_SETTINGS,
     validate: validateSettings,
+    version: 1,
   },
 };
 Object.values(EDITIONS).forEach(edition => {
@@ -36,6 +38,7 @@ Object.values(EDITIONS).forEach(edition => {
     kind: 'technologies',
     fresh: [],
     validate: stored => validateTechs(edition, stored),
+    version: 1,
   };
 });
 
@@ -43,7 +46,7 @@ export const STORAGE_KEYS = Object.keys(FORMATS) as StorageKey[];
 
 export function encode(key: StorageKey, value: StoredValue): string {
   const { version } = FORMATS[key];
-  return JSON.stringify(version ? { version, ...value } : value);
+  return JSON.stringify(version > 1 ? { version, ...value } : value);
 }
 
 /** Text that isn't JSON counts as a value that no validator accepts. */
@@ -64,7 +67,7 @@ export function decode(key: StorageKey, text: string | null): Decoded {
   const { fresh, validate } = FORMATS[key];
   const stored = text === null ? null : parse(text);
   const { version } = fieldsOf(stored);
-  const isNewer = typeof version === 'number' && version > SETUP_VERSION;
+  const isNewer = typeof version === 'number' && version > FORMATS[key].version;
   return text === null || isNewer
     ? { value: fresh, isRepaired: false, isNewer }
     : { ...validate(stored), isNewer };

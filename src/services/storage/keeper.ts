@@ -7,7 +7,7 @@ const PATIENCE_MS = 2000;
 /** What the keeper needs of the app. */
 export interface KeptApp {
   values(): StoredValues;
-  /** Must settle what was read with the player's changes before it returns. */
+  /** When it returns, `values` must give what was read together with the player's changes. */
   onRead(values: Partial<StoredValues>): void;
   onFault(fault: Fault): void;
   onMended(fault: Fault): void;
@@ -34,7 +34,7 @@ function patiently(work: Promise<void>): Promise<void> {
 function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () => Promise<void> {
   let isRead = false;
   let wasReportedUnread = false;
-  /** The text that stands for what is stored, or null where that is not known to be good. */
+  /** What storage holds, as this release would write it. Null if that is damaged or unknown. */
   let stored: string | null = null;
   /** One write at a time, so that an older value can't land after a newer one. */
   let writing: Promise<void> | null = null;
@@ -48,6 +48,7 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
     }
     const { value, isRepaired, isNewer } = decode(key, text);
     isRead = true;
+    // A newer release's value is read as a fresh one, so it stays unless the player has edited.
     stored = isRepaired ? null : encode(key, value);
     app.onRead({ [key]: value } as Partial<StoredValues>);
     app.onMended({ kind: 'unread', key });
@@ -55,8 +56,6 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
       app.onFault({ kind: 'repaired', key });
     }
     if (isNewer) {
-      // As if the app's value were stored already, so that only the next edit is written.
-      stored = wanted();
       app.onFault({ kind: 'newer', key });
     }
     save();
@@ -102,7 +101,9 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
       wasReportedUnread = true;
       app.onFault({ kind: 'unread', key });
     }
-    if (wanted() !== encode(key, FORMATS[key].fresh)) {
+    if (wanted() === encode(key, FORMATS[key].fresh)) {
+      app.onMended({ kind: 'unsaved', key });
+    } else {
       app.onFault({ kind: 'unsaved', key });
     }
   };

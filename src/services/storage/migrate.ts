@@ -16,7 +16,7 @@ function sideFromFormat1(edition: Edition, role: Role, isOnLand: boolean, side: 
     const inForce = idsOf(lossOrderInForce(edition, battleType, role, { units, lossOrder }));
     return isDefaultOrder(edition, ranking) && isDefaultOrder(edition, inForce) ? [] : ranking;
   };
-  const ships = rosterOf(edition, edition.techs, 'land', 'attacker').support;
+  const ships = rosterOf(edition, edition.techs, 'land', 'attacker').oneShot;
   return {
     countryId,
     units,

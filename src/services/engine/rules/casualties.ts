@@ -52,19 +52,30 @@ export function afterLosing(
   });
 }
 
-/**
- * Whether placing submarine hits, then blind ones and then plain ones, one at a time, equals
- * placing them all at once. It doesn't where a submarine hit would use up a surface unit that a
- * blind hit could have taken, and so spare a submarine behind it.
- */
-export function takesHitsInTurn(line: Line, counts: Counts): boolean {
+function standsBehindSurface(line: Line, counts: Counts, unitClass: Classes): boolean {
   let isBehindSurface = false;
   for (let index = 0; index < line.length; index++) {
-    const unitClass = counts[index] > 0 ? line[index].unitClass : null;
-    if (unitClass === SUBMARINES && isBehindSurface) {
-      return false;
+    const present = counts[index] > 0 ? line[index].unitClass : null;
+    if (present === unitClass && isBehindSurface) {
+      return true;
     }
-    isBehindSurface ||= unitClass === SURFACE;
+    isBehindSurface ||= present === SURFACE;
   }
-  return true;
+  return false;
+}
+
+/** Which restricted kind of hit can be placed before the other, if either can. */
+export type HitOrder = 'submarineFirst' | 'blindFirst' | 'together';
+
+/**
+ * The order in which placing hits one at a time, plain ones last, equals placing them all at once.
+ * Submarine hits can't go first if a submarine stands behind a surface unit: one of them could use
+ * up a surface unit that a blind hit could have taken, and so spare that submarine. The same holds
+ * for blind hits and aircraft.
+ */
+export function hitOrderOf(line: Line, counts: Counts): HitOrder {
+  if (!standsBehindSurface(line, counts, SUBMARINES)) {
+    return 'submarineFirst';
+  }
+  return standsBehindSurface(line, counts, AIRCRAFT) ? 'together' : 'blindFirst';
 }

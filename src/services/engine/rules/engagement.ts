@@ -63,13 +63,13 @@ export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engag
   refuseIf(missingForces(setup, rosters));
 
   const lines = byRole(role => {
-    const { combatants, support } = rosters[role];
+    const { combatants, oneShot } = rosters[role];
     const order = unitsInOrder(
       combatants,
       idsOf(lossOrderInForce(edition, battleType, role, setup[role])),
     );
     const line = lineUp(order, setup[role].units, role);
-    order.concat(support).forEach(checkUnit);
+    order.concat(oneShot).forEach(checkUnit);
     checkLine(line);
     return line;
   });

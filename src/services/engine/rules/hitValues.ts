@@ -1,5 +1,5 @@
+import { NO_ROLL } from '../../../helpers/dice';
 import type { Role, Unit, UnitCounts } from '../../../types';
-import { NO_ROLL } from './dice';
 import { countDice, diceTableOf } from './diceTable';
 import { fullCounts, lineUp } from './line';
 

@@ -1,13 +1,13 @@
+import { NO_ROLL, rollOf } from '../../../helpers/dice';
+import type { Roll } from '../../../helpers/dice';
 import { kindOf } from '../../../helpers/roster';
 import type { Role, Unit, UnitCounts } from '../../../types';
-import { NO_ROLL, rollOf } from './dice';
-import type { Roll } from './dice';
 import { KINDS } from './kinds';
 import type { Kinds } from './kinds';
 import { classOf, hitKindOf } from './targeting';
 import type { Classes, HitKind } from './targeting';
 
-/** A run of like units in a line. It repeats what forces ask of its unit, to answer quickly. */
+/** Neighbouring units of one type in a line. Their traits are copied here, to be read quickly. */
 export interface Segment {
   unit: Unit;
   count: number;

@@ -44,7 +44,7 @@ export interface Bombardment {
 
 export function bombardmentOf(edition: Edition, attacker: Roster, counts: UnitCounts): Bombardment {
   const ships = bombardingShips(edition, attacker, counts);
-  const shots = attacker.support.map(({ id, attack }) => ({ value: attack, dice: ships[id] ?? 0 }));
+  const shots = attacker.oneShot.map(({ id, attack }) => ({ value: attack, dice: ships[id] ?? 0 }));
   return edition.rules.bombardmentVictimsFireBack
     ? { beforeRound1: [], inRound1: shots }
     : { beforeRound1: shots, inRound1: [] };

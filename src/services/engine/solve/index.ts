@@ -1,8 +1,8 @@
+import { chanceToHit } from '../../../helpers/dice';
 import type { Result } from '../../../types';
 import { checkTotal } from '../budget/accuracy';
 import type { Steps } from '../budget/pacing';
 import { chancesOf } from '../rules/aftermath';
-import { chanceToHit } from '../rules/dice';
 import type { Solver } from './solver';
 import { createSurvivors, recordSurvivor, summarise } from './survivors';
 import { sweep } from './sweep';

@@ -1,8 +1,8 @@
+import { chanceToHit } from '../../../helpers/dice';
 import { arrayBytes } from '../budget/memory';
 import type { Dice } from '../chance/spread';
 import { NO_VOLLEY, withDice } from '../chance/volley';
 import type { Volley } from '../chance/volley';
-import { chanceToHit } from '../rules/dice';
 import { countDice } from '../rules/diceTable';
 import type { Shots } from '../rules/openingFire';
 import type { Classes } from '../rules/targeting';

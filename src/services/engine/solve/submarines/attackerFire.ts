@@ -3,7 +3,8 @@ import { add } from '../../chance/spread';
 import type { Spread } from '../../chance/spread';
 import { NO_VOLLEY } from '../../chance/volley';
 import type { Volley } from '../../chance/volley';
-import { takesHitsInTurn } from '../../rules/casualties';
+import { hitOrderOf } from '../../rules/casualties';
+import type { HitOrder } from '../../rules/casualties';
 import { intersection, NOTHING, union } from '../../rules/targeting';
 import type { Classes, HitKind } from '../../rules/targeting';
 import { afterRestrictedHits, firstLostOf, nextOf } from '../../state/army';
@@ -23,7 +24,7 @@ export interface AttackerFire {
   /** By attacking force and set of classes, as plain dice in loss order. */
   dice: (OwedDice | undefined)[][];
   /** By defending force. */
-  takesHitsInTurn: boolean[];
+  hitOrders: HitOrder[];
 }
 
 export function createAttackerFire(solver: Solver, attackers: Census): AttackerFire {
@@ -32,7 +33,7 @@ export function createAttackerFire(solver: Solver, attackers: Census): AttackerF
     solver,
     noDice: noDice(),
     dice: attackers.nodes.map(() => []),
-    takesHitsInTurn: defenders.map(({ force }) => takesHitsInTurn(defender.line, force.counts)),
+    hitOrders: defenders.map(({ force }) => hitOrderOf(defender.line, force.counts)),
   };
 }
 
@@ -82,7 +83,7 @@ export function withDiceOf(
  * dropped.
  */
 export function addRestrictedFire(
-  { solver, takesHitsInTurn: inTurn }: AttackerFire,
+  { solver, hitOrders }: AttackerFire,
   into: Spread,
   defender: Node,
   weight: number,
@@ -103,7 +104,7 @@ export function addRestrictedFire(
     at = successors.submarine[at], hits++
   ) {
     const chance = weight * submarine.p[hits];
-    if (hits === 0 || inTurn[id]) {
+    if (hits === 0 || hitOrders[id] === 'submarineFirst') {
       dropped += addFire(into, at, chance, blind, successors.blind, cutoff);
     } else {
       let blindHits = 0;

@@ -33,12 +33,19 @@ export interface DefenderFire {
   dice: OwedDice;
   /** The defending force whose fire is being booked. They come in rising order. */
   lowest: number;
+  /** The work done in this step. Opening a debt counts 1, since that may roll many dice. */
+  work: number;
+  /** Plain hits that didn't fit into their pair's step. They are booked before the next pair. */
+  postponed: { from: Debtor; position: number; chance: number; volley: Volley }[];
 }
+
+export const WORK_PER_STEP = 48;
 
 function open(fire: DefenderFire, debtor: Debtor): Spread {
   const spread = debtFor(fire.focus, debtor, fire.dice);
   spread.lo = Math.min(spread.lo, fire.lowest);
   debtor.openFor = fire;
+  fire.work++;
   return (debtor.open = spread);
 }
 
@@ -152,9 +159,23 @@ export function bookFire(
           hits > 0 && blindHits > 0
             ? debtors[afterRestrictedHits(attacker, victim.node, hits, blindHits).id]
             : afterSubmarine;
-        dropped += bookPlainHits(fire, from, position, chance, volley, cutoff);
+        if (fire.work < WORK_PER_STEP) {
+          dropped += bookPlainHits(fire, from, position, chance, volley, cutoff);
+        } else {
+          fire.postponed.push({ from, position, chance, volley });
+        }
       }
     }
+  }
+  return dropped;
+}
+
+/** Books as many of the postponed hits as fit into this step. Returns the chance that it dropped. */
+export function bookPostponed(fire: DefenderFire): number {
+  const { cutoff } = fire.focus.solver.accuracy;
+  let dropped = 0;
+  for (let next; fire.work < WORK_PER_STEP && (next = fire.postponed.pop()); ) {
+    dropped += bookPlainHits(fire, next.from, next.position, next.chance, next.volley, cutoff);
   }
   return dropped;
 }

@@ -1,15 +1,12 @@
 import type { Spread } from '../../chance/spread';
+import type { HitOrder } from '../../rules/casualties';
 import { ALL_BUT_SUBMARINES, EVERYTHING } from '../../rules/targeting';
 import type { Classes } from '../../rules/targeting';
 import { takeSpread } from '../../state/pool';
 import type { Pool } from '../../state/pool';
 
 /** How the attacker's submarines take part in a round's main fire. */
-export type Submarines =
-  | 'alreadyStruck'
-  | 'inTurn'
-  /** With blind aircraft, at a force that doesn't take their hits in turn. */
-  | 'jointly';
+export type Submarines = 'alreadyStruck' | HitOrder;
 
 /** A row's main fire (all that follows a first strike) against defenders that it fights alike. */
 export interface Fights {

@@ -23,12 +23,12 @@ import { afterSubmarineHits, debtorsOf } from './debtors';
 import type { Debtor } from './debtors';
 import { focusOn, takeDebt } from './debts';
 import type { Focus } from './debts';
-import { bookFire } from './defenderFire';
+import { bookFire, bookPostponed, WORK_PER_STEP } from './defenderFire';
 import type { DefenderFire } from './defenderFire';
 import type { Fights } from './fights';
 import { playPairs } from './row';
 
-const PAIRS_PER_STEP = 16;
+const WORK_PER_PAIR = 3;
 
 export function submarinePasses(solver: Solver, attackers: Census): StartPass {
   const { table, defenders } = solver;
@@ -64,10 +64,14 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
     const shooter = submarines === 'alreadyStruck' ? debtor.node : victim.node;
     const plain = plainDiceOf(attack, shooter, scoringOf(solver, shooter).plain);
     const rest = withDiceOf(attack, shooter, 'blind', plain);
-    const all = withDiceOf(attack, debtor.node, 'submarine', rest);
-    const unlessInTurn = submarines === 'jointly' ? plain : rest;
-    const dice = submarines === 'inTurn' ? all : unlessInTurn;
-    const fire = {
+    const all =
+      submarines === 'blindFirst'
+        ? withDiceOf(attack, shooter, 'blind', withDiceOf(attack, debtor.node, 'submarine', plain))
+        : withDiceOf(attack, debtor.node, 'submarine', rest);
+    const isJoint = submarines === 'together';
+    const unlessJoint = submarines === 'alreadyStruck' ? rest : all;
+    const dice = isJoint ? plain : unlessJoint;
+    const fire: DefenderFire = {
       focus,
       debtors,
       victim,
@@ -75,31 +79,35 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
       classes: defenderClasses,
       dice,
       lowest: 0,
+      work: 0,
+      postponed: [],
     };
     focusOn(focus, all);
     return () => {
       const { p, hi } = weights;
-      const pairsPerStep = submarines === 'jointly' ? 1 : PAIRS_PER_STEP;
       let id = +weights.lo;
-      let dropped = 0;
-      for (let pairs = 0; id < hi && pairs < pairsPerStep; id += 1) {
+      fire.work = 0;
+      let dropped = fire.postponed.length > 0 ? bookPostponed(fire) : 0;
+      for (; id < hi && fire.work < WORK_PER_STEP; id += 1) {
         const weight = p[id];
         if (weight > 0) {
-          pairs++;
           fire.lowest = id;
-          if (submarines === 'jointly') {
+          if (isJoint) {
             bookJointly(fire, shooter, defenders[id], weight);
+            fire.work = WORK_PER_STEP;
           } else {
             dropped += bookFire(fire, defenders[id], id, weight);
+            fire.work += WORK_PER_PAIR;
           }
         }
       }
       drop(solver.accuracy, dropped);
       weights.lo = id;
-      if (id >= hi) {
+      const isBooked = id >= hi && fire.postponed.length === 0;
+      if (isBooked) {
         returnSpread(pool, weights);
       }
-      return id >= hi;
+      return isBooked;
     };
   }
 

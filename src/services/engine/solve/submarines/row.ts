@@ -95,8 +95,8 @@ export function playPairs(
     const defenseMisses = (volleys[mainDefense] ?? volleyOf(defenders, defender, mainDefense))
       .misses;
     const repeats = roundsRepeat ? attackMisses * defenseMisses : 0;
-    const together = firesBothKinds && !attack.takesHitsInTurn[id] ? 'jointly' : 'inTurn';
-    const submarines = byAttacker ? 'alreadyStruck' : together;
+    const hitOrder = firesBothKinds ? attack.hitOrders[id] : 'submarineFirst';
+    const submarines = byAttacker ? 'alreadyStruck' : hitOrder;
 
     // A main fire that misses altogether starts another round with this same pair.
     const starts = chance + struck * repeats;

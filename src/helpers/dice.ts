@@ -1,5 +1,4 @@
-import { combatValue } from '../../../helpers/roster';
-import type { Role, Unit } from '../../../types';
+import type { Role, Unit } from '../types';
 
 const SIDES = 6;
 const SUPPORT_BONUS = 1;
@@ -19,7 +18,11 @@ export function chanceToHit(value: number): number {
   return value < SIDES ? value / SIDES : 1;
 }
 
-export function rollOf(unit: Unit, role: Role, hasSupport: boolean): Roll {
-  const value = Math.min(combatValue(unit, role) + (hasSupport ? SUPPORT_BONUS : 0), SIDES);
+/** The engine, the form and "Weakest first" all go by this. */
+export function rollOf(unit: Unit, role: Role, hasSupport: boolean = false): Roll {
+  const value = Math.min(
+    (role === 'attacker' ? unit.attack : unit.defense) + (hasSupport ? SUPPORT_BONUS : 0),
+    SIDES,
+  );
   return { dice: role === 'attacker' ? unit.attackDice : 1, value, chance: chanceToHit(value) };
 }

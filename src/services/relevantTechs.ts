@@ -1,0 +1,42 @@
+import { bombardmentIn, hasAaGun, hasUnit, lossOrderOf } from '../helpers/battle';
+import { unitsInOrder } from '../helpers/lossOrder';
+import { isPresent } from '../helpers/ranking';
+import { isAaTarget, rosterOf } from '../helpers/roster';
+import { effectsOf, techsOf } from '../helpers/techs';
+import type { Battle, Role, Tech, TechEffect, Unit } from '../types';
+import { rollsAlike } from './engine';
+
+type Test = (battle: Battle, role: Role, unit: Unit, tech: Tech) => boolean;
+
+/** Asks the engine what the side would roll without this technology. */
+const changesDice: Test = (battle, role, _, tech) => {
+  const { edition, research, setup } = battle;
+  const { countryId, units, lossOrder } = setup[role];
+  const others = techsOf(edition, research, countryId).filter(other => other !== tech);
+  const without = rosterOf(edition, others, setup.battleType, role).combatants;
+  return !rollsAlike(lossOrderOf(battle, role), unitsInOrder(without, lossOrder), units, role);
+};
+
+/** For each effect, whether it changes the battle through a type that the side has. */
+const MATTERS: Record<TechEffect['effect'], Test> = {
+  attackBonus: changesDice,
+  defenseBonus: changesDice,
+  diceRoll: changesDice,
+  artillerySupport: changesDice,
+  costReduction: isPresent,
+  aaBonus: (battle, role) => role === 'defender' && hasUnit(battle, 'attacker', isAaTarget),
+  aaImmune: (battle, role) => role === 'attacker' && hasAaGun(battle),
+  bombard: (battle, role, { id }) => role === 'attacker' && id in bombardmentIn(battle),
+};
+
+/** The side's technologies that change this battle's dice or IPC loss. */
+export function relevantTechs(battle: Battle, role: Role): Tech[] {
+  const { edition, research, rosters, setup } = battle;
+  const { combatants, oneShot } = rosters[role];
+  const present = [...combatants, ...oneShot].filter(({ id }) => setup[role].units[id]);
+  return techsOf(edition, research, setup[role].countryId).filter(tech =>
+    effectsOf(tech).some(({ effect, targets }) =>
+      present.some(unit => targets.includes(unit.id) && MATTERS[effect](battle, role, unit, tech)),
+    ),
+  );
+}
