@@ -39,7 +39,7 @@ const { get } = Dimensions;
 Dimensions.get = name => withFontScale(get(name));
 Dimensions.addEventListener('change', sizes => withFontScale(sizes.window));
 
-// A list stops taking a swipe only once the app has turned its scrolling off.
+// Once the app has turned a list's scrolling off for a drag, the browser mustn't scroll the page.
 document.addEventListener(
   'touchmove',
   event => {

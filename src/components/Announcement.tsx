@@ -2,7 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Or each step of a held + would join the queue. */
+/**
+ * Queued text waits this long for the edits to pause, or a held + would be read out step by step.
+ */
 const SETTLE_MS = 400;
 
 interface Props {

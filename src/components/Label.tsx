@@ -8,7 +8,7 @@ interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   color?: string;
   muted?: boolean;
-  /** For text in a fixed room, which follows the system's size only part of the way. */
+  /** For text in a box of fixed size. It grows with the system's text size only up to a limit. */
   tight?: boolean;
 }
 

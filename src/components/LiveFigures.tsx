@@ -37,7 +37,7 @@ function MinorFigure({ testID, label, percent, color }: MinorProps): ReactElemen
 
 interface Props {
   battle: Battle;
-  /** What the player does to get figures that take too long to follow the edits. */
+  /** What to tell the player to do when the figures take too long to follow the edits. */
   howToAsk: string;
 }
 

@@ -13,7 +13,7 @@ const ODDS_HEIGHT = 50;
 
 interface Props {
   battle: Battle;
-  /** What the player does to get figures that take too long to follow the edits. */
+  /** What to tell the player to do when the figures take too long to follow the edits. */
   howToAsk: string;
 }
 

@@ -10,8 +10,9 @@ import { Label } from './Label';
 import { LossOrderRow } from './LossOrderRow';
 
 /**
- * Settles a dropped row several times faster than the list's own spring. It runs with Reduce Motion
- * too: a row keeps its last offset other than 0, which after a jump would be a whole row.
+ * Settles a dropped row several times faster than the list's own spring. It animates with Reduce
+ * Motion too: the list leaves a row at the last offset that wasn't 0, so a row that jumped home
+ * would stay a whole row away.
  */
 const DROP_SPRING = {
   stiffness: 900,
@@ -19,7 +20,9 @@ const DROP_SPRING = {
   overshootClamping: true,
   reduceMotion: ReduceMotion.Never,
 };
-/** Further than a swipe goes before the platform scrolls, so that the drag doesn't take it. */
+/**
+ * A drag starts only after this distance. The platform starts scrolling sooner, so a swipe scrolls.
+ */
 const DRAG_DISTANCE_BESIDE_SCROLLING = 16;
 
 export interface Move {

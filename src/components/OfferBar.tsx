@@ -41,7 +41,7 @@ export function OfferBar({ offer, onReorder }: Props): ReactElement {
   }, [tone, dismiss, dispatch]);
 
   return (
-    // A new text makes new controls, which the rest of a double tap can't reach.
+    // The key gives each offer new buttons, so the tap guard drops the second half of a double tap.
     <View key={text} testID="notice" style={[styles.bar, { backgroundColor, minHeight }]}>
       <Announcement text={text} />
       <Label tight role="alert" variant="briefLabel" color={color} style={styles.text}>

@@ -13,7 +13,7 @@ interface Props {
   footer?: ReactNode;
   /** The footer has a place for offers, and shows storage notices there. */
   hasOffers?: boolean;
-  /** Hears the height that the content and the footer share. */
+  /** Called with the height that the content and the footer share. */
   onHeight?: (height: number) => void;
   children?: ReactNode;
 }

@@ -23,7 +23,7 @@ function createGuard(): TapGuard {
       timestamp - lastTap.time < DOUBLE_TAP_MS &&
       Math.hypot(pageX - lastTap.x, pageY - lastTap.y) < DOUBLE_TAP_SLOP,
     note({ nativeEvent: { pageX, pageY, timestamp } }) {
-      // A press by a keyboard or screen reader has no place.
+      // A press by a keyboard or screen reader has no position on the screen.
       lastTap = pageX || pageY ? { control, x: pageX, y: pageY, time: timestamp } : null;
     },
   };

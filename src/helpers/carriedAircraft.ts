@@ -4,7 +4,10 @@ import { formatList, ROLE_ADJECTIVES } from './format';
 import { idsOf } from './lossOrder';
 import { byRole, countUnits, isCombatant } from './roster';
 
-/** The types of aircraft that came along from the other battle type, and are untouched since. */
+/**
+ * The types of aircraft that were on the form when it switched between land and sea, and whose
+ * counts the player hasn't touched since.
+ */
 export type Carried = Record<Role, UnitId[]>;
 
 export const NONE_CARRIED: Carried = { attacker: [], defender: [] };

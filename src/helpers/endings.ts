@@ -4,7 +4,7 @@ import { canCapture, hasTransports, isOnly, kindsOf, unitTotalOf } from './battl
 import { inSentence } from './format';
 import { ACCURACY } from './limits';
 
-/** The endings that a player would tell of in the same words. */
+/** The engine's endings that share a label, with their chances added up. */
 export interface NamedEnding {
   verdict: Verdict;
   label: string;
@@ -21,7 +21,7 @@ const PLAIN = {
 
 type Naming = (battle: Battle, ending: Ending) => string;
 
-/** Aircraft that outlive their fleet have lost, though nothing can hit them any more. */
+/** Whether only aircraft are left of an attacking fleet, without the zone being cleared. */
 function hasLostItsFleet(battle: Battle, { isCleared, attacker }: Ending): boolean {
   const broughtShips = !isOnly('aircraft', kindsOf(battle, 'attacker'));
   return broughtShips && !hasTransports(battle) && !isCleared && isOnly('aircraft', attacker);

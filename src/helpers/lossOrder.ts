@@ -15,7 +15,9 @@ export function unitsInOrder(units: Unit[], order: UnitId[]): Unit[] {
   return order.flatMap(id => units.filter(unit => unit.id === id));
 }
 
-/** The ranked types first, and then the rest, cheapest first. */
+/**
+ * The ranked types first, and then the rest by printed cost. Defenseless types always come last.
+ */
 export function inLossOrder(edition: Edition, types: UnitType[], ranking: UnitId[]): UnitType[] {
   const place = (unit: UnitType): number => {
     const index = ranking.indexOf(unit.id);

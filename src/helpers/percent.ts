@@ -57,7 +57,7 @@ export function formatShares(chances: number[], decimals: Decimals): string[] {
   );
 }
 
-/** What is left of 100% beside the first of such chances, as that is shown. */
+/** 100% less the first chance as `formatShares` shows it, so that the two add up. */
 export function formatRestOfFirst(chances: number[], decimals: Decimals): string {
   const steps = stepsInWhole(decimals) - roundShares(chances, decimals)[0];
   return formatSteps(steps, 1 - chances[0], decimals);

@@ -3,9 +3,13 @@ import type { Column } from './survivors';
 
 /** Survivors that are rarer than this are drawn to scale, and the plot opens on "none left". */
 const LEAST_REST = 0.05;
-/** A break has to make the other columns this many times as tall to be worth it. */
+/**
+ * "None left" is cut short only if that makes the other columns at least this many times as tall.
+ */
 const LEAST_MAGNIFICATION = 2;
-/** The most of the height that they then get, which keeps the broken column the tallest. */
+/**
+ * The other columns then fill at most this much of the height, so the cut one stays the tallest.
+ */
 const HEIGHT_BESIDE_BROKEN = 0.8;
 const TICK_STEPS = [1, 2, 5, 10, 20, 50, 100, 200];
 
@@ -16,8 +20,9 @@ export interface PlotScale {
 }
 
 /**
- * "None left" is drawn broken where it dwarfs the rest. The tallest other column then stands no
- * higher beside it than all of them together would to scale.
+ * Where "None left" dwarfs the rest, it is drawn cut short, with a break. To keep the picture
+ * honest, no other column is then drawn taller, relative to it, than all the others together really
+ * are.
  */
 export function plotScaleOf([none, ...others]: Column[]): PlotScale {
   const tallest = Math.max(0, ...others.map(({ chance }) => chance));

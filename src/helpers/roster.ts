@@ -138,8 +138,8 @@ export function countGroundUnits({ combatants }: Roster, counts: UnitCounts): nu
 }
 
 /**
- * The ships that get to bombard: none without a landing, and the strongest first where it limits
- * them.
+ * The ships that get to bombard. None do without a ground unit. Where the edition allows one for
+ * each ground unit, the strongest ships go first.
  */
 export function bombardingShips(
   edition: Edition,

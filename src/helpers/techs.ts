@@ -26,7 +26,7 @@ const EFFECTS: Record<TechEffect['effect'], (unit: Unit, value: number) => Parti
 };
 
 export function applyEffects(type: UnitType, effects: TechEffect[]): Unit {
-  // Field by field, since copying with `Object.assign` shows in a small battle's time.
+  // Copied field by field, since `Object.assign` measurably slows a small battle on Hermes.
   const { id, name, pluralName, domain, attack, defense, cost, hitsToKill, canAttack, special } =
     type;
   const unit: Unit = {

@@ -5,7 +5,7 @@ import { isAaGun } from './roster';
 const VALUE_NAMES: Record<Role, string> = { attacker: 'Attack', defender: 'Defense' };
 const ABBREVIATED_LENGTH = 3;
 
-/** The word before a unit's value, without which that would read as a count. */
+/** "Attack" or "Defense". Without such a word, a unit's value would be misread as its count. */
 export function valueNameOf(unit: Unit, role: Role, isBrief: boolean = false): string {
   const name = VALUE_NAMES[role];
   const fitted = isBrief ? name.slice(0, ABBREVIATED_LENGTH) : name;

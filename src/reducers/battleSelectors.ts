@@ -37,7 +37,7 @@ export function selectRelevantTechs(state: RootState, role: Role): Tech[] {
   return relevantTechsOf(selectBattle(state))[role];
 }
 
-/** Unlike the battle's own, it stays the same while counts change. */
+/** Unlike `selectBattle(state).rosters`, this stays the same object while counts change. */
 export const selectRoster = createSelector(
   [selectEdition, selectTechs, selectBattleType, selectRole],
   rosterOf,
@@ -47,7 +47,7 @@ export function selectCountryName(state: RootState, role: Role): string {
   return countryNameOf(selectBattle(state), role);
 }
 
-/** Every row asks on every action, and the answer changes only with the battle. */
+/** Memoized, since every row asks on every action and the answer changes only with the battle. */
 export const selectUnitValue = createSelector(
   [selectBattle, selectRole, selectUnit],
   ({ setup, rosters }, role, unit): string =>

@@ -73,7 +73,7 @@ async function answerOf({ key, steps }: Job, api: Api): Promise<Answer> {
     result => ({ key, result, failure: null }),
     (error: Error) => ({ key, result: null, failure: error.message }),
   );
-  // Freezing the top spares the store a walk through what may be thousands of outcomes.
+  // Immer doesn't walk a frozen object, which spares it what may be thousands of outcomes.
   return Object.freeze(await api.pause(answer));
 }
 

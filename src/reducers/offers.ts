@@ -26,7 +26,7 @@ export interface Offer {
   text: string;
   /** A note goes away by itself. */
   tone: 'fault' | 'offer' | 'note';
-  /** The action is made at the tap, since edits carry the time. */
+  /** `action` is a function, so that an edit carries the time of the tap. */
   accept?: { label: string; action: () => UnknownAction };
   /** In place of `accept`, the side whose Loss Order the button opens. */
   reorder?: Role;
@@ -47,7 +47,7 @@ export const selectStorageOffer = createSelector([selectStorageNotice], (notice)
   };
 });
 
-/** By itself, so that it stays the same offer, with the same timer, until the next note. */
+/** A selector of its own, so that other changes don't rebuild the offer and restart its timer. */
 const selectNoteOffer = createSelector(
   [(state: RootState) => selectForm(state).note, selectEditionId],
   (note, editionId): Offer | null =>

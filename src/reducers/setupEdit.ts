@@ -11,7 +11,7 @@ const SAME_STEP_MS = 2000;
 
 export type SetupsState = Record<EditionId, Form>;
 
-/** What an edit says of itself. */
+/** What an edit returns: its name for Undo, a note to show, and the count that it changed. */
 export interface Change extends Pick<Step, 'name'> {
   note?: string;
   field?: CountField;

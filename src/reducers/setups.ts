@@ -29,7 +29,7 @@ const initialState: SetupsState = Object.fromEntries(
   EDITION_IDS.map(id => [id, formOf(defaultEntry(id))]),
 );
 
-/** The count is then the player's own, and no longer one that came along. */
+/** Setting a count of aircraft also takes that type out of the offer to remove them. */
 function setCount({ entry, carried }: Form, field: CountField, count: number): Change {
   const { role, group, unitId } = field;
   const unit = EDITIONS[entry.editionId].unitTypes.find(({ id }) => id === unitId);
@@ -93,7 +93,7 @@ export const setupsSlice = createSlice({
       }
       return { ...change, typing: { field, text, before, isFinished: false } };
     }),
-    /** By Done, or by a tap elsewhere. */
+    /** A count has lost the focus, by Done or by a tap elsewhere. */
     countLeft(forms, { payload }: InEdition) {
       const form = forms[payload.editionId];
       form.openCount = null;

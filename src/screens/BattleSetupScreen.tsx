@@ -20,14 +20,14 @@ import { setupCleared } from '../reducers/setups';
 import type { Role } from '../types';
 import type { ScreenProps } from './routes';
 
-/** In less height than this, as above a small phone's keypad, the whole footer would hide the form. */
+/** With less height than this, as above a small phone's keypad, the footer shows less. */
 const ROOMY_HEIGHT = 300;
 
 export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): ReactElement {
   const dispatch = useAppDispatch();
   const editionId = useAppSelector(selectEditionId);
   const form = useRef<FormHandle>(null);
-  // The keyboard covers the home bar, so the room kept for that may go under it.
+  // The keyboard covers the home bar, so the padding for that bar may lie behind the keyboard.
   const keyboardOffset = useHeaderHeight() - useSafeAreaInsets().bottom;
   const [timesCleared, setTimesCleared] = useState(0);
   const roomyHeight = useTightRoom(ROOMY_HEIGHT);

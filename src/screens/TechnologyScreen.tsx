@@ -24,7 +24,7 @@ export function TechnologyScreen(): ReactElement {
   }
 
   return (
-    // In the footer, the button always lies where the question's Cancel opens.
+    // The button is in the footer, where the dialog's Cancel opens, so a second tap can't confirm.
     <Screen
       footer={
         <ButtonRow>

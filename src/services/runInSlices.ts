@@ -1,6 +1,6 @@
 /** Short enough that a tap which lands in a slice is still drawn at once. */
 const SLICE_MS = 8;
-/** A browser that is never idle runs the slice after this long. React Native adds 10 s to it. */
+/** If the thread is never idle, React Native starts the slice anyway after this time plus 10 s. */
 const IDLE_OPTIONS = { timeout: 100 };
 /**
  * iOS fires no timer while one idle callback queues the next. Waiting for one costs up to a frame,

@@ -44,7 +44,7 @@ export interface Roster {
 
 /** A setup with all that is needed to calculate and describe it. */
 export interface Battle {
-  /** The same for any two battles that must have the same result. */
+  /** Holds all that the result depends on, so battles with the same key have the same result. */
   key: string;
   edition: Edition;
   /** An option that can't act in this battle is off here, whatever was entered. */

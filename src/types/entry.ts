@@ -5,7 +5,7 @@ export interface SideEntry {
   countryId: CountryId;
   /** Army, fleet and aircraft. Those that can't fight this battle are hidden and ignored. */
   units: UnitCounts;
-  /** Ships that shell the shore when this side attacks on land. They are no part of its fleet. */
+  /** Ships that bombard when this side attacks on land. They are counted apart from its fleet. */
   bombarding: UnitCounts;
   /** The types that the player has ranked, present or not. Empty for the default order. */
   lossOrders: Record<BattleType, UnitId[]>;

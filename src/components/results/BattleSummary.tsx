@@ -9,7 +9,7 @@ import type { Battle } from '../../types';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
 
-/** What the odds are for, so that the table can check the entry. */
+/** The forces and options that the odds are for, so that the other players can check them. */
 export function BattleSummary({ battle }: { battle: Battle }): ReactElement {
   const theme = useTheme();
   return (

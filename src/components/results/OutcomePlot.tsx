@@ -48,7 +48,7 @@ export function OutcomePlot({ columns, ...side }: Props): ReactElement {
   }
 
   function selectAt(pageX: number): void {
-    // A press by a keyboard or screen reader has no place.
+    // A press by a keyboard or screen reader has no position on the screen.
     if (pageX) {
       select(Math.floor((pageX - frame.left) / columnWidth));
     }

@@ -28,7 +28,7 @@ export function CountInput({ field, label, count }: Props): ReactElement {
   const guard = useTapGuard();
   const wasTouchedByStray = useRef(false);
 
-  // A cleanup, because a field that goes away while it has the focus gets no blur.
+  // This is an effect's cleanup and not `onBlur`, since a field that is removed gets no blur.
   useEffect(
     () => () => {
       if (hasFocus) {
@@ -46,15 +46,17 @@ export function CountInput({ field, label, count }: Props): ReactElement {
     }
   }, [hasFocus]);
 
-  // A count that wasn't just typed is replaced by the next key, also after a step or an Undo.
-  // `selectTextOnFocus` covers only the focus, and iOS skips it when its own focus comes first.
+  // Selects the whole count, so that the next key replaces it, also after a step or an Undo.
+  // `selectTextOnFocus` isn't enough: it acts only on focus, and iOS sometimes skips it.
   useEffect(() => {
     if (hasFocus && typedText === null) {
       input.current?.setSelection(0, String(count).length);
     }
   }, [hasFocus, typedText, count]);
 
-  /** The platform gives a field the focus whatever the responder says, so it is undone below. */
+  /**
+   * A stray tap can't be stopped from focusing a field, so it is noted here and `focus` undoes it.
+   */
   function noteTouch(event: GestureResponderEvent): boolean {
     wasTouchedByStray.current = guard.isStray(event);
     return false;

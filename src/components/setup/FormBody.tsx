@@ -36,7 +36,8 @@ export function FormBody({ ref, children, options }: Props): ReactElement {
     );
   }, []);
 
-  // On iOS the layout comes as the keypad starts to rise, and a scroll then stops at the old bounds.
+  // On iOS, `onLayout` comes as the keypad starts to rise. A scroll made then is cut short by the
+  // scroll view's old height, so it is made again once the keypad is up.
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', revealField);
     return () => subscription.remove();

@@ -64,7 +64,8 @@ export function SetupFooter({
           label="Calculate"
           variant="primary"
           disabled={!isReady}
-          // Odds for a count that the player didn't mean would hide the message about it.
+          // While typed text is refused, Calculate only closes the keypad, so that the refusal is
+          // seen.
           onPress={isTypingRefusedText ? () => Keyboard.dismiss() : onCalculate}
         />
       </ButtonRow>

@@ -5,11 +5,7 @@ export class InvalidSetupError extends Error {
 export class BattleTooLargeError extends Error {
   name: string = 'BattleTooLargeError';
 
-  constructor(mayFitWithoutLimit: boolean = false) {
-    super(
-      mayFitWithoutLimit
-        ? 'Too large with this round limit. Set Max rounds to All.'
-        : 'Too large to calculate. Enter fewer aircraft or submarines.',
-    );
+  constructor() {
+    super('Too large to calculate. Enter fewer aircraft or submarines.');
   }
 }

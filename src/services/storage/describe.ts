@@ -9,7 +9,7 @@ const SENTENCES: Record<FaultKind, (data: string) => string> = {
   newer: data => `A newer app saved the ${data}. An edit replaces that.`,
 };
 
-/** Several keys are named by their kinds, which keeps the notice to two lines. */
+/** Several keys are named by their kinds, such as "battles", which keeps the notice short. */
 export function describeFaults(fault: FaultKind, keys: StorageKey[]): string {
   const names = keys.map(key => FORMATS[key][keys.length > 1 ? 'kind' : 'name']);
   return SENTENCES[fault](formatList([...new Set(names)]));

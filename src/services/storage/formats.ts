@@ -7,7 +7,7 @@ import type { StorageKey, StoredValue, Validated } from './stored';
 import { validateTechs } from './techs';
 
 interface Format {
-  /** What the player knows the data as, by itself and among others of its kind. */
+  /** For notices: "Revised battle" where one key has a fault, and "battles" where several have. */
   name: string;
   kind: string;
   fresh: StoredValue;

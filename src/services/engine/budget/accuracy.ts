@@ -1,29 +1,30 @@
 import { ACCURACY } from '../../../helpers/limits';
 
-/** The chance that may be left out, spent a little at a time on what is too unlikely to follow. */
+/** The error budget: how much chance may still be dropped as too unlikely to follow. */
 export interface Accuracy {
-  /** A chance below this may be dropped. It is always one share of the allowance. */
+  /** A chance below this may be dropped. It is `allowance / shares`. */
   cutoff: number;
   allowance: number;
   shares: number;
 }
 
 const ALLOWANCE = 0.95 * ACCURACY;
-/** More cutoffs than any step drops before it accounts for them. */
+/** No step drops this many cutoffs before it reports them, so no step can overspend. */
 const LEAST_SHARES = 2500;
 
 /**
- * Makes the cutoff fall ever more slowly, so that it stays useful after a guess that was too low.
+ * Each dropped cutoff adds this many shares. The cutoff then falls ever more slowly, and stays
+ * useful when a battle drops far more than was expected.
  */
 const SHARES_PER_DROP = 0.4;
 
-/** `expectedDrops` is a guess, in cutoffs. A poor one costs time, but no accuracy. */
+/** `expectedDrops` guesses how many cutoffs the battle drops. A poor guess costs only time. */
 export function createAccuracy(expectedDrops: number): Accuracy {
   const shares = LEAST_SHARES + expectedDrops;
   return { cutoff: ALLOWANCE / shares, allowance: ALLOWANCE, shares };
 }
 
-/** Each drop takes its share of what remains, so no number of them can use the allowance up. */
+/** Lowers the cutoff with the allowance, so no number of drops can use the allowance up. */
 export function drop(accuracy: Accuracy, chance: number): void {
   if (chance > 0) {
     accuracy.allowance -= chance;

@@ -4,12 +4,10 @@ import { BattleTooLargeError } from '../errors';
 export interface Memory {
   bytes: number;
   peak: number;
-  /** A limit of more than one round holds the next round's rows too, which All doesn't. */
-  holdsNextRound: boolean;
 }
 
 /** Leaves room under 256 MB for garbage and for the app around the engine. */
-export const MAX_BYTES = 128 * 2 ** 20;
+export const MAX_BYTES = 160 * 2 ** 20;
 
 export const FORCE_BYTES = 700;
 export const OUTCOME_BYTES = 200;
@@ -19,17 +17,19 @@ export function arrayBytes(length: number): number {
   return 8 * length + 200;
 }
 
-export function createMemory(maxRounds: number | null): Memory {
-  return { bytes: 0, peak: 0, holdsNextRound: maxRounds !== null && maxRounds > 1 };
+export function createMemory(): Memory {
+  return { bytes: 0, peak: 0 };
 }
 
-/** The backstop for a battle that the forecast lets through. */
+/**
+ * Counts memory. If the forecast were ever too low, this stops the battle before the app crashes.
+ */
 export function reserve(memory: Memory, bytes: number): void {
   memory.bytes += bytes;
   if (memory.bytes > memory.peak) {
     memory.peak = memory.bytes;
     if (memory.peak > MAX_BYTES) {
-      throw new BattleTooLargeError(memory.holdsNextRound);
+      throw new BattleTooLargeError();
     }
   }
 }

@@ -24,7 +24,7 @@ function addDie(spread: Spread, hit: number, last: number): void {
   carryPastEnd(spread, carried, last);
 }
 
-/** The inverse of `addDie`. It serves an infantry whose artillery support comes or goes. */
+/** The inverse of `addDie`. An infantry that gains or loses support swaps one die for another. */
 function removeDie(spread: Spread, hit: number, last: number): void {
   if (hit >= 0.5) {
     throw new Error(

@@ -3,7 +3,7 @@
 import type { Spread } from './spread';
 import type { Volley } from './volley';
 
-/** Skipping a whole volley saves more than one term, so it is worth this many cutoffs. */
+/** Rolling a volley is costly, so a chance of up to this many cutoffs is dropped instead. */
 export const CUTOFFS_PER_VOLLEY = 4;
 
 /** For each position, a higher one, or itself where a hit changes nothing. */

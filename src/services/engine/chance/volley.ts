@@ -49,7 +49,9 @@ export function fewestHitsRarerThan({ atLeast, hi }: Volley, chance: number): nu
   return rare;
 }
 
-/** How often a step is taken in all, when it leads back to its own start with chance `repeats`. */
+/**
+ * The expected number of rounds that a pair fights, if each round repeats with chance `repeats`.
+ */
 export function timesTaken(entries: number, repeats: number): number {
   return entries / (1 - repeats);
 }

@@ -16,7 +16,10 @@ function hasEveryTransport(line: Line, { kinds, counts }: Force): boolean {
   return isWhole;
 }
 
-/** The same for any two pairs of forces that `describeEnding` can't tell apart. */
+/**
+ * A number that is equal for two pairs of forces whenever `describeEnding` gives them the same
+ * ending.
+ */
 export function aftermathKey(engagement: Engagement, attacker: Force, defender: Force): number {
   const kinds = attacker.kinds * KIND_SETS + defender.kinds;
   const isWhole = hasEveryTransport(engagement.attacker, attacker);

@@ -7,8 +7,8 @@ import type { Counts, Line } from './line';
 import { SUBMARINES, SURFACE } from './targeting';
 
 /**
- * How far the battle has come. It is no number of rounds, since a battle without a limit plays all
- * its later rounds as one.
+ * How far the battle has come. This can't be a count of rounds, since a battle without a limit
+ * plays all rounds after the first in one pass.
  */
 export type Stage = 'beforeRound1' | 'afterARound' | 'roundLimit';
 

@@ -48,7 +48,7 @@ function refuseIf(problem: string | null): void {
   }
 }
 
-/** Applying technologies to types that nobody brought would show in a small battle's time. */
+/** Leaves out the absent types, since applying technologies to them slows a small battle. */
 function withTypesPresent(edition: Edition, { attacker, defender }: BattleSetup): Edition {
   const unitTypes = edition.unitTypes.filter(({ id }) => attacker.units[id] || defender.units[id]);
   return { ...edition, unitTypes };

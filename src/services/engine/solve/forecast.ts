@@ -2,41 +2,51 @@ import { arrayBytes, FORCE_BYTES, MAX_BYTES } from '../budget/memory';
 import { BattleTooLargeError } from '../errors';
 import type { Engagement } from '../rules/engagement';
 import { sizeOf } from '../rules/line';
+import type { Line } from '../rules/line';
+import { AIRCRAFT, SUBMARINES } from '../rules/targeting';
 
 /** Putting more forces than this in order would hold up the interface. */
 const MOST_FORCES = 20_000;
 /** A force in a census also holds links, volleys and at worst an outcome. */
 const CENSUS_BYTES = 4 * FORCE_BYTES;
 /**
- * About the most spreads that are held at once, for each attacking force. One round reaches few of
- * the forces, and a longer limit holds little more than none, so no limit raises the forecast.
- * `npm run bench:search` tries to beat these.
+ * The most spreads that a battle was found to hold at once, for each attacking force. Where a side
+ * loses aircraft before submarines, submarine hits pass over them, and one round reaches far more
+ * forces. The figures hold for any round limit. `npm run bench:search` tries to beat them.
  */
-const SPREADS_PER_FORCE = { oneRound: 0.75, otherwise: 2 };
+const SPREADS_PER_FORCE = { oneRound: 0.75, aircraftFirst: 5, otherwise: 2.7 };
 
-/** About the most memory that a battle with this many forces on each side comes to need. */
+function losesAircraftFirst(line: Line): boolean {
+  const classes = line.map(({ unitClass }) => unitClass);
+  return classes.includes(AIRCRAFT) && classes.indexOf(AIRCRAFT) < classes.lastIndexOf(SUBMARINES);
+}
+
+/** The most memory that a battle with this many forces on each side is expected to need. */
 export function forecastBytes(
+  engagement: Engagement,
   attackers: number,
   defenders: number,
-  maxRounds: number | null,
 ): number {
-  const spreads = attackers * SPREADS_PER_FORCE[maxRounds === 1 ? 'oneRound' : 'otherwise'];
+  const { attacker, defender, maxRounds } = engagement;
+  const order =
+    losesAircraftFirst(attacker) || losesAircraftFirst(defender) ? 'aircraftFirst' : 'otherwise';
+  const spreads = attackers * SPREADS_PER_FORCE[maxRounds === 1 ? 'oneRound' : order];
   return (attackers + defenders) * CENSUS_BYTES + spreads * arrayBytes(defenders);
 }
 
 /** Refuses a battle by its numbers of forces, while they are still being counted. */
-export function checkForces(attackers: number, defenders: number, maxRounds: number | null): void {
+export function checkForces(engagement: Engagement, attackers: number, defenders: number): void {
   if (
     Math.max(attackers, defenders) > MOST_FORCES ||
-    forecastBytes(attackers, defenders, maxRounds) > MAX_BYTES
+    forecastBytes(engagement, attackers, defenders) > MAX_BYTES
   ) {
     throw new BattleTooLargeError();
   }
 }
 
 /**
- * Cutoffs dropped for each pair of forces in a close battle, and the rounds of a limit that add to
- * it.
+ * How many cutoffs a close battle drops for each pair of forces. With a round limit that happens
+ * again in each of the first `BUSY_ROUNDS`.
  */
 const DROPS_PER_PAIR = { plain: 0.2, submarines: 0.6 };
 const BUSY_ROUNDS = 5;

@@ -16,7 +16,7 @@ import { diceOf } from '../state/volleys';
 import { effortOfStart } from './progress';
 import type { Solver } from './solver';
 
-/** Skipping a start saves a whole battle, so it is worth this many cutoffs. */
+/** Each start is a whole battle, so one with a chance of up to this many cutoffs is dropped. */
 const CUTOFFS_PER_START = 1000;
 
 /** What AA fire may leave of the attacker. */

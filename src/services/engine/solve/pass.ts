@@ -1,15 +1,15 @@
 import type { Node } from '../state/army';
 import type { RowInPlay } from './rowInPlay';
 
-/** Does a little more of a job, and returns whether that was all. */
+/** Does the next short piece of a job, and returns whether the job is finished. */
 export type Advance = () => boolean;
 
 export const isFinished: Advance = () => true;
 
 /**
- * One round for a run of attacking forces, largest first. The defender's hits are booked at once
- * against the forces that they leave, but the attacker's dice are only owed. By Horner's rule, a
- * die that several forces have in common is then rolled once for them all.
+ * One round for a run of attacking forces, largest first. The defender's hits are applied at once:
+ * each chance is booked against the attacking force that they leave. The attacker's dice are only
+ * noted as owed, and rolled later, so that a die which several forces share is rolled once.
  */
 export interface Pass {
   /** Moves what has been booked against a force to its row. Comes before that row is played. */

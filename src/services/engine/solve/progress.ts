@@ -5,7 +5,7 @@ import type { Node } from '../state/army';
 const FIRST_ROUND_EFFORT = 0.01;
 const ROUND_DECAY = 0.5;
 
-/** A start's battle widens with the number of orders of magnitude that it lies above the cutoff. */
+/** The likelier a start is, the more pairs of forces stay above the cutoff in its battle. */
 export function effortOfStart(chance: number, cutoff: number): number {
   return Math.log(1 + chance / cutoff) ** 2;
 }

@@ -27,11 +27,11 @@ export interface RowInPlay {
   ready: Spread;
   owing: Spread;
   /**
-   * Takes the rounds in which the defender scores no hit: the same force's `owing` in the next
-   * round. Without a round limit that is this row's own.
+   * Where the rounds go in which the defender scores no hit: this force's `owing` for the next
+   * round. Without a round limit, that is this row's own `owing`.
    */
   unhit: Spread;
-  /** The last ending and its defender, which spares a lookup while the next are like it. */
+  /** The last ending and its defending force. The next is usually alike, which spares a lookup. */
   last: { ending: Ending; defender: Force } | null;
 }
 

@@ -18,8 +18,9 @@ function queueNewcomers({ table }: Solver, waiting: Node[]): void {
 
 /**
  * The attacking forces to play out next, largest first. With submarines that is all of them.
- * Without, it is the largest that waits and those that it is reduced to, until another could lead
- * there too. So the many battles that AA fire may leave are held in memory one at a time.
+ * Without, it is the largest waiting force and the forces that hits reduce it to, stopping where
+ * another waiting force could be reduced to the same one. So the many battles that AA fire may
+ * leave are held in memory one at a time.
  */
 export function takeRun(solver: Solver, waiting: Node[]): Node[] {
   if (solver.attackers) {

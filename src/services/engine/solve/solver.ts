@@ -43,8 +43,8 @@ export interface Solver {
 }
 
 /**
- * Most submarines first, and then largest, which keeps the forces that a round leaves close
- * together.
+ * Orders the defending forces by submarines and then by size. The forces that one round leaves then
+ * lie close together in a spread, which keeps loops short.
  */
 function defenderRank({ line }: Army): (node: Node) => number {
   const sizes = sizeOf(line) + 1;
@@ -57,8 +57,7 @@ function defenderRank({ line }: Army): (node: Node) => number {
 
 /** Counts the forces, and refuses a battle with too many. */
 export function* createSolver(engagement: Engagement): Steps<Solver> {
-  const { maxRounds } = engagement;
-  const memory = createMemory(maxRounds);
+  const memory = createMemory();
   const isDue = createPacer();
   const attacker = createArmy(engagement.attacker, memory);
   const defender = createArmy(engagement.defender, memory);
@@ -76,7 +75,7 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
     {
       kinds: kindsFrom(attacker),
       rankOf: defenderRank(defender),
-      check: count => checkForces(0, count, maxRounds),
+      check: count => checkForces(engagement, 0, count),
     },
     isDue,
   );
@@ -86,7 +85,7 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
         {
           kinds: kindsFrom(defender),
           rankOf: ({ key }) => key,
-          check: count => checkForces(count, defenders.length, maxRounds),
+          check: count => checkForces(engagement, count, defenders.length),
         },
         isDue,
       )

@@ -4,7 +4,10 @@ import { OUTCOME_BYTES, reserve } from '../budget/memory';
 import type { IsDue, Steps } from '../budget/pacing';
 import type { Army, Node } from '../state/army';
 
-/** The forces that one side ends with. There may be hundreds of thousands, so each is kept bare. */
+/**
+ * The forces that one side ends with. There may be hundreds of thousands, so little is kept of
+ * each.
+ */
 export interface Survivors {
   army: Army;
   /** By number of units, so that no single sort is long. */
@@ -51,7 +54,8 @@ export function recordSurvivor(
   }
   survivors.ipcLoss += chance * ipcLoss;
   const { outcomes, costs } = (survivors.bySize[size] ??= { outcomes: [], costs: [] });
-  // Spare hits go first, so only forces that have lost no unit can differ by damage alone.
+  // A damaged battleship survives as a whole one, so forces that have lost no unit are one outcome.
+  // No others differ by damage alone, since spare hits are taken first.
   if (lost === 0 && outcomes.length > 0) {
     outcomes[0].p += chance;
   } else {

@@ -36,7 +36,7 @@ export interface Node {
   next: Node | null;
   /** What other hits leave, by the number of blind ones and then of submarine ones. */
   afterRestricted: (Node | undefined)[][] | null;
-  /** Its number of dice for each of the army's chances, and the dice that it has over `next`. */
+  /** Its number of dice for each chance to hit, and the dice that it has and `next` lacks. */
   dice: number[] | null;
   extraDice: Dice | null;
   /** By set of classes. */
@@ -123,7 +123,7 @@ export function afterRestrictedHits(
 export function forget(army: Army, node: Node): void {
   army.nodes.delete(node.key);
   release(army.memory, node.bytes);
-  // Or whatever still points at this node would hold on to all that it leads to.
+  // Cuts its links, or anything that still points at it would keep all the smaller forces alive.
   node.next = node.afterRestricted = null;
   node.volleys = [];
 }

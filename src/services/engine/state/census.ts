@@ -38,7 +38,7 @@ export interface CensusOptions {
   kinds: Record<HitKind, boolean>;
   /** Must fall with any loss. */
   rankOf: (node: Node) => number;
-  /** Hears how many forces there are so far, and may throw. */
+  /** Called with the number of forces found so far. It may throw to stop the census. */
   check: (count: number) => void;
 }
 

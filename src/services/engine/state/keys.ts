@@ -1,6 +1,9 @@
 import type { Line, Segment } from '../rules/line';
 
-/** Ships of one class are always lost in line order, so one number says which of them are left. */
+/**
+ * Segments that share a digit of the key. Ships of one class are always lost in line order, so
+ * their total is enough to say which of them are left.
+ */
 function groupOf({ unit, unitClass, isDefenseless }: Segment, index: number): number {
   return unit.domain === 'sea' && !isDefenseless ? -unitClass : index;
 }

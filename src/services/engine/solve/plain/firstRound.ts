@@ -49,6 +49,7 @@ function playRow(row: RowInPlay): Advance {
 }
 
 /**
- * Round 1 has so few pairs of forces that rolling each one's dice at once is quicker than owing.
+ * Round 1 has so few pairs of forces that it is quicker to roll their dice at once than to owe
+ * them.
  */
 export const FIRST_ROUND: Pass = { collect() {}, playRow, close: isFinished };

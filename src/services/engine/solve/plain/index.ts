@@ -25,7 +25,7 @@ function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds:
   const played: PlayedRows = { solver, defense, terms: [] };
   /** The run's current force. It becomes a term once its row has been played. */
   let latest: (PlayedRow & { node: Node }) | null = null;
-  /** The next size to pass on, once the run has ended. */
+  /** Once the run has ended, the size of the next force whose debts are passed on. */
   let sizeToPassOn = -1;
 
   function fileLatest(): void {
@@ -56,8 +56,8 @@ function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds:
   }
 
   /**
-   * The run ends where other runs join it. Its debts for the forces beyond are left with the first
-   * of those, whose dice are then rolled once for all the runs.
+   * A run ends at a force that other runs lead to as well. Its debts to all smaller forces are left
+   * with that force, so that the dice from there on are rolled once for all those runs.
    */
   function passOn(from: Node, size: number): void {
     const sum = takeSpread(pool);

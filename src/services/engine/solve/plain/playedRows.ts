@@ -18,7 +18,7 @@ export interface PlayedRow {
 
 /** A played row as a term of Horner's rule. Its dice are those that the next force lacks. */
 interface RowTerm extends Term, PlayedRow {
-  /** How many terms in a row, up to this one, have one die each and inherit nothing. */
+  /** How many consecutive terms, ending with this one, have one die each and inherit nothing. */
   simpleTerms: number;
 }
 

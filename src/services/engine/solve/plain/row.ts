@@ -9,7 +9,7 @@ import { settle } from '../rowInPlay';
 import type { RowInPlay } from '../rowInPlay';
 import type { Defense } from './defense';
 
-/** Skipping a pair saves more than one term, so it is worth this many cutoffs. */
+/** Playing a pair is costly, so one with a chance of up to this many cutoffs is dropped instead. */
 const CUTOFFS_PER_PAIR = 8;
 
 /** Plays a row, and notes in `fought` how often it fights each defending force. */

@@ -21,7 +21,7 @@ import type { Solver } from '../solver';
 export interface AttackerFire {
   solver: Solver;
   noDice: OwedDice;
-  /** By attacking force and set of classes, as plain dice in loss order. */
+  /** A cache: the dice of each attacking force's units of some classes, in loss order. */
   dice: (OwedDice | undefined)[][];
   /** By defending force. */
   hitOrders: HitOrder[];

@@ -7,7 +7,7 @@ import type { OwedDice } from '../../state/owedDice';
 export interface Debt {
   spread: Spread;
   dice: OwedDice;
-  /** The same force's next debt, whose dice are a tail of these. */
+  /** This force's next debt, which owes only the last few of these dice. */
   below: Debt | null;
 }
 
@@ -24,7 +24,7 @@ export interface Debtor {
   /** How many hits of each restricted kind it takes before one has to pass over a unit. */
   submarineHitsInLine: number;
   blindHitsInLine: number;
-  /** The debt that the fire `openFor` books to, which spares a search for each pair. */
+  /** A cache: the spread that the `DefenderFire` in `openFor` books to for this force. */
   open: Spread | null;
   openFor: object | null;
 }

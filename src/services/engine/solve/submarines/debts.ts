@@ -12,8 +12,9 @@ import type { Debt, Debtor } from './debtors';
 const LEAST_DICE_IN_VOLLEY = 3;
 
 /**
- * The dice that the row in play owes, as their tails by length. A debt that owes one of these can
- * wait, since more may be booked to it.
+ * The dice that the row in play owes. `tails[n]` is the last n of them. A debt that owes exactly
+ * such a tail isn't rolled yet, since this row's chances will come to owe the same dice and can be
+ * added to it first.
  */
 export interface Focus {
   solver: Solver;
@@ -27,7 +28,10 @@ export function focusOn({ tails }: Focus, dice: OwedDice): void {
   }
 }
 
-/** Rolls a debt's leading dice of one kind, up to where it could wait or join the debt below. */
+/**
+ * Rolls a debt's first dice, as far as they score one kind of hit. Stops early where the rest are
+ * in focus, or are the dice of the debt below.
+ */
 function rollLeadingDice({ solver: { accuracy }, tails }: Focus, debt: Debt): void {
   const { spread, dice } = debt;
   const { successors } = dice;
@@ -84,7 +88,9 @@ export function debtFor(focus: Focus, debtor: Debtor, dice: OwedDice): Spread {
   return debt.spread;
 }
 
-/** Takes out all that can be made to owe exactly `dice`. */
+/**
+ * Rolls a debtor's debts down to `dice`, and removes and returns the one that owes exactly those.
+ */
 export function takeDebt(focus: Focus, debtor: Debtor, dice: OwedDice): Spread | null {
   focusOn(focus, dice);
   rollUntilInFocus(focus, debtor);

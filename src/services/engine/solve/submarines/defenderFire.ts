@@ -15,7 +15,8 @@ import { debtFor } from './debts';
 import type { Focus } from './debts';
 
 /**
- * Treating a restricted kind of hit as plain saves a nested loop, so it is worth this many cutoffs.
+ * Restricted hits need a nested loop. They are treated as plain ones where the chance that this
+ * takes a wrong unit is under this many cutoffs.
  */
 const CUTOFFS_PER_KIND = 80;
 
@@ -25,13 +26,17 @@ export interface DefenderFire {
   debtors: Debtor[];
   /** The force that is fired on. */
   victim: Debtor;
-  /** The row's own force. Rounds that leave it whole were put in `unhit` as the row was played. */
+  /**
+   * The row's own force. Rounds that leave it whole are already in the row, and aren't booked here.
+   */
   unhit: Debtor;
   /** The defending classes that fire. */
   classes: Classes;
   /** The attacker's dice, which are owed on all that is booked. */
   dice: OwedDice;
-  /** The defending force whose fire is being booked. They come in rising order. */
+  /**
+   * The id of the defending force that is firing. Ids only rise, so no later booking lies below it.
+   */
   lowest: number;
   /** The work done in this step. Opening a debt counts 1, since that may roll many dice. */
   work: number;
@@ -49,7 +54,10 @@ function open(fire: DefenderFire, debtor: Debtor): Spread {
   return (debtor.open = spread);
 }
 
-/** Plain hits walk down the attacker's line from a debtor. Returns the chance that it dropped. */
+/**
+ * Books each number of plain hits against the force that it leaves of `from`. Returns the chance
+ * that it dropped.
+ */
 function bookPlainHits(
   fire: DefenderFire,
   from: Debtor,
@@ -170,7 +178,7 @@ export function bookFire(
   return dropped;
 }
 
-/** Books as many of the postponed hits as fit into this step. Returns the chance that it dropped. */
+/** Books as many postponed hits as fit into this step. Returns the chance that it dropped. */
 export function bookPostponed(fire: DefenderFire): number {
   const { cutoff } = fire.focus.solver.accuracy;
   let dropped = 0;

@@ -30,7 +30,7 @@ export function weightsOf(
   hasDefenderStruck: boolean,
 ): Spread {
   const defenderClasses = hasDefenderStruck ? ALL_BUT_SUBMARINES : EVERYTHING;
-  // A strike adds its fights in rising order of `sunk`, so this one can't stand any earlier.
+  // Fights are added in rising order of `sunk`, so the search can skip the first `sunk - 1`.
   for (let index = sunk > 0 ? sunk - 1 : 0, end = all.length; index < end; index += 1) {
     const fights = all[index];
     if (

@@ -38,8 +38,8 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
   const focus: Focus = { solver, tails: [attack.noDice] };
 
   /**
-   * Where owing submarine and blind dice one after the other would misplace hits, both are rolled
-   * now, for this one pair. Only the plain dice are owed. It is much slower.
+   * For a defending force whose submarine and blind hits can't be placed one kind after the other.
+   * Both are rolled now, for this one pair, and only the plain dice are owed. It is much slower.
    */
   function bookJointly(fire: DefenderFire, shooter: Node, defender: Node, weight: number): void {
     const { node } = fire.unhit;

@@ -22,7 +22,7 @@ import { weightsOf } from './fights';
 import type { Fights, Submarines } from './fights';
 
 const PAIRS_PER_STEP = 16;
-/** Skipping a pair saves many volleys, so it is worth this many cutoffs. */
+/** Playing a pair is costly, so one with a chance of up to this many cutoffs is dropped instead. */
 const CUTOFFS_PER_PAIR = 120;
 
 /** Plays a row's pairs, and leaves in `fights` the main fire that still has to be booked. */
