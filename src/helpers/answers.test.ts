@@ -2,7 +2,7 @@ import { MOST_ANSWERS, MOST_OUTCOMES, withinBounds } from './answers';
 
 const answer = (key, outcomes) => ({
   key,
-  result: { attackerOutcomes: Array(outcomes), defenderOutcomes: [] },
+  result: { attackerOutcomes: Array(outcomes - 1), defenderOutcomes: Array(1) },
 });
 const keysOf = answers => answers.map(({ key }) => key).join('');
 
@@ -10,6 +10,12 @@ test('the oldest answers go once there are too many outcomes, unless they are in
   const answers = [...'abcde'].map(key => answer(key, 0.4 * MOST_OUTCOMES));
   expect(keysOf(withinBounds(answers, []))).toBe('ab');
   expect(keysOf(withinBounds(answers, ['e']))).toBe('abe');
+});
+
+test('the outcomes of both sides count', () => {
+  const half = Array(MOST_OUTCOMES / 2 + 1);
+  const both = { key: 'a', result: { attackerOutcomes: half, defenderOutcomes: half } };
+  expect(withinBounds([both], [])).toEqual([]);
 });
 
 test('small answers are bounded by their number', () => {

@@ -23,6 +23,7 @@ export function inLossOrder(edition: Edition, types: UnitType[], ranking: UnitId
     const index = ranking.indexOf(unit.id);
     return index < 0 ? ranking.length : index;
   };
+  // Ties are settled explicitly, since not every Hermes has a stable sort.
   return [...types].sort(
     (a, b) =>
       Number(isAlwaysLast(a)) - Number(isAlwaysLast(b)) ||

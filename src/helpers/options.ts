@@ -11,7 +11,7 @@ type Options = Pick<BattleSetup, 'mustTake' | 'aircraftRetreat'>;
 
 /** Both act only where aircraft may outlive the ground units. A round limit comes first. */
 function optionsThatCanAct(battle: Battle): Options {
-  const { battleType, maxRounds, mustTake, aircraftRetreat = false } = battle.setup;
+  const { battleType, maxRounds, mustTake, aircraftRetreat } = battle.setup;
   const mayOutlive =
     hasGroundOptions(battleType) &&
     lossOrderOf(battle, 'attacker').pop()?.domain === 'air' &&
@@ -19,7 +19,8 @@ function optionsThatCanAct(battle: Battle): Options {
   const keepsGroundUnit = mayOutlive && mustTake && canCapture(battle);
   return {
     mustTake: keepsGroundUnit,
-    aircraftRetreat: mayOutlive && aircraftRetreat && !keepsGroundUnit && maxRounds === null,
+    aircraftRetreat:
+      mayOutlive && aircraftRetreat === true && !keepsGroundUnit && maxRounds === null,
   };
 }
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { battleFrom } from '../../test/battleCase';
 import { startPhoneClock } from '../../test/phoneClock';
 import { slowEngine } from '../../test/slowEngine';
 import { setCounts, startedStore, wait } from '../../test/startedStore';
@@ -7,11 +8,13 @@ import * as engine from '../services/engine';
 import { appBackgrounded, appForegrounded } from './appEvents';
 import { selectBattle, selectWhatIfs } from './battleSelectors';
 import {
+  battlePreviewed,
   resultsClosed,
   resultsOpened,
   selectAnswer,
   selectIsBusy,
   selectIsOverdue,
+  selectProgress,
   selectResult,
   selectStatus,
   waitingContinued,
@@ -87,6 +90,35 @@ test('the status is running only while the engine is', async () => {
   expect(await after(resultsOpened())).toBe('running');
   await wait(1000);
   expect(await after(resultsClosed())).toBe('done');
+});
+
+test('the progress follows the work', async () => {
+  slowEngine(2000);
+  enter();
+  await wait(1000);
+  expect(selectProgress(store.getState())).toBeCloseTo(0.47, 1);
+});
+
+test('an order that is being edited is worked out in place of the saved one', async () => {
+  enter({ infantry: 1, tank: 1 });
+  const attacker = { units: { infantry: 1, tank: 1 }, lossOrder: ['tank'] };
+  const edited = battleFrom({
+    edition: editionId,
+    type: 'land',
+    attacker,
+    defender: { units: { infantry: 1 } },
+  });
+  store.dispatch(battlePreviewed(edited));
+  await wait(100);
+  expect([selectStatus(store.getState(), edited), calc().status]).toEqual(['done', 'idle']);
+});
+
+test('a technology of the defender’s is never answered with the odds without it', async () => {
+  enter({ tank: 1 }, { fighter: 1 });
+  await wait(100);
+  store.dispatch(techSwitched({ editionId, countryId: 'ussr', techId: 'jetFighters', isOn: true }));
+  await wait(100);
+  expect(calc().result.pAttacker).toBeCloseTo(1 / 11);
 });
 
 test('unasked work pauses after 3 s, and Calculate carries on with it', async () => {

@@ -66,6 +66,7 @@ describe.each([
     player.dismiss();
     expect(player.offer()).toBeNull();
     player.undo();
+    expect(player.offer().text).toBe('Undone: Restore.');
     await expectBattle(entered);
     player.dismiss();
     expect(player.offer().accept.label).toBe('Restore');
@@ -114,14 +115,21 @@ describe('a stored battle that is read late', () => {
     expect([player.offer(), player.select(selectCanUndo)]).toEqual([null, false]);
   });
 
-  test('is no longer said to be unsaved once the edit is undone', async () => {
+  test('is no longer said to be unsaved after + and −', async () => {
     await reopen('failingReads');
     player.set('attacker', { tank: 1 });
     await wait(300);
-    player.undo();
-    player.dismiss();
+    player.set('attacker', { tank: 0 });
     await wait(300);
     expect(player.offer().text).toBe('Couldn’t read the saved Revised battle.');
+  });
+
+  test('has a notice that stays away once it is dismissed', async () => {
+    await reopen('failingReads');
+    player.dismiss();
+    player.choose('classic');
+    await wait(300);
+    expect(player.offer()).toBeNull();
   });
 
   test('is still offered after an Undo of an earlier step', async () => {

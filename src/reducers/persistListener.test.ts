@@ -50,6 +50,7 @@ describe('opening', () => {
   ])('%s, without a notice or a write', async (_, items, values) => {
     const { storage, store } = await start(items);
     await wait(1000);
+    expect(jest.getTimerCount()).toBe(0);
     expect(valuesIn(store)).toMatchObject(values);
     expect(noticeIn(store)).toBeNull();
     expect(writtenKeys(storage)).toEqual([]);
@@ -164,7 +165,10 @@ describe('a corrupt value', () => {
   test.each([
     ['settings', '{"activeEdition":', DEFAULT_SETTINGS],
     ['settings', JSON.stringify({ ...parsed.settings, decimals: 3 }), DEFAULT_SETTINGS],
+    ['settings', JSON.stringify({ ...parsed.settings, errorReporting: 1 }), DEFAULT_SETTINGS],
+    ['settings', JSON.stringify({ ...parsed.settings, onboarded: 'no' }), DEFAULT_SETTINGS],
     ['techs:classic', 'null', []],
+    ['techs:classic', stored['techs:revised'], []],
     ...[
       '',
       setupWith({ editionId: 'revised' }),
@@ -181,6 +185,8 @@ describe('a corrupt value', () => {
       attackerWith({ countryId: { toString: 1 } }),
       setupWith({ updatedAt: 5 }),
       setupWith({ version: 'two' }),
+      setupWith({ version: '9', aircraftRetreat: false }),
+      setupWith({ version: 3, aircraftRetreat: 'yes' }),
       format1['setup:classic'].replace('"lossOrder":[]', '"lossOrder":7'),
     ].map(text => ['setup:classic', text, defaultEntry('classic')]),
   ])('resets only %s (case %#), and says so once', async (key, text, fallback) => {
@@ -207,6 +213,16 @@ describe('a corrupt value', () => {
       entry('usa', 'superSubs'),
     ]);
     expect(noticeIn(store)).toMatch(/^Reset damaged data in the \w/);
+  });
+
+  test.each([
+    [[['radar', 'rockets']], true],
+    [[['radar'], ['radar']], false],
+  ])('%j leaves radar once, with a notice: %s', async (lists, hasNotice) => {
+    const entries = lists.map(techIds => ({ editionId: 'anniv50', countryId: 'uk', techIds }));
+    const { store } = await start({ 'techs:anniv50': JSON.stringify(entries) });
+    expect(store.getState().techs.anniv50).toEqual([{ ...entries[0], techIds: ['radar'] }]);
+    expect(noticeIn(store) !== null).toBe(hasNotice);
   });
 });
 

@@ -93,10 +93,12 @@ describe('aircraft that come along on a switch', () => {
     expect(player.offer().text).toBe(text);
     const before = player.entry();
     player.accept();
+    expect(player.offer().text).toBe('Aircraft removed.');
     expect(player.entry().attacker.units).toEqual({ infantry: 1, destroyer: 1 });
     expect(player.entry().defender.units).toEqual({});
     player.undo();
     expect(player.entry()).toEqual(before);
+    expect(player.offer().text).toBe('Undone: the removal of aircraft.');
     player.dismiss();
     expect(player.offer().text).toBe(text);
   });
@@ -115,6 +117,11 @@ describe('aircraft that come along on a switch', () => {
     texts.forEach(typed => edit(countTyped, { field, text: typed }));
     player.dismiss();
     expect(player.offer().text).toBe(text);
+  });
+
+  test('no longer include a type whose count is typed', () => {
+    edit(countTyped, { field: { role, group: 'units', unitId: 'fighter' }, text: '2' });
+    expect(player.offer().text).toMatch(/^1 attacking and/);
   });
 
   test('stay when the offer is dismissed', () => {
@@ -197,6 +204,21 @@ test.each([
   edit(countLeft);
   expect(player.offer().text).toBe(message);
   expect(select(selectEntry).attacker.units).toEqual({ tank: 6 });
+});
+
+test('refused text goes back to the count from before this visit to the field', () => {
+  const field = { role, group: 'units', unitId: 'tank' };
+  edit(countLeft);
+  edit(countTyped, { field, text: '7' });
+  edit(countLeft);
+  edit(countTyped, { field, text: 'x' });
+  expect(select(selectEntry).attacker.units).toEqual({ tank: 7 });
+});
+
+test('a step past either end changes nothing, and a count of 0 isn’t stored', () => {
+  [99, 100].forEach(tank => player.set(role, { tank }));
+  [1, 0, -1].forEach(infantry => player.set(role, { infantry }));
+  expect(select(selectEntry).attacker.units).toEqual({ tank: 99 });
 });
 
 test('Clear ends a refusal, also where it has nothing to clear', () => {

@@ -139,6 +139,12 @@ test('the note for Max rounds names the choice that came back', () => {
   });
 });
 
+test('the note for Must take says when it is back on', () => {
+  [true, false].forEach(isOn => player.edit(mustTakeSwitched, { isOn }));
+  player.undo();
+  expect(player.offer().text).toBe('Undone: Must take, back to on.');
+});
+
 test('the last 200 steps are kept', () => {
   for (let step = 1; step <= 250; step++) {
     player.set(step % 2 ? 'attacker' : 'defender', { tank: step % 99 });

@@ -2,11 +2,13 @@ import { atTheTable } from '../../test/atTheTable';
 import { startPhoneClock } from '../../test/phoneClock';
 import { slowEngine } from '../../test/slowEngine';
 import { wait } from '../../test/startedStore';
+import { MOST_OUTCOMES } from '../helpers/answers';
 import { describeOdds } from '../helpers/odds';
+import * as engine from '../services/engine';
 import { appBackgrounded } from './appEvents';
 import { mustTakeOf, selectWhatIfs } from './battleSelectors';
-import { resultsOpened, selectResult, selectStatus } from './calc';
-import { maxRoundsChosen, mustTakeSwitched } from './setups';
+import { resultsClosed, resultsOpened, selectResult, selectStatus } from './calc';
+import { maxRoundsChosen, mustTakeSwitched, selectWhatIfToUndo } from './setups';
 
 let player;
 const resultOf = battle => player.select(selectResult, battle);
@@ -54,6 +56,35 @@ describe('the what-ifs', () => {
       expect(await rows()).toEqual(expected);
     },
   );
+
+  test('are none against a lone AA gun, where no choice of casualties matters', () => {
+    player.enter({ infantry: 1, tank: 1, fighter: 1 }, { aaGun: 1 });
+    player.save('attacker', ['tank', 'infantry', 'fighter']);
+    expect([tactics(), mustTakeOf(player.battle())]).toEqual([[], null]);
+  });
+
+  test('are all kept while Results is open, however many outcomes they have', async () => {
+    const { battleSteps } = engine;
+    let runs = 0;
+    const spy = jest.spyOn(engine, 'battleSteps').mockImplementation(function* (...input) {
+      runs++;
+      return { ...(yield* battleSteps(...input)), attackerOutcomes: Array(MOST_OUTCOMES) };
+    });
+    global.cleanups.push(() => spy.mockRestore());
+    player.enter({ infantry: 2, fighter: 2 }, { infantry: 3, bomber: 1 });
+    expect(await rows()).toHaveLength(3);
+    expect(runs).toBe(4);
+  });
+
+  test('can be undone on Results, back to the last other change', () => {
+    const next = () => player.select(selectWhatIfToUndo);
+    expect(next()).toBeNull();
+    player.enter({ infantry: 2, fighter: 2 }, { infantry: 3 });
+    player.apply('Must take');
+    expect(next()).toBe('the attacker’s “Must take”');
+    player.undo();
+    expect(next()).toBeNull();
+  });
 
   test('give the transports’ own figure', async () => {
     player.switchTo('sea');
@@ -128,6 +159,18 @@ describe('the work for one battle', () => {
     expect([statuses(), secondsOf(runs)]).toEqual([
       ['done', 'done'],
       [2, 2],
+    ]);
+  });
+
+  test('carries on with must-take when Results is closed, and stops the what-ifs', async () => {
+    const runs = enter(1000);
+    openResults();
+    await wait(1500);
+    player.store.dispatch(resultsClosed());
+    await wait(60_000);
+    expect([statuses(), secondsOf(runs)]).toEqual([
+      ['done', 'done'],
+      [1, 1],
     ]);
   });
 

@@ -64,11 +64,13 @@ export interface Decoded extends Validated<StoredValue> {
 }
 
 export function decode(key: StorageKey, text: string | null): Decoded {
-  const { fresh, validate } = FORMATS[key];
-  const stored = text === null ? null : parse(text);
-  const { version } = fieldsOf(stored);
-  const isNewer = typeof version === 'number' && version > FORMATS[key].version;
-  return text === null || isNewer
-    ? { value: fresh, isRepaired: false, isNewer }
-    : { ...validate(stored), isNewer };
+  const { fresh, validate, version } = FORMATS[key];
+  const asFresh = { value: fresh, isRepaired: false };
+  if (text === null) {
+    return { ...asFresh, isNewer: false };
+  }
+  const stored = parse(text);
+  const storedVersion = fieldsOf(stored).version;
+  const isNewer = typeof storedVersion === 'number' && storedVersion > version;
+  return { ...(isNewer ? asFresh : validate(stored)), isNewer };
 }

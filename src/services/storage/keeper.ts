@@ -62,7 +62,7 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
   }
 
   async function writeUntilCurrent(): Promise<void> {
-    for (let text = wanted(), tried; text !== stored && text !== tried; text = wanted()) {
+    for (let text = wanted(), tried; text !== tried; text = wanted()) {
       tried = text;
       stored = null;
       await storage.setItem(key, text).then(

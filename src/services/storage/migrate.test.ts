@@ -46,6 +46,13 @@ test('the one loss order becomes two, and a fleet at sea does not bombard', () =
   });
 });
 
+test('only the attacker’s ships of format 1 go on bombarding', () => {
+  const old = JSON.parse(stored['setup:classic']);
+  [old.attacker, old.defender].forEach(side => (side.units.battleship = 2));
+  const { attacker, defender } = migrated(old);
+  expect([attacker.bombarding, defender.bombarding]).toEqual([{ battleship: 2 }, {}]);
+});
+
 test('the battle on screen keeps its odds', () => {
   const battles = [...randomBattles(5, 90, 'land', 1, 8), ...randomBattles(6, 60, 'sea', 1, 6)];
   battles.forEach((battle, index) => {
