@@ -12,15 +12,31 @@ document.addEventListener('mousedown', event => {
 // A held + selects its count again at each step. react-native-web would end the press at that.
 window.addEventListener('select', event => event.stopPropagation(), true);
 
-// A phone runs idle callbacks back to back. Chromium starts one in each idle period, which may be
-// 50 ms apart. A message waits only for the input, timers and drawing that are ahead of it.
+// A phone runs idle callbacks back to back, once any change has been drawn. Chromium starts one in
+// each idle period, which may be 50 ms apart, so they are run from messages instead.
 const idleCallbacks = [];
 const { port1, port2 } = new MessageChannel();
-port1.onmessage = () => idleCallbacks.shift()();
+let framesAwaited = 0;
+const wake = () => port2.postMessage(null);
+port1.onmessage = () => {
+  if (framesAwaited === 0 && idleCallbacks.length > 0) {
+    idleCallbacks.shift()();
+    wake();
+  }
+};
 window.requestIdleCallback = callback => {
   idleCallbacks.push(callback);
-  port2.postMessage(null);
+  wake();
 };
+new MutationObserver(() => {
+  framesAwaited++;
+  requestAnimationFrame(() =>
+    setTimeout(() => {
+      framesAwaited--;
+      wake();
+    }),
+  );
+}).observe(document.body, { subtree: true, childList: true, characterData: true, attributes: true });
 
 // React Native's names for three things that the web has under others.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

@@ -142,7 +142,7 @@ test('Results is busy from 200 ms, and offers to stop after each 30 s in the for
     return [calc().isBusy, calc().isOverdue];
   };
   expect(await after(199)).toEqual([false, false]);
-  // A timer may be held up by eight slices.
+  // A timer may be held up by 64 ms of slices.
   expect(await after(101)).toEqual([true, false]);
   store.dispatch(appBackgrounded());
   expect(await after(100_000)).toEqual([true, false]);

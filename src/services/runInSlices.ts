@@ -1,12 +1,12 @@
 /** Short enough that a tap which lands in a slice is still drawn at once. */
-const SLICE_MS = 8;
+const SLICE_MS = 4;
 /** If the thread is never idle, React Native starts the slice anyway after this time plus 10 s. */
 const IDLE_OPTIONS = { timeout: 100 };
 /**
  * iOS fires no timer while one idle callback queues the next. Waiting for one costs up to a frame,
  * so it is done only this often.
  */
-const SLICES_BETWEEN_TIMERS = 8;
+const SLICES_BETWEEN_TIMERS = 16;
 
 /** Runs steps until the slice's time is used or they are finished. */
 export function runSlice<Step, T>(steps: Iterator<Step, T>): IteratorResult<Step, T> {
