@@ -36,7 +36,12 @@ new MutationObserver(() => {
       wake();
     }),
   );
-}).observe(document.body, { subtree: true, childList: true, characterData: true, attributes: true });
+}).observe(document.body, {
+  subtree: true,
+  childList: true,
+  characterData: true,
+  attributes: true,
+});
 
 // React Native's names for three things that the web has under others.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

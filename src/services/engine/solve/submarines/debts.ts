@@ -19,6 +19,8 @@ const LEAST_DICE_IN_VOLLEY = 3;
 export interface Focus {
   solver: Solver;
   tails: OwedDice[];
+  /** How often a debt has been rolled in this step. A new focus may need hundreds of rolls. */
+  rolls: number;
 }
 
 export function focusOn({ tails }: Focus, dice: OwedDice): void {
@@ -55,6 +57,7 @@ function rollUntilInFocus(focus: Focus, debtor: Debtor): void {
   let debt = debtor.debts;
   while (debt !== null && tails[debt.dice.length] !== debt.dice) {
     rollLeadingDice(focus, debt);
+    focus.rolls++;
     const { spread, below } = debt;
     const joins = below !== null && below.dice === debt.dice;
     if (joins) {

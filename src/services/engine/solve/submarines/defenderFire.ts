@@ -38,19 +38,16 @@ export interface DefenderFire {
    * The id of the defending force that is firing. Ids only rise, so no later booking lies below it.
    */
   lowest: number;
-  /** The work done in this step. Opening a debt counts 1, since that may roll many dice. */
-  work: number;
   /** Plain hits that didn't fit into their pair's step. They are booked before the next pair. */
   postponed: { from: Debtor; position: number; chance: number; volley: Volley }[];
 }
 
-export const WORK_PER_STEP = 48;
+export const ROLLS_PER_STEP = 100;
 
 function open(fire: DefenderFire, debtor: Debtor): Spread {
   const spread = debtFor(fire.focus, debtor, fire.dice);
   spread.lo = Math.min(spread.lo, fire.lowest);
   debtor.openFor = fire;
-  fire.work++;
   return (debtor.open = spread);
 }
 
@@ -125,8 +122,8 @@ export function bookFire(
   position: number,
   weight: number,
 ): number {
-  const { victim, debtors } = fire;
-  const { solver } = fire.focus;
+  const { victim, debtors, focus } = fire;
+  const { solver } = focus;
   const { attacker, defender, accuracy } = solver;
   const { cutoff } = accuracy;
   const { scoring } = shooter.force;
@@ -167,7 +164,7 @@ export function bookFire(
           hits > 0 && blindHits > 0
             ? debtors[afterRestrictedHits(attacker, victim.node, hits, blindHits).id]
             : afterSubmarine;
-        if (fire.work < WORK_PER_STEP) {
+        if (focus.rolls < ROLLS_PER_STEP) {
           dropped += bookPlainHits(fire, from, position, chance, volley, cutoff);
         } else {
           fire.postponed.push({ from, position, chance, volley });
@@ -182,7 +179,7 @@ export function bookFire(
 export function bookPostponed(fire: DefenderFire): number {
   const { cutoff } = fire.focus.solver.accuracy;
   let dropped = 0;
-  for (let next; fire.work < WORK_PER_STEP && (next = fire.postponed.pop()); ) {
+  for (let next; fire.focus.rolls < ROLLS_PER_STEP && (next = fire.postponed.pop()); ) {
     dropped += bookPlainHits(fire, next.from, next.position, next.chance, next.volley, cutoff);
   }
   return dropped;

@@ -23,19 +23,19 @@ import { afterSubmarineHits, debtorsOf } from './debtors';
 import type { Debtor } from './debtors';
 import { focusOn, takeDebt } from './debts';
 import type { Focus } from './debts';
-import { bookFire, bookPostponed, WORK_PER_STEP } from './defenderFire';
+import { bookFire, bookPostponed, ROLLS_PER_STEP } from './defenderFire';
 import type { DefenderFire } from './defenderFire';
 import type { Fights } from './fights';
 import { playPairs } from './row';
 
-const WORK_PER_PAIR = 3;
+const PAIRS_PER_STEP = 16;
 
 export function submarinePasses(solver: Solver, attackers: Census): StartPass {
   const { table, defenders } = solver;
   const { pool } = table;
   const debtors = debtorsOf(attackers);
   const attack = createAttackerFire(solver, attackers);
-  const focus: Focus = { solver, tails: [attack.noDice] };
+  const focus: Focus = { solver, tails: [attack.noDice], rolls: 0 };
 
   /**
    * For a defending force whose submarine and blind hits can't be placed one kind after the other.
@@ -79,25 +79,27 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
       classes: defenderClasses,
       dice,
       lowest: 0,
-      work: 0,
       postponed: [],
     };
     focusOn(focus, all);
+    const pairsPerStep = isJoint ? 1 : PAIRS_PER_STEP;
     return () => {
       const { p, hi } = weights;
       let id = +weights.lo;
-      fire.work = 0;
+      focus.rolls = 0;
       let dropped = fire.postponed.length > 0 ? bookPostponed(fire) : 0;
-      for (; id < hi && fire.work < WORK_PER_STEP; id += 1) {
+      for (let pairs = 0; id < hi && pairs < pairsPerStep; id += 1) {
         const weight = p[id];
         if (weight > 0) {
+          if (focus.rolls >= ROLLS_PER_STEP) {
+            break;
+          }
+          pairs++;
           fire.lowest = id;
           if (isJoint) {
             bookJointly(fire, shooter, defenders[id], weight);
-            fire.work = WORK_PER_STEP;
           } else {
             dropped += bookFire(fire, defenders[id], id, weight);
-            fire.work += WORK_PER_PAIR;
           }
         }
       }
