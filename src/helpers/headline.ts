@@ -34,7 +34,7 @@ export function headlineChance(battle: Battle, result: Result): number {
 }
 
 /** What the attacker destroys less what it loses. */
-export function netIpcOf({ ipcLossAttacker, ipcLossDefender }: Result): number {
+function netIpcOf({ ipcLossAttacker, ipcLossDefender }: Result): number {
   return ipcLossDefender - ipcLossAttacker;
 }
 

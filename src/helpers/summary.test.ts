@@ -31,7 +31,7 @@ test('a side’s summary says what was calculated', () => {
 
 test('the footer names what is in force', () => {
   expect(describeBriefly(battle)).toBe(
-    '1 ship · AA gun · Max 2 rounds · Must take · Custom order · 3 techs',
+    '1 bombarding · AA gun · Max 2 rounds · Must take · Custom order · 3 techs',
   );
 });
 

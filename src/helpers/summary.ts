@@ -87,7 +87,7 @@ export function describeBriefly(battle: Battle, techs: Tech[]): string {
   return named.length <= LONGEST_NAMING
     ? named
     : conditions(
-        formatQuantity(shipCount, 'ship'),
+        `${shipCount} bombarding`,
         techs.length > 0 ? [formatQuantity(techs.length, 'tech')] : [],
         'May be slow',
       );

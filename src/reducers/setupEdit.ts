@@ -5,7 +5,7 @@ import type { CountField, EditionId } from '../types';
 import { isRefused, NOTHING_PENDING } from './form';
 import type { Form, Step, Typing } from './form';
 
-export const MOST_STEPS = 200;
+const MOST_STEPS = 200;
 /** Changes to one count that follow each other within this time are one step. */
 const SAME_STEP_MS = 2000;
 
