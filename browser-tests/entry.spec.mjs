@@ -174,6 +174,18 @@ for (const width of [320, 390]) {
   });
 }
 
+test('the footer comes back whole from behind another screen', async ({ player, page }) => {
+  await page.getByTestId('footer').evaluate(footer => {
+    window.footerHeights = new Set();
+    new window.ResizeObserver(() => window.footerHeights.add(footer.offsetHeight)).observe(footer);
+  });
+  const { height } = await page.getByTestId('footer').boundingBox();
+  await player.tap('Technologies applied');
+  await player.back();
+  await page.waitForTimeout(500);
+  expect(await page.evaluate(() => [...window.footerHeights])).toEqual([height, 0]);
+});
+
 async function doubleTap(player, { x, y }) {
   await player.page.waitForTimeout(500);
   // Stamped, so that a slow machine can't turn them into two separate taps.

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ScrollViewInstance, ScrollViewProps } from 'react-native';
+import type { LayoutChangeEvent, ScrollViewInstance, ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACE } from '../helpers/theme';
 import { useAppSelector } from '../reducers/hooks';
@@ -27,10 +27,18 @@ function StorageNotice(): ReactElement | null {
 export function Screen({ footer, hasOffers = false, onHeight, children }: Props): ReactElement {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
+
+  function reportHeight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen measures 0 while another hides it, and comes back as tall as it was.
+    if (layout.height > 0) {
+      onHeight?.(layout.height - bottom);
+    }
+  }
+
   return (
     <View
       testID="screen"
-      onLayout={onHeight && (({ nativeEvent }) => onHeight(nativeEvent.layout.height - bottom))}
+      onLayout={reportHeight}
       style={[styles.screen, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}
     >
       <View style={styles.body}>{children}</View>

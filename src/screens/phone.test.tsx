@@ -169,6 +169,8 @@ describe('a count with the focus', () => {
     };
     expect(await shownAt(244)).toEqual(['live-odds']);
     expect(await shownAt(504)).toEqual(['live-odds', 'conditions', 'forces']);
+    // Hidden behind another screen, which is not a short window.
+    expect(await shownAt(0)).toEqual(['live-odds', 'conditions', 'forces']);
     await fireEvent.changeText(count('Attacker Tank'), '150');
     expect(await shownAt(244)).toEqual(['live-odds', 'notice']);
   });
