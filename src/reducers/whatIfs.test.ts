@@ -162,6 +162,17 @@ describe('the work for one battle', () => {
     ]);
   });
 
+  test('gets no new allowance from a second visit to Results', async () => {
+    const runs = enter(2000);
+    await wait(60_000);
+    openResults();
+    await wait(60_000);
+    player.store.dispatch(resultsClosed());
+    openResults();
+    await wait(60_000);
+    expect(secondsOf(runs)).toEqual([2, 2]);
+  });
+
   test('carries on with must-take when Results is closed, and stops the what-ifs', async () => {
     const runs = enter(1000);
     openResults();
