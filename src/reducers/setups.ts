@@ -36,9 +36,7 @@ function setCount({ entry, carried }: Form, field: CountField, count: number): C
   const whose = group === 'bombarding' ? group : ROLE_ADJECTIVES[role];
   const types = inSentence(unit?.pluralName ?? unitId);
   const name = `${whose} ${types}, back to ${countIn(entry, field)}`;
-  if (count === 0) {
-    delete entry[role][group][unitId];
-  } else if (isCount(count)) {
+  if (isCount(count)) {
     entry[role][group][unitId] = count;
   }
   carried[role] = carried[role].filter(id => id !== unitId);
