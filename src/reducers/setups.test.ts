@@ -215,7 +215,7 @@ test('refused text goes back to the count from before this visit to the field', 
   expect(select(selectEntry).attacker.units).toEqual({ tank: 7 });
 });
 
-test('a step past either end changes nothing, and a count of 0 isn’t stored', () => {
+test('a step past either end changes nothing', () => {
   [99, 100].forEach(tank => player.set(role, { tank }));
   [1, 0, -1].forEach(infantry => player.set(role, { infantry }));
   expect(select(selectEntry).attacker.units).toEqual({ tank: 99 });
