@@ -62,8 +62,9 @@ test('the headline and net IPC are in view at 360x640, with many endings', async
   page,
 }) => {
   await page.setViewportSize({ width: 360, height: 640 });
+  await player.changeEdition('Revised');
   await player.choose('Sea');
-  const fleet = { Transport: 2, Submarine: 3, Cruiser: 1, Carrier: 1, Battleship: 1, Fighter: 2 };
+  const fleet = { Transport: 2, Submarine: 3, Destroyer: 1, Carrier: 1, Battleship: 1, Fighter: 2 };
   await player.enter({ ...fleet, Bomber: 1 }, fleet);
   await player.pick('Max rounds', '5');
   await player.reorder('Attacker', 'Fighter up');
@@ -111,6 +112,30 @@ test('the plot’s arrows stay still at the end of the page, while its list shri
       expect(await centreOf(arrow)).toEqual({ x, y });
     }
   }
+});
+
+test('a long list of forces leaves no blank page behind it, and the arrows stay still', async ({
+  player,
+  page,
+}) => {
+  await player.enter({ Infantry: 30, Fighter: 25, Bomber: 20 }, { Infantry: 50, 'AA gun': 1 });
+  await player.calculate();
+  const readout = page.getByTestId('attacker-selected');
+  const more = readout.getByRole('button', { name: /^Show/ });
+  await more.waitFor();
+  while (await more.isVisible()) {
+    await player.tap(more);
+  }
+  expect((await readout.boundingBox()).height).toBeGreaterThan(1300);
+  const arrow = player.button('Next attacker outcome');
+  await arrow.evaluate(element => element.scrollIntoView({ block: 'start' }));
+  await page.waitForTimeout(500);
+  const place = await arrow.boundingBox();
+  await page.touchscreen.tap(place.x + 20, place.y + 20);
+  await expect(readout.getByTestId('force')).toHaveCount(4);
+  expect(await arrow.boundingBox()).toEqual(place);
+  await page.getByTestId('results').evaluate(results => (results.scrollTop = 10_000));
+  await expect(page.getByTestId('defender-left-infantry')).toBeInViewport({ ratio: 1 });
 });
 
 test('Undo stays under the finger, and counts each quick tap', async ({ player, page }) => {

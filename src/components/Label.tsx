@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 import type { TextProps } from 'react-native';
-import { TIGHT_FONT_SCALE, TYPE } from '../helpers/theme';
+import { SPACE, TIGHT_FONT_SCALE, TYPE } from '../helpers/theme';
 import { useTheme } from './themed';
 
 interface Props extends TextProps {
@@ -40,4 +40,14 @@ export function Heading(props: Props): ReactElement {
 /** The room that `tight` text needs, given what it needs at the usual size. */
 export function useTightRoom(points: number): number {
   return points * Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE);
+}
+
+/**
+ * The style of a label that takes its row's spare room, and sends its neighbours to the next line
+ * before a word of this width would break. `flexBasis` can't do that: Yoga ignores it on a row's
+ * only flexible child, if that both grows and shrinks.
+ */
+export function useWordRoom(points: number): { flex: number; minWidth: number } {
+  const { width, fontScale } = useWindowDimensions();
+  return { flex: 1, minWidth: Math.min(points * fontScale, width - 2 * SPACE.xl) };
 }

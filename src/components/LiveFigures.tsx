@@ -1,36 +1,44 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasTransports } from '../helpers/battle';
-import { defenseLabelOf } from '../helpers/defense';
+import { defenderLabelOf, SURFACE_SHIP_LABEL } from '../helpers/defense';
 import { inSentence, PENDING } from '../helpers/format';
-import { GOAL_LABELS, goalOf, BRIEF_TRANSPORTS_LABEL } from '../helpers/headline';
+import { BRIEF_TRANSPORTS_LABEL, headlineLabelOf } from '../helpers/headline';
 import { describeOdds } from '../helpers/odds';
 import { SPACE } from '../helpers/theme';
 import { selectResult } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
 import { selectDecimals } from '../reducers/settings';
 import type { Battle } from '../types';
+import { AllOutFigures } from './AllOutFigures';
 import { Announcement } from './Announcement';
-import { Label } from './Label';
-import { MUST_TAKE_LEAD, MustTakeFigures } from './MustTakeFigures';
+import { Label, useTightRoom } from './Label';
 import { OddsBar } from './OddsBar';
 import { useTheme } from './themed';
-import { useDefense } from './useDefense';
+import { useDefenderFigures } from './useDefenderFigures';
+
+const LINE_HEIGHT = 14;
+const BAR_HEIGHT = 3;
+/** The headline is two lines high, and two more lie under the bar. */
+export const FIGURES_HEIGHT = 4 * LINE_HEIGHT + BAR_HEIGHT;
 
 interface MinorProps {
   testID: string;
   label: string;
-  percent: string | null | undefined;
+  percent: string | null;
   color: string;
+  align: 'left' | 'right';
 }
 
-function MinorFigure({ testID, label, percent, color }: MinorProps): ReactElement {
+function MinorFigure({ testID, label, percent, color, align }: MinorProps): ReactElement {
   return (
-    <Label tight testID={testID} variant="brief" color={color} style={styles.minor}>
-      {label}{' '}
-      <Label tight variant="briefLabel" color={color}>
-        {percent ?? PENDING}
-      </Label>
+    <Label tight testID={testID} variant="brief" color={color} style={[styles.text, styles[align]]}>
+      {label}
+      {percent && (
+        <Label tight variant="briefLabel" color={color}>
+          {' '}
+          {percent}
+        </Label>
+      )}
     </Label>
   );
 }
@@ -42,17 +50,43 @@ interface Props {
 }
 
 export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
-  const { attacker, defender } = useTheme();
+  const { attacker, defender, ink } = useTheme();
   const decimals = useAppSelector(selectDecimals);
   const result = useAppSelector(state => selectResult(state, battle));
-  const { hasMustTakeLine, status, defense, bar } = useDefense(battle);
+  const { allOut, status, figures, bar } = useDefenderFigures(battle);
+  const minHeight = useTightRoom(2 * LINE_HEIGHT);
   const odds = result && describeOdds(battle, result, decimals);
-  const label = GOAL_LABELS[goalOf(battle)];
+  const label = headlineLabelOf(battle);
+  const partOfAFigure = odds?.withTransports ? (
+    <MinorFigure
+      testID="live-transports"
+      label={BRIEF_TRANSPORTS_LABEL}
+      percent={odds.withTransports}
+      color={attacker.ink}
+      align="left"
+    />
+  ) : (
+    figures?.withSurfaceShip && (
+      <MinorFigure
+        testID="live-surface"
+        label={inSentence(SURFACE_SHIP_LABEL)}
+        percent={figures.withSurfaceShip}
+        color={defender.ink}
+        align="right"
+      />
+    )
+  );
   return (
     <View accessible>
       {odds && <Announcement isQueued text={`${label} ${odds.headline.percent}`} />}
       <View style={styles.line}>
-        <Label tight variant="label" color={attacker.ink} style={styles.name}>
+        <Label
+          tight
+          testID="live-label"
+          variant="briefLabel"
+          color={attacker.ink}
+          style={[styles.text, styles.name]}
+        >
           {label}
         </Label>
         <Label
@@ -64,43 +98,34 @@ export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
         >
           {odds?.headline.percent ?? PENDING}
         </Label>
-        <View style={styles.net}>
+      </View>
+      <OddsBar bar={bar} height={BAR_HEIGHT} />
+      <View style={{ minHeight }}>
+        <View style={styles.line}>
           {odds && (
-            <Label tight testID="live-net" variant="label">
+            <Label tight testID="live-net" variant="briefLabel" style={styles.text}>
               {odds.netIpc} IPC
             </Label>
           )}
-        </View>
-      </View>
-      <OddsBar bar={bar} height={4} />
-      <View style={styles.line}>
-        {hasTransports(battle) && (
           <MinorFigure
-            testID="live-transports"
-            label={BRIEF_TRANSPORTS_LABEL}
-            percent={odds?.withTransports}
-            color={attacker.ink}
+            testID="live-defender"
+            label={allOut ? `${allOut.lead}:` : defenderLabelOf(battle, true)}
+            percent={allOut ? null : figures?.kept ?? PENDING}
+            color={allOut ? ink : defender.ink}
+            align="right"
           />
-        )}
-        <View style={styles.defense}>
-          {hasMustTakeLine ? (
-            <Label tight testID="live-must-take" variant="brief" style={styles.minor}>
-              {MUST_TAKE_LEAD}{' '}
-              {status === 'paused' ? (
-                inSentence(howToAsk)
-              ) : (
-                <MustTakeFigures words="brief" figures="briefLabel" {...{ status, defense }} />
-              )}
-            </Label>
-          ) : (
-            <MinorFigure
-              testID="live-defender"
-              label={defenseLabelOf(battle)}
-              percent={defense?.kept}
-              color={defender.ink}
-            />
-          )}
         </View>
+        {allOut ? (
+          <Label tight testID="live-all-out" variant="brief" style={[styles.text, styles.right]}>
+            {status === 'stopped' ? (
+              inSentence(howToAsk)
+            ) : (
+              <AllOutFigures words="brief" percents="briefLabel" {...{ status, figures }} />
+            )}
+          </Label>
+        ) : (
+          partOfAFigure
+        )}
       </View>
     </View>
   );
@@ -108,10 +133,10 @@ export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
 
 // Line heights are set, so that the footer is as high with every platform's font.
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80, lineHeight: 15 },
-  figure: { lineHeight: 30 },
-  net: { minWidth: 72, alignItems: 'flex-end' },
-  minor: { lineHeight: 16 },
-  defense: { marginLeft: 'auto', flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.s },
+  text: { lineHeight: LINE_HEIGHT },
+  name: { flex: 1 },
+  figure: { lineHeight: 2 * LINE_HEIGHT },
+  left: { textAlign: 'left' },
+  right: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

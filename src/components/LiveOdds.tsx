@@ -6,10 +6,7 @@ import { useAppSelector } from '../reducers/hooks';
 import type { Battle } from '../types';
 import { Announcement } from './Announcement';
 import { Label, useTightRoom } from './Label';
-import { LiveFigures } from './LiveFigures';
-
-/** Room for the figures or a message. */
-const ODDS_HEIGHT = 50;
+import { FIGURES_HEIGHT, LiveFigures } from './LiveFigures';
 
 interface Props {
   battle: Battle;
@@ -19,14 +16,13 @@ interface Props {
 
 /** The odds of the battle being edited. Its height stays the same whatever it shows. */
 export function LiveOdds({ battle, howToAsk }: Props): ReactElement {
-  const minHeight = useTightRoom(ODDS_HEIGHT);
+  const minHeight = useTightRoom(FIGURES_HEIGHT);
   const status = useAppSelector(state => selectStatus(state, battle));
-  const failure = useAppSelector(state => selectAnswer(state, battle)?.failure);
-  const isStopped = status === 'paused' || status === 'cancelled';
+  const failure = useAppSelector(state => selectAnswer(state, battle)?.failure?.message);
   const message =
     missingForces(battle.setup, battle.rosters) ??
     failure ??
-    (isStopped ? `This battle takes longer. ${howToAsk}.` : null);
+    (status === 'stopped' ? `This battle takes longer. ${howToAsk}.` : null);
   return (
     <View testID="live-odds" style={[styles.odds, { minHeight }]}>
       {message === null ? (

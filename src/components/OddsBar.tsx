@@ -6,8 +6,14 @@ import { useTheme } from './themed';
 
 /** A part whose figure isn't known yet is left empty. */
 export function OddsBar({ bar, height }: { bar: Partial<Bar>; height: number }): ReactElement {
-  const { attacker, mustTake, nobody, defender, panel } = useTheme();
-  const colors = { attacker: attacker.band, mustTake, nobody, defender: defender.band };
+  const { attacker, nobody, defender, panel } = useTheme();
+  const colors = {
+    attacker: attacker.band,
+    allOut: attacker.pale,
+    nobody,
+    withoutShips: defender.pale,
+    defender: defender.band,
+  };
   return (
     <View style={[styles.bar, { height, backgroundColor: panel }]}>
       {BAR_PARTS.map(part => (

@@ -52,14 +52,15 @@ export function Screen({ footer, hasOffers = false, onHeight, children }: Props)
   );
 }
 
-export function ScrollBody(
-  props: ScrollViewProps & { ref?: Ref<ScrollViewInstance> },
-): ReactElement {
+export function ScrollBody({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollViewInstance> }): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
       {...props}
     />
   );

@@ -46,6 +46,13 @@ const styles = StyleSheet.create({
   brief: { width: 30, height: 19, flexShrink: 1 },
   small: { width: 32, height: 20 },
   large: { width: 40, height: 25 },
-  name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, flexGrow: 1, flexShrink: 1 },
+  // If it could shrink too, Yoga would squeeze it where its row should wrap.
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    flexGrow: 1,
+    maxWidth: '100%',
+  },
   shrinks: { flexShrink: 1 },
 });

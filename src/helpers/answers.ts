@@ -8,7 +8,7 @@ export const MOST_ANSWERS = 100;
 export interface Answer {
   key: string;
   result: Result | null;
-  failure: string | null;
+  failure: { message: string; isTooLarge: boolean } | null;
 }
 
 export function answerFor(answers: Answer[], key: string): Answer | undefined {

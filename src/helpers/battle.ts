@@ -34,10 +34,6 @@ export function kindsOf(battle: Battle, role: Role): UnitKind[] {
   return [...new Set(lossOrderOf(battle, role).map(kindOf))];
 }
 
-export function isOnly(kind: UnitKind, kinds: UnitKind[]): boolean {
-  return kinds.length === 1 && kinds[0] === kind;
-}
-
 export function hasTransports(battle: Battle): boolean {
   return kindsOf(battle, 'attacker').includes('transports');
 }

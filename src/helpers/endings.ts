@@ -1,8 +1,9 @@
 import { END_REASONS } from '../types';
 import type { Battle, Ending, EndReason, Result, Verdict } from '../types';
-import { canCapture, hasTransports, isOnly, kindsOf, unitTotalOf } from './battle';
-import { inSentence } from './format';
+import { canCapture, kindsOf, unitTotalOf } from './battle';
+import { formatList, inSentence } from './format';
 import { ACCURACY } from './limits';
+import { isOnly } from './roster';
 
 /** The engine's endings that share a label, with their chances added up. */
 export interface NamedEnding {
@@ -21,19 +22,12 @@ const PLAIN = {
 
 type Naming = (battle: Battle, ending: Ending) => string;
 
-/** Whether only aircraft are left of an attacking fleet, without the zone being cleared. */
-function hasLostItsFleet(battle: Battle, { isCleared, attacker }: Ending): boolean {
-  const broughtShips = !isOnly('aircraft', kindsOf(battle, 'attacker'));
-  return broughtShips && !hasTransports(battle) && !isCleared && isOnly('aircraft', attacker);
-}
-
 function retreatOf({ setup }: Battle): string {
   return `Attacker retreats after round ${setup.maxRounds}`;
 }
 
-function beyondReach(label: (ending: Ending) => string): Naming {
-  return (battle, ending) =>
-    hasLostItsFleet(battle, ending) ? 'Ships sunk, the defender keeps the zone' : label(ending);
+function standOff({ attacker, defender }: Ending): string {
+  return `Attacker has only ${formatList(attacker)}, defender only ${formatList(defender)}`;
 }
 
 const NAMINGS: Record<EndReason, Naming> = {
@@ -66,12 +60,8 @@ const NAMINGS: Record<EndReason, Naming> = {
       ? `${escort}, the defender keeps the zone`
       : 'Only transports left on both sides';
   },
-  outOfReach: beyondReach(({ defender }) =>
-    isOnly('aircraft', defender)
-      ? 'Defender has only aircraft, which submarines can’t hit'
-      : 'Defender has only submarines, which aircraft can’t hit',
-  ),
-  submarinesSlipAway: beyondReach(() => 'Defender has only submarines, which slip away'),
+  outOfReach: (_, ending) => `${standOff(ending)}, which are out of reach`,
+  submarinesSlipAway: (_, ending) => `${standOff(ending)}, which slip away`,
 };
 
 /** Every ending that can happen, likeliest first. Their chances add up to 1. */

@@ -1,15 +1,16 @@
 import type { Battle, Result } from '../types';
 import { canCapture, kindsOf } from './battle';
-import { isSurfaceShip, mustSinkEverything } from './roster';
+import { formatQuantity } from './format';
+import { isRaid } from './roster';
 
 /** What the attacker is after. */
-export type Goal = 'capture' | 'win' | 'clear' | 'clearSurface';
+export type Goal = 'capture' | 'win' | 'clear' | 'raid';
 
-export const GOAL_LABELS: Record<Goal, string> = {
-  capture: 'Takes the territory',
-  win: 'Attacker wins',
-  clear: 'Clears the sea zone',
-  clearSurface: 'Clears the surface ships',
+const GOAL_LABELS: Record<Goal, { toTheEnd: string; beforeLimit: string }> = {
+  capture: { toTheEnd: 'Takes the territory', beforeLimit: 'Takes it' },
+  win: { toTheEnd: 'Attacker wins', beforeLimit: 'Attacker wins' },
+  clear: { toTheEnd: 'Clears the sea zone', beforeLimit: 'Clears the sea zone' },
+  raid: { toTheEnd: 'Sinks the surface ships', beforeLimit: 'Sinks the surface ships' },
 };
 
 export const TRANSPORTS_LABEL = 'With every transport';
@@ -20,17 +21,19 @@ export function goalOf(battle: Battle): Goal {
   if (battle.setup.battleType === 'land') {
     return canCapture(battle) ? 'capture' : 'win';
   }
-  const defender = kindsOf(battle, 'defender');
-  return mustSinkEverything(kindsOf(battle, 'attacker'), defender) || defender.every(isSurfaceShip)
-    ? 'clear'
-    : 'clearSurface';
+  return isRaid(kindsOf(battle, 'attacker'), kindsOf(battle, 'defender')) ? 'raid' : 'clear';
+}
+
+/** Names a round limit, since one that is left from the last battle changes the figure a lot. */
+export function headlineLabelOf(battle: Battle): string {
+  const { maxRounds } = battle.setup;
+  const { toTheEnd, beforeLimit } = GOAL_LABELS[goalOf(battle)];
+  return maxRounds === null ? toTheEnd : `${beforeLimit} in ${formatQuantity(maxRounds, 'round')}`;
 }
 
 export function headlineChance(battle: Battle, result: Result): number {
   const { pCapture, pAttacker, pCleared } = result;
-  return { capture: pCapture, win: pAttacker, clear: pCleared, clearSurface: pCleared }[
-    goalOf(battle)
-  ];
+  return { capture: pCapture, win: pAttacker, clear: pCleared, raid: pCleared }[goalOf(battle)];
 }
 
 /** What the attacker destroys less what it loses. */

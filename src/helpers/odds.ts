@@ -3,7 +3,7 @@ import type { Battle, Decimals, Result, Verdict } from '../types';
 import { hasTransports } from './battle';
 import { isPlain, mayRetreat, namedEndingsOf } from './endings';
 import type { NamedEnding } from './endings';
-import { formatNetIpc, GOAL_LABELS, goalOf, headlineChance } from './headline';
+import { formatNetIpc, headlineChance, headlineLabelOf } from './headline';
 import { ACCURACY } from './limits';
 import { formatPercent, formatRestOfFirst, formatShares } from './percent';
 
@@ -24,7 +24,7 @@ export type FormatChance = (chance: number, verdict: Verdict) => string;
 /** A result in words and figures, the same on every screen. */
 export interface Odds {
   headline: OddsLine;
-  /** The part of the headline with every transport, if the attacker has any. */
+  /** The part of the headline with every transport. Null where it would say nothing new. */
   withTransports: string | null;
   netIpc: string;
   verdicts: VerdictOdds[];
@@ -56,9 +56,11 @@ function worthNaming(battle: Battle, endings: NamedEnding[]): NamedEnding[] {
 
 export function describeOdds(battle: Battle, result: Result, decimals: Decimals): Odds {
   const formatChance = chanceFormatter(result, decimals);
+  const percent = formatChance(headlineChance(battle, result), 'attacker');
+  const withTransports = formatChance(result.pClearedWithTransports, 'attacker');
   const endings = namedEndingsOf(battle, result);
   const verdicts: [Verdict, string, number][] = [
-    ['attacker', GOAL_LABELS.win, result.pAttacker],
+    ['attacker', 'Attacker wins', result.pAttacker],
     [
       'defender',
       mayRetreat(battle) ? 'Defender holds (attacker retreats)' : 'Defender wins',
@@ -67,13 +69,8 @@ export function describeOdds(battle: Battle, result: Result, decimals: Decimals)
     ['draw', 'Draw', result.pDraw],
   ];
   return {
-    headline: {
-      label: GOAL_LABELS[goalOf(battle)],
-      percent: formatChance(headlineChance(battle, result), 'attacker'),
-    },
-    withTransports: hasTransports(battle)
-      ? formatChance(result.pClearedWithTransports, 'attacker')
-      : null,
+    headline: { label: headlineLabelOf(battle), percent },
+    withTransports: hasTransports(battle) && withTransports !== percent ? withTransports : null,
     netIpc: formatNetIpc(result),
     verdicts: verdicts.map(([verdict, label, chance]) => ({
       verdict,

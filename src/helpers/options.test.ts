@@ -24,7 +24,7 @@ test.each([
   ['classic', LANDING, { maxRounds: 1 }, NOBODY],
   ['classic', LANDING, { aircraftRetreat: true }, NOBODY],
   ['revised', LANDING, { maxRounds: 1 }, LANDED],
-  ['anniv50', LANDING, { aircraftRetreat: true }, LANDED],
+  ['anniv50', LANDING, { aircraftRetreat: true }, null],
   ['classic', LANDING, {}, null],
   ['classic', { infantry: 2, fighter: 1 }, { maxRounds: 1 }, null],
   ['classic', { fighter: 1, battleship: 1 }, { maxRounds: 1 }, null],

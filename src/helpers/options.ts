@@ -1,5 +1,5 @@
 // The attacker's two options on land: must-take, and the retreat of aircraft.
-import type { Battle, BattleSetup } from '../types';
+import type { Battle, BattleSetup, Entry } from '../types';
 import { canCapture, isLanding, isUnderFire, lossOrderOf } from './battle';
 import { byRole, hasGroundOptions } from './roster';
 import { techsOf } from './techs';
@@ -34,10 +34,26 @@ export function asFought(battle: Battle): Battle {
   return { ...battle, setup, key: JSON.stringify([{ ...setup, updatedAt: undefined }, techs]) };
 }
 
-/** The battle with must-take on, or null if that is no different. */
-export function withMustTake(battle: Battle): Battle | null {
-  const other = asFought({ ...battle, setup: { ...battle.setup, mustTake: true } });
-  return other.key === battle.key ? null : other;
+export type GroundOption = keyof Options;
+
+export const OPTION_NAMES: Record<GroundOption, string> = {
+  mustTake: MUST_TAKE,
+  aircraftRetreat: AIRCRAFT_LEAVE,
+};
+
+/** The one keeps a ground unit until last, and the other leaves when there is none. */
+const RIVALS: Record<GroundOption, GroundOption> = {
+  mustTake: 'aircraftRetreat',
+  aircraftRetreat: 'mustTake',
+};
+
+export function withOptionOn(entry: Entry, option: GroundOption): Entry {
+  return { ...entry, [option]: true, [RIVALS[option]]: false };
+}
+
+/** The name of the option that `withOptionOn` turns off, if that is on. */
+export function rivalIn(entry: Entry, option: GroundOption): string | null {
+  return entry[RIVALS[option]] ? OPTION_NAMES[RIVALS[option]] : null;
 }
 
 export function mayAircraftLeave(battle: Battle): boolean {
@@ -50,7 +66,8 @@ export function retreatBanOf(battle: Battle): string | null {
   if (!isLanding(battle) || (maxRounds === null && !aircraftRetreat)) {
     return null;
   }
-  return mayAircraftLeave(battle)
-    ? 'Units that land from transports may not retreat.'
-    : 'No unit may retreat from a landing, not even aircraft.';
+  if (!mayAircraftLeave(battle)) {
+    return 'No unit may retreat from a landing, not even aircraft.';
+  }
+  return maxRounds === null ? null : 'Units that land from transports may not retreat.';
 }

@@ -83,13 +83,18 @@ export function isSurfaceShip(kind: UnitKind): boolean {
   return kind === 'warships' || kind === 'transports';
 }
 
+export function isOnly(kind: UnitKind, kinds: UnitKind[]): boolean {
+  return kinds.length === 1 && kinds[0] === kind;
+}
+
 /**
- * Whether a sea zone is clear only once the defender has nothing left, given what each side
- * brought. Otherwise it is enough to sink the surface ships. Submarines and aircraft can sink a
- * transport.
+ * Whether aircraft alone, or submarines alone, attack a side that has a surface ship. A raid has
+ * only to sink the surface ships. Any other attack has to clear the zone of every unit.
  */
-export function mustSinkEverything(attacker: UnitKind[], defender: UnitKind[]): boolean {
-  return attacker.includes('transports') || !defender.some(isSurfaceShip);
+export function isRaid(attacker: UnitKind[], defender: UnitKind[]): boolean {
+  return (
+    (isOnly('aircraft', attacker) || isOnly('submarines', attacker)) && defender.some(isSurfaceShip)
+  );
 }
 
 export function isAaTarget(unit: UnitType): boolean {

@@ -1,5 +1,5 @@
 import type { Entry } from '../types';
-import { AIRCRAFT_LEAVE } from './options';
+import { AIRCRAFT_LEAVE, withOptionOn } from './options';
 import { hasGroundOptions } from './roster';
 
 export const ALL_ROUNDS = 'All';
@@ -15,11 +15,12 @@ export function roundsOf({ battleType, maxRounds, aircraftRetreat }: Entry): Rou
 
 /** The list at sea has no choice for aircraft, and leaves the one made on land as it is. */
 export function withRounds(entry: Entry, rounds: Rounds): Entry {
+  if (rounds === AIRCRAFT_LEAVE) {
+    return withOptionOn({ ...entry, maxRounds: null }, 'aircraftRetreat');
+  }
   return {
     ...entry,
-    maxRounds: typeof rounds === 'number' ? rounds : null,
-    aircraftRetreat: hasGroundOptions(entry.battleType)
-      ? rounds === AIRCRAFT_LEAVE
-      : entry.aircraftRetreat,
+    maxRounds: rounds === ALL_ROUNDS ? null : rounds,
+    aircraftRetreat: entry.aircraftRetreat && !hasGroundOptions(entry.battleType),
   };
 }

@@ -6,14 +6,15 @@ export interface SideColors {
   /** Text and marks on the ground or the tint. */
   ink: string;
   tint: string;
+  /** The side's lesser part of the odds bar. */
+  pale: string;
 }
 
 export interface Theme extends Record<Role, SideColors> {
   ground: string;
   panel: string;
   line: string;
-  /** The parts of the odds bar that must-take adds, and that are neither side's. */
-  mustTake: string;
+  /** The part of the odds bar that is neither side's. */
   nobody: string;
   ink: string;
   muted: string;
@@ -31,7 +32,6 @@ const IN_BOTH = {
   signal: '#FFCC00',
   onSignal: NAVY,
   scrim: '#020812B3',
-  mustTake: '#EE7385',
 };
 
 export const THEMES: Record<'light' | 'dark', Theme> = {
@@ -45,8 +45,8 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
     muted: '#4A5B75',
     header: NAVY,
     signalTint: '#FFEE99',
-    attacker: { band: '#C8102E', ink: '#B80E2A', tint: '#FCE9EC' },
-    defender: { band: '#1450B4', ink: '#1450B4', tint: '#E5EEFC' },
+    attacker: { band: '#C8102E', ink: '#B80E2A', tint: '#FCE9EC', pale: '#EE7385' },
+    defender: { band: '#1450B4', ink: '#1450B4', tint: '#E5EEFC', pale: '#8FBBFF' },
   },
   dark: {
     ...IN_BOTH,
@@ -58,8 +58,8 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
     muted: '#A9B8CF',
     header: '#152A4A',
     signalTint: '#463D12',
-    attacker: { band: '#C8102E', ink: '#FF929C', tint: '#3A1628' },
-    defender: { band: '#1F5FCC', ink: '#8FBBFF', tint: '#122C58' },
+    attacker: { band: '#C8102E', ink: '#FF929C', tint: '#3A1628', pale: '#EE7385' },
+    defender: { band: '#1F5FCC', ink: '#8FBBFF', tint: '#122C58', pale: '#8FBBFF' },
   },
 };
 

@@ -2,32 +2,35 @@ import { ROLES } from '../types';
 import type { Battle, Edition, Entry, Role, UnitId } from '../types';
 import { canCapture, isUnderFire } from './battle';
 import { battleOf, rankingOf, withRanking } from './entry';
-import { AIRCRAFT_LEAVE, mayAircraftLeave, MUST_TAKE } from './options';
+import { mayAircraftLeave, OPTION_NAMES, rivalIn, withOptionOn } from './options';
+import type { GroundOption } from './options';
 import { transportsLast, weakestFirst } from './ranking';
 
 export const WEAKEST_FIRST = 'Weakest first';
 
 /** A choice that one side could make: an option to switch on, or a loss order. */
 export type Tactic = { label: string; role: Role } & (
-  | { option: 'mustTake' | 'aircraftRetreat' }
+  | { option: GroundOption }
   | { ranking: UnitId[] }
 );
 
 export interface WhatIf {
   tactic: Tactic;
   battle: Battle;
+  /** What applying it takes away, if anything. */
+  caveat: string | null;
 }
 
 export function withTactic(edition: Edition, entry: Entry, tactic: Tactic): Entry {
   return 'option' in tactic
-    ? { ...entry, [tactic.option]: true }
+    ? withOptionOn(entry, tactic.option)
     : withRanking(edition, entry, tactic.role, tactic.ranking);
 }
 
 function optionsOf(battle: Battle): Tactic[] {
-  const mustTake: Tactic = { label: MUST_TAKE, role: 'attacker', option: 'mustTake' };
-  const leave: Tactic = { label: AIRCRAFT_LEAVE, role: 'attacker', option: 'aircraftRetreat' };
-  return canCapture(battle) && mayAircraftLeave(battle) ? [mustTake, leave] : [mustTake];
+  const options: GroundOption[] =
+    canCapture(battle) && mayAircraftLeave(battle) ? ['mustTake', 'aircraftRetreat'] : ['mustTake'];
+  return options.map(option => ({ label: OPTION_NAMES[option], role: 'attacker', option }));
 }
 
 function ordersOf(battle: Battle, entry: Entry): Tactic[] {
@@ -41,6 +44,19 @@ function ordersOf(battle: Battle, entry: Entry): Tactic[] {
   ];
 }
 
+function caveatOf(entry: Entry, tactic: Tactic): string | null {
+  if ('option' in tactic) {
+    const rival = rivalIn(entry, tactic.option);
+    return rival && `Turns “${rival}” off`;
+  }
+  return rankingOf(entry, tactic.role).length > 0 ? 'Replaces the saved loss order' : null;
+}
+
+/** An option that can't act may still make another battle, by turning its rival off. */
+function takesEffect({ tactic, battle }: WhatIf): boolean {
+  return !('option' in tactic) || battle.setup[tactic.option] === true;
+}
+
 /** The tactics that the rules allow, and that would make this a different battle. */
 export function whatIfsOf(battle: Battle, entry: Entry): WhatIf[] {
   const { edition, research, key } = battle;
@@ -49,6 +65,7 @@ export function whatIfsOf(battle: Battle, entry: Entry): WhatIf[] {
     .map(tactic => ({
       tactic,
       battle: battleOf(edition, withTactic(edition, entry, tactic), research),
+      caveat: caveatOf(entry, tactic),
     }))
-    .filter(whatIf => whatIf.battle.key !== key);
+    .filter(whatIf => whatIf.battle.key !== key && takesEffect(whatIf));
 }

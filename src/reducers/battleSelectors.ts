@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { allOutOf } from '../helpers/allOut';
 import { countryNameOf } from '../helpers/battle';
 import { battleOf } from '../helpers/entry';
-import { withMustTake } from '../helpers/options';
 import { byRole, missingForces, rosterOf } from '../helpers/roster';
 import { techsOf } from '../helpers/techs';
 import { formatUnitValue } from '../helpers/unitValue';
@@ -20,7 +20,7 @@ const selectUnit = (_: RootState, _role: Role, unit: Unit): Unit => unit;
 /** The one place where what is stored becomes the battle that is fought. */
 export const selectBattle = createSelector([selectEdition, selectEntry, selectResearch], battleOf);
 
-export const mustTakeOf = weakMapMemoize(withMustTake);
+export const allOutBattleOf = weakMapMemoize(allOutOf);
 
 export const selectWhatIfs = createSelector([selectBattle, selectEntry], whatIfsOf);
 

@@ -25,7 +25,7 @@ interface Work {
 }
 
 export interface CalcState extends Work {
-  /** The key of the battle in view, and then its key with must-take if that differs. */
+  /** The key of the battle in view, and then that of the attack all out if it differs. */
   keys: string[];
   /** Recent ones, the last used first. */
   answers: Answer[];
@@ -37,6 +37,8 @@ export interface CalcState extends Work {
 
 const NO_WORK: Work = { progress: 0, unaskedMs: 0, waitedMs: 0, isBusy: false, isCancelled: false };
 
+const CANCELLED: Work = { ...NO_WORK, isCancelled: true };
+
 const initialState: CalcState = {
   ...NO_WORK,
   keys: [],
@@ -46,7 +48,7 @@ const initialState: CalcState = {
   preview: null,
 };
 
-/** Calculate asks for the headline and the must-take line, but not for the what-ifs. */
+/** Calculate asks for the headline and the attack all out, but not for the what-ifs. */
 function isAskedFor({ isResultsOpen, keys }: CalcState, key: string): boolean {
   return isResultsOpen && keys.includes(key);
 }
@@ -72,7 +74,7 @@ export const calcSlice = createSlice({
     resultsClosed(state) {
       const { keys, answers } = current(state);
       if (!answerFor(answers, keys[0])) {
-        Object.assign(state, NO_WORK, { isCancelled: true });
+        Object.assign(state, CANCELLED);
       }
       state.isResultsOpen = false;
     },
@@ -86,11 +88,16 @@ export const calcSlice = createSlice({
         state.unaskedMs += ms;
       }
     },
+    workCancelled(state) {
+      Object.assign(state, CANCELLED);
+    },
+    /** After the offer to stop, or after a Cancel that left Results open. */
     waitingContinued(state) {
-      state.waitedMs = 0;
+      Object.assign(state, { waitedMs: 0, isCancelled: false });
     },
     battleAnswered(state, { payload }: PayloadAction<{ answer: Answer; keysInUse: string[] }>) {
       state.answers = withinBounds([payload.answer, ...current(state).answers], payload.keysInUse);
+      state.progress = 0;
     },
   },
   extraReducers: builder =>
@@ -106,6 +113,7 @@ export const {
   resultsOpened,
   resultsClosed,
   timePassed,
+  workCancelled,
   waitingContinued,
   battleAnswered,
 } = calcSlice.actions;
@@ -118,16 +126,16 @@ export function selectResult(state: RootState, battle: Battle): Result | null {
   return selectAnswer(state, battle)?.result ?? null;
 }
 
-/** Whether the allowance is spent, so that this battle has to wait until it is asked for. */
-export function selectIsOutOfTime({ calc }: RootState, { key }: Battle): boolean {
-  return calc.unaskedMs >= UNASKED_ALLOWANCE_MS && !isAskedFor(calc, key);
+/** Whether this battle has to wait until it is asked for, after Cancel or the allowance's end. */
+export function selectIsStopped({ calc }: RootState, { key }: Battle): boolean {
+  return calc.isCancelled || (calc.unaskedMs >= UNASKED_ALLOWANCE_MS && !isAskedFor(calc, key));
 }
 
-export type Status = 'idle' | 'running' | 'paused' | 'cancelled' | 'done' | 'failed';
+export type Status = 'idle' | 'running' | 'stopped' | 'done' | 'failed';
 
-/** How far the battle in view has come, or its must-take line. */
+/** How far the battle in view has come, or its attack all out. */
 export function selectStatus(state: RootState, battle: Battle): Status {
-  const { keys, isCancelled, isInBackground } = state.calc;
+  const { keys, isInBackground } = state.calc;
   const answer = selectAnswer(state, battle);
   if (answer) {
     return answer.result ? 'done' : 'failed';
@@ -135,11 +143,8 @@ export function selectStatus(state: RootState, battle: Battle): Status {
   if (!keys.includes(battle.key) || missingForces(battle.setup, battle.rosters) !== null) {
     return 'idle';
   }
-  if (isCancelled) {
-    return 'cancelled';
-  }
-  if (selectIsOutOfTime(state, battle)) {
-    return 'paused';
+  if (selectIsStopped(state, battle)) {
+    return 'stopped';
   }
   return isInBackground ? 'idle' : 'running';
 }

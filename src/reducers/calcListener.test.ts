@@ -36,7 +36,7 @@ const battle = () => selectBattle(store.getState());
 const calc = (state = store.getState()) => ({
   status: selectStatus(state, battle()),
   result: selectResult(state, battle()),
-  failure: selectAnswer(state, battle())?.failure,
+  failure: selectAnswer(state, battle())?.failure?.message,
   isBusy: selectIsBusy(state),
   isOverdue: selectIsOverdue(state),
 });
@@ -86,7 +86,7 @@ test('the status is running only while the engine is', async () => {
   enter();
   expect(await after()).toBe('running');
   expect(await after(appBackgrounded())).toBe('idle');
-  expect(await after(appForegrounded(), resultsOpened(), resultsClosed())).toBe('cancelled');
+  expect(await after(appForegrounded(), resultsOpened(), resultsClosed())).toBe('stopped');
   expect(await after(resultsOpened())).toBe('running');
   await wait(1000);
   expect(await after(resultsClosed())).toBe('done');
@@ -100,13 +100,13 @@ test('the progress follows the work', async () => {
 });
 
 test('an order that is being edited is worked out in place of the saved one', async () => {
-  enter({ infantry: 1, tank: 1 });
-  const attacker = { units: { infantry: 1, tank: 1 }, lossOrder: ['tank'] };
+  enter({ tank: 1 }, { infantry: 1, tank: 1 });
+  const defender = { units: { infantry: 1, tank: 1 }, lossOrder: ['tank'] };
   const edited = battleFrom({
     edition: editionId,
     type: 'land',
-    attacker,
-    defender: { units: { infantry: 1 } },
+    attacker: { units: { tank: 1 } },
+    defender,
   });
   store.dispatch(battlePreviewed(edited));
   await wait(100);
@@ -125,7 +125,7 @@ test('unasked work pauses after 3 s, and Calculate carries on with it', async ()
   const { runs } = slowEngine(4000);
   enter();
   await wait(60_000);
-  expect(calc().status).toBe('paused');
+  expect(calc().status).toBe('stopped');
   expect(runs).toEqual([{ workedMs: expect.closeTo(3050, -2) }]);
   store.dispatch(resultsOpened());
   await wait(1100);

@@ -1,14 +1,14 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
 import type { Answer } from '../helpers/answers';
-import { battleSteps } from '../services/engine';
+import { BattleTooLargeError, battleSteps } from '../services/engine';
 import { runInSlices } from '../services/runInSlices';
 import type { Battle } from '../types';
-import { mustTakeOf, selectBattle, selectWhatIfs } from './battleSelectors';
+import { allOutBattleOf, selectBattle, selectWhatIfs } from './battleSelectors';
 import {
   battleAnswered,
   battleChanged,
   selectAnswer,
-  selectIsOutOfTime,
+  selectIsStopped,
   selectStatus,
   timePassed,
 } from './calc';
@@ -27,11 +27,11 @@ function selectBattleInView(state: RootState): Battle {
   return state.calc.preview ?? selectBattle(state);
 }
 
-/** The battle in view, and then the one for its must-take line. */
+/** The battle in view, and then its attack all out. */
 function selectMainBattles(state: RootState): Battle[] {
   const inView = selectBattleInView(state);
-  const mustTake = mustTakeOf(inView);
-  return mustTake ? [inView, mustTake] : [inView];
+  const allOut = allOutBattleOf(inView);
+  return allOut ? [inView, allOut] : [inView];
 }
 
 /** Every battle whose figures the screen has a place for, in the order that they are worked out. */
@@ -53,7 +53,7 @@ function selectNextBattle(state: RootState): Battle | undefined {
   }
   return status === 'done' && !state.calc.isInBackground
     ? selectWantedBattles(state).find(
-        battle => !selectAnswer(state, battle) && !selectIsOutOfTime(state, battle),
+        battle => !selectAnswer(state, battle) && !selectIsStopped(state, battle),
       )
     : undefined;
 }
@@ -71,7 +71,11 @@ async function answerOf({ key, steps }: Job, api: Api): Promise<Answer> {
   });
   const answer = runInSlices(steps, api.signal, share => (progress = share)).then(
     result => ({ key, result, failure: null }),
-    (error: Error) => ({ key, result: null, failure: error.message }),
+    (error: Error) => ({
+      key,
+      result: null,
+      failure: { message: error.message, isTooLarge: error instanceof BattleTooLargeError },
+    }),
   );
   // Immer doesn't walk a frozen object, which spares it what may be thousands of outcomes.
   return Object.freeze(await api.pause(answer));

@@ -1,4 +1,5 @@
 import { atTheTable } from '../../test/atTheTable';
+import { memoryStorage } from '../../test/memoryStorage';
 import { startPhoneClock } from '../../test/phoneClock';
 import { unitTotalOf } from '../helpers/battle';
 import { bombardmentCaveat } from '../helpers/bombardment';
@@ -182,6 +183,31 @@ describe('a full entry', () => {
     switchTo('sea');
     edit(sidesSwapped);
     expect(select(selectEntry)).toEqual(before);
+  });
+});
+
+describe('must take and the retreat of aircraft', () => {
+  const options = () => [player.entry().mustTake, player.entry().aircraftRetreat];
+  const leave = () => edit(maxRoundsChosen, { rounds: 'Aircraft leave' });
+
+  test('turn each other off, with a note, and Undo brings the other back', () => {
+    leave();
+    expect(player.offer()).toBeNull();
+    edit(mustTakeSwitched, { isOn: true });
+    expect(options()).toEqual([true, false]);
+    expect(player.offer().text).toBe('“Must take” has turned “Aircraft leave” off.');
+    leave();
+    expect(options()).toEqual([false, true]);
+    expect(player.offer().text).toBe('“Aircraft leave” has turned “Must take” off.');
+    player.undo();
+    expect(options()).toEqual([true, false]);
+  });
+
+  test('keep the odds of a battle that was stored with both', async () => {
+    player.enter({ infantry: 2, fighter: 2 }, { infantry: 3 });
+    const both = { version: 3, ...player.entry(), mustTake: true, aircraftRetreat: true };
+    player = await atTheTable(memoryStorage({ 'setup:revised': JSON.stringify(both) }));
+    expect([player.headline(), ...options()]).toEqual(['78.3', true, true]);
   });
 });
 

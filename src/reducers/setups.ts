@@ -4,6 +4,8 @@ import { aircraftIn, NONE_CARRIED } from '../helpers/carriedAircraft';
 import { countIn, emptySide, isSameField, withRanking } from '../helpers/entry';
 import { countryNameIn, inSentence, ROLE_ADJECTIVES } from '../helpers/format';
 import { isCount } from '../helpers/limits';
+import { AIRCRAFT_LEAVE, OPTION_NAMES, rivalIn, withOptionOn } from '../helpers/options';
+import type { GroundOption } from '../helpers/options';
 import { parseCount } from '../helpers/parseCount';
 import { opponentOf } from '../helpers/roster';
 import { roundsOf, withRounds } from '../helpers/rounds';
@@ -17,7 +19,7 @@ import type { BattleType, CountField, CountryId, EditionId, Entry, Role, UnitId 
 import { storageRead } from './appEvents';
 import { resultsOpened } from './calc';
 import { formOf, isRefused, NOTHING_PENDING, withStored } from './form';
-import type { Form } from './form';
+import type { Form, Step } from './form';
 import { editionChosen, selectEditionId } from './settings';
 import { edit, undo } from './setupEdit';
 import type { Change, SetupsState } from './setupEdit';
@@ -41,6 +43,11 @@ function setCount({ entry, carried }: Form, field: CountField, count: number): C
   }
   carried[role] = carried[role].filter(id => id !== unitId);
   return { name, field };
+}
+
+function rivalNote(entry: Entry, option: GroundOption): string | undefined {
+  const rival = rivalIn(entry, option);
+  return rival ? `“${OPTION_NAMES[option]}” has turned “${rival}” off.` : undefined;
 }
 
 export const setupsSlice = createSlice({
@@ -106,11 +113,14 @@ export const setupsSlice = createSlice({
     maxRoundsChosen: edit<{ rounds: Rounds }>((form, { rounds }) => {
       const entry = current(form.entry);
       form.entry = withRounds(entry, rounds);
-      return { name: `Max rounds, back to ${roundsOf(entry)}` };
+      const note = rounds === AIRCRAFT_LEAVE ? rivalNote(entry, 'aircraftRetreat') : undefined;
+      return { name: `Max rounds, back to ${roundsOf(entry)}`, note };
     }),
-    mustTakeSwitched: edit<{ isOn: boolean }>(({ entry }, { isOn }) => {
-      entry.mustTake = isOn;
-      return { name: `Must take, back to ${isOn ? 'off' : 'on'}` };
+    mustTakeSwitched: edit<{ isOn: boolean }>((form, { isOn }) => {
+      const entry = current(form.entry);
+      form.entry = isOn ? withOptionOn(entry, 'mustTake') : { ...entry, mustTake: false };
+      const note = isOn ? rivalNote(entry, 'mustTake') : undefined;
+      return { name: `Must take, back to ${isOn ? 'off' : 'on'}`, note };
     }),
     tacticApplied: edit<{ tactic: Tactic }>((form, { tactic }) => {
       form.entry = withTactic(EDITIONS[form.entry.editionId], current(form.entry), tactic);
@@ -201,8 +211,8 @@ export function selectCanUndo(state: RootState): boolean {
   return history.length > 0 || isRefused(typing);
 }
 
-/** The name of the last step, if it applied a what-if. Undo on Results reaches back no further. */
-export function selectWhatIfToUndo(state: RootState): string | null {
+/** The last step, if it applied a what-if. Undo on Results reaches back no further. */
+export function selectWhatIfToUndo(state: RootState): Step | null {
   const [last] = selectForm(state).history.slice(-1);
-  return last?.actionType === tacticApplied.type ? last.name : null;
+  return last?.actionType === tacticApplied.type ? last : null;
 }

@@ -6,7 +6,7 @@ import { MOST_OUTCOMES } from '../helpers/answers';
 import { describeOdds } from '../helpers/odds';
 import * as engine from '../services/engine';
 import { appBackgrounded } from './appEvents';
-import { mustTakeOf, selectWhatIfs } from './battleSelectors';
+import { allOutBattleOf, selectWhatIfs } from './battleSelectors';
 import { resultsClosed, resultsOpened, selectResult, selectStatus } from './calc';
 import { maxRoundsChosen, mustTakeSwitched, selectWhatIfToUndo } from './setups';
 
@@ -60,7 +60,9 @@ describe('the what-ifs', () => {
   test('are none against a lone AA gun, where no choice of casualties matters', () => {
     player.enter({ infantry: 1, tank: 1, fighter: 1 }, { aaGun: 1 });
     player.save('attacker', ['tank', 'infantry', 'fighter']);
-    expect([tactics(), mustTakeOf(player.battle())]).toEqual([[], null]);
+    expect(tactics()).toEqual([]);
+    player.reset('attacker');
+    expect(allOutBattleOf(player.battle())).toBeNull();
   });
 
   test('are all kept while Results is open, however many outcomes they have', async () => {
@@ -77,7 +79,7 @@ describe('the what-ifs', () => {
   });
 
   test('can be undone on Results, back to the last other change', () => {
-    const next = () => player.select(selectWhatIfToUndo);
+    const next = () => player.select(selectWhatIfToUndo)?.name ?? null;
     expect(next()).toBeNull();
     player.enter({ infantry: 2, fighter: 2 }, { infantry: 3 });
     player.apply('Must take');
@@ -103,7 +105,10 @@ describe('the what-ifs', () => {
     expect(tactics()).toEqual(['Must take']);
     player.undo();
     player.edit(mustTakeSwitched, { isOn: true });
+    expect(tactics()).toEqual(['Aircraft leave']);
+    player.edit(maxRoundsChosen, { rounds: 2 });
     expect(tactics()).toEqual([]);
+    player.undo();
     player.undo();
     player.save('attacker', ['fighter', 'infantry']);
     expect(tactics()).toEqual(['Weakest first']);
@@ -111,6 +116,22 @@ describe('the what-ifs', () => {
     player.switchTo('sea');
     player.enter({ transport: 1, destroyer: 1 }, { destroyer: 1 });
     expect(tactics()).toEqual([]);
+  });
+
+  test('say what they would take away', () => {
+    const caveats = () =>
+      player.select(selectWhatIfs).map(({ tactic, caveat }) => `${tactic.label}: ${caveat}`);
+    player.enter({ infantry: 2, tank: 1, fighter: 1 }, { infantry: 2, bomber: 1 });
+    player.save('attacker', ['tank', 'infantry', 'fighter']);
+    player.apply('Must take');
+    expect(caveats()).toEqual([
+      'Aircraft leave: Turns “Must take” off',
+      'Weakest first: Replaces the saved loss order',
+      'Weakest first: null',
+    ]);
+    player.apply('Aircraft leave');
+    expect(player.entry()).toMatchObject({ mustTake: false, aircraftRetreat: true });
+    expect(caveats()[0]).toBe('Must take: Turns “Aircraft leave” off');
   });
 
   test.each([
@@ -128,7 +149,7 @@ describe('the what-ifs', () => {
 
 describe('the work for one battle', () => {
   const statuses = () =>
-    [player.battle(), mustTakeOf(player.battle())].map(it => player.select(selectStatus, it));
+    [player.battle(), allOutBattleOf(player.battle())].map(it => player.select(selectStatus, it));
   const secondsOf = runs => runs.map(({ workedMs }) => Math.round(workedMs / 500) / 2);
 
   function enter(ms) {
@@ -151,7 +172,7 @@ describe('the work for one battle', () => {
     const runs = enter(2000);
     await wait(60_000);
     expect([statuses(), secondsOf(runs)]).toEqual([
-      ['done', 'paused'],
+      ['done', 'stopped'],
       [2, 1],
     ]);
     openResults();

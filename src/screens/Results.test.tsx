@@ -33,7 +33,7 @@ test('every figure of a lopsided battle', async () => {
   const expected = {
     summary: 'Germany: 2 infantry, 2 tanks, 2 fighters | USSR: 2 infantry, 1 artillery, 1 AA gun',
     headline: 'Takes the territory | 96.0%',
-    'must-take': 'With must take:  | taken 98.8%, kept 1.2%',
+    'all-out': 'With must take: one ground unit is lost last | taken 98.8%, kept 1.2%',
     ipc: 'IPC lost | 8.0 | IPC destroyed | 10.0 | Net IPC | +1.9',
     'odds-attacker':
       'Attacker wins | 98.8% | Territory taken | 96.0% | Only aircraft left: territory not taken | 2.7%',
@@ -70,7 +70,7 @@ test('every figure of a lopsided battle', async () => {
     'Aircraft leave | Attacker’s choice | 96.0% | +2.0',
   ]);
   const widths = screen.getAllByTestId(/^bar-/).map(({ props }) => props.style.width);
-  expect(widths).toEqual(['96.04%', '2.74%', '0%', '1.22%']);
+  expect(widths).toEqual(['96.04%', '2.74%', '0%', '0%', '1.22%']);
   const heights = within(screen.getByLabelText('Attacker outcomes'))
     .getAllByTestId('column')
     .map(({ children }) =>
@@ -91,7 +91,7 @@ test('at sea, the transports’ figure stands in the footer, the headline and ea
   expect(['live-percent', 'live-transports', 'live-defender', 'live-net'].map(read)).toEqual([
     '99.3%',
     'Every transport 20.3%',
-    'Defender keeps it 0.4%',
+    'Defender survives 0.4%',
     '+21.3 IPC',
   ]);
   await press('Calculate');
@@ -99,7 +99,7 @@ test('at sea, the transports’ figure stands in the footer, the headline and ea
   expect(['headline', 'with-transports', 'defender-figure'].map(read)).toEqual([
     'Clears the sea zone | 99.3%',
     'With every transport | 20.3%',
-    'Defender keeps it | 0.4%',
+    'Defender survives | 0.4%',
   ]);
   expect(rows()[0]).toBe('Transports last | Attacker’s choice | 72.5% | 72.4% | +7.0');
 });
@@ -109,14 +109,14 @@ describe('a capital that the attacker would take with must-take', () => {
     { Infantry: 1, Tank: 1, Fighter: 6, Bomber: 1 },
     { Infantry: 2, Artillery: 1, Tank: 1, Fighter: 2, Bomber: 1, 'AA gun': 1 },
   ];
-  const LINE = 'With must take: taken 76.7%, kept 23.3%';
+  const LINE = /With must take:.*taken 76\.7%, kept 23\.3%/;
 
   test('shows both figures on all three screens, and the unsafe one on none', async () => {
     await openBattle(...forces);
     for (const [open, id] of [
-      [[], 'live-must-take'],
-      [[/^Defender loss order/], 'live-must-take'],
-      [['Cancel', 'Calculate'], 'must-take'],
+      [[], 'live-odds'],
+      [[/^Defender loss order/], 'live-odds'],
+      [['Cancel', 'Calculate'], 'all-out'],
     ]) {
       for (const name of open) {
         await press(name);
@@ -136,13 +136,114 @@ describe('a capital that the attacker would take with must-take', () => {
     slowEngine(2000);
     await openBattle(...forces);
     await pass(2000);
-    expect(['live-percent', 'live-must-take'].map(read)).toEqual(['2.3%', 'With must take: …']);
+    expect(['live-percent', 'live-defender', 'live-all-out'].map(read)).toEqual([
+      '2.3%',
+      'With must take:',
+      '…',
+    ]);
     expect(screen.getByTestId('bar-defender')).toHaveStyle({ width: '0%' });
     await pass(5000);
-    expect(read('live-must-take')).toBe('With must take: tap Calculate');
+    expect(read('live-all-out')).toBe('tap Calculate');
     await press('Calculate');
     await pass(1100);
-    expect(screen.getByTestId('must-take')).toHaveTextContent(LINE);
+    expect(screen.getByTestId('all-out')).toHaveTextContent(LINE);
+  });
+});
+
+test('at sea, the defender’s figures follow the headline in the footer and on Results', async () => {
+  await openBattle({ Submarine: 4 }, { Carrier: 1, Fighter: 2 }, 'Sea');
+  expect(read('live-odds')).toMatch(
+    /^Sinks the surface ships \| 88.3% .* Defender survives 100.0% \| with a surface ship 7.4%$/,
+  );
+  await press('Calculate');
+  await pass(200);
+  expect(['headline', 'defender-figure', 'with-surface-ship'].map(read)).toEqual([
+    'Sinks the surface ships | 88.3%',
+    'Defender survives | 100.0%',
+    'With a surface ship | 7.4%',
+  ]);
+});
+
+test('"Every transport" is nowhere while it reads the same as the headline', async () => {
+  await calculate({ Transport: 1, Battleship: 3 }, { Transport: 1 }, 'Sea');
+  expect(screen.queryByText(/every transport/i)).toBeNull();
+});
+
+test('and has a column where only a what-if would lose one', async () => {
+  await openBattle({ Transport: 1, Battleship: 1, Destroyer: 4 }, { Destroyer: 2 }, 'Sea');
+  await press('Calculate');
+  await pass(200);
+  await press(/^Apply Transports last/);
+  await pass(200);
+  expect(screen.queryByTestId('with-transports')).toBeNull();
+  expect(read('what-ifs')).toMatch(/Every transport.*As it is now \| (\S+) \| \1 /);
+  expect(rows()[0]).toMatch(/^Weakest first .* Replaces the saved loss order$/);
+});
+
+test('a limit that is left from a strafe is named, and doesn’t flatter the defender', async () => {
+  await openBattle({ Infantry: 12 }, { Infantry: 2, Tank: 1, Fighter: 5, Bomber: 2 });
+  await press(/^Max rounds/);
+  await fireEvent.press(screen.getByRole('radio', { name: '1' }));
+  await press('Swap sides');
+  await pass(200);
+  expect(['live-label', 'live-defender', 'live-all-out'].map(read)).toEqual([
+    'Takes it in 1 round',
+    'All out:',
+    'taken 55.9%, kept 44.1%',
+  ]);
+  await press('Calculate');
+  await pass(200);
+  expect(['headline', 'all-out'].map(read)).toEqual([
+    'Takes it in 1 round | 0.0%',
+    'All out: to the end, in default order, with must take | taken 55.9%, kept 44.1%',
+  ]);
+  expect(screen.getByText('How the fighting ends as entered')).toBeOnTheScreen();
+});
+
+test('a slow second line has its own progress, offer and Cancel, and can be started again', async () => {
+  const { runs } = slowEngine(40_000);
+  await calculate({ Infantry: 2, Fighter: 2 }, { Infantry: 3 });
+  await pass(35_000);
+  await press('Keep waiting');
+  await pass(15_000);
+  const line = within(screen.getByTestId('all-out'));
+  expect(line.getByLabelText('Progress').props['aria-valuenow']).toBeCloseTo(25, -1);
+  expect(line.queryByText('Keep waiting')).toBeNull();
+  await pass(16_000);
+  expect(line.getByText('Keep waiting')).toBeOnTheScreen();
+  await press('Cancel');
+  const worked = runs.map(({ workedMs }) => workedMs);
+  await pass(5000);
+  expect(runs.map(({ workedMs }) => workedMs)).toEqual(worked);
+  expect(read('headline')).toMatch(/42.4%/);
+  expect(rows()).toEqual(Array(2).fill(expect.stringMatching(/Tap to calculate/)));
+  await fireEvent.press(line.getByRole('button', { name: 'Calculate' }));
+  await pass(42_000);
+  expect(read('all-out-figures')).toBe('taken 78.3%, kept 21.7%');
+});
+
+describe('Cancel on a slow what-if', () => {
+  beforeEach(async () => {
+    slowEngine(4000);
+    await calculate({ Infantry: 6, Tank: 4 }, { Infantry: 5, Fighter: 2, Bomber: 2 });
+    await pass(8000);
+    await press(/^Apply Weakest first/);
+    await pass(400);
+  });
+
+  test('takes it back, and shows the result from before it', async () => {
+    await press('Cancel');
+    expect(read('headline')).toMatch(/68.7%/);
+    expect(read('summary')).not.toMatch(/Custom order/);
+  });
+
+  test('leads back to Battle Setup on a later visit, where no result was on screen', async () => {
+    const results = screen.container.queryAll(({ type }) => type === 'RNSScreen').pop();
+    await fireEvent(results, 'dismissed', { nativeEvent: { dismissCount: 1 } });
+    await press('Calculate');
+    await pass(400);
+    await press('Cancel');
+    expect(button(/^Defender loss order, custom/)).toBeOnTheScreen();
   });
 });
 
@@ -194,16 +295,19 @@ test('what-ifs are there from the start, and fill in one by one', async () => {
   }
 });
 
-test('a what-if that is too large says so, and the next is still worked out', async () => {
+test.each([
+  ['Too large', new engine.BattleTooLargeError()],
+  ['No result', new Error('The chances add up to 2, and not to 1.')],
+])('a what-if that fails says “%s”, and the next is still worked out', async (excuse, error) => {
   const { battleSteps } = engine;
   jest.spyOn(engine, 'battleSteps').mockImplementation(function* (setup, techs) {
     if (setup.mustTake) {
-      throw new engine.BattleTooLargeError();
+      throw error;
     }
     return yield* battleSteps(setup, techs);
   });
   await calculate({ Infantry: 2, Fighter: 2 }, { Infantry: 3 });
-  expect(rows()).toEqual([expect.stringMatching(/Too large/), expect.stringMatching(/\+1\.6/)]);
+  expect(rows()).toEqual([expect.stringContaining(excuse), expect.stringMatching(/\+1\.6/)]);
   expect(button(/^Apply Must take/)).toBeDisabled();
   expect(read('headline')).toMatch(/42.4%/);
 });

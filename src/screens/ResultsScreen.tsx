@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Announcement } from '../components/Announcement';
 import { Button } from '../components/Button';
@@ -6,12 +6,14 @@ import { Heading, Label } from '../components/Label';
 import { BattleSummary } from '../components/results/BattleSummary';
 import { Busy } from '../components/results/Busy';
 import { ResultDetails } from '../components/results/ResultDetails';
+import { SteadyScroll } from '../components/results/SteadyScroll';
 import { WhatIfUndo } from '../components/results/WhatIfUndo';
-import { Screen, ScrollBody } from '../components/Screen';
+import { Screen } from '../components/Screen';
 import { selectBattle } from '../reducers/battleSelectors';
 import { resultsClosed, resultsOpened, selectAnswer, selectIsBusy } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
-import { selectWhatIfToUndo } from '../reducers/setups';
+import { editUndone, selectEntry, selectWhatIfToUndo } from '../reducers/setups';
+import type { Entry } from '../types';
 import type { ScreenProps } from './routes';
 
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElement {
@@ -34,16 +36,34 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
     };
   }, [dispatch]);
 
+  const entry = useAppSelector(selectEntry);
+  const hasResult = Boolean(answer?.result);
+  const lastShown = useRef<Entry | null>(null);
+  useEffect(() => {
+    if (hasResult) {
+      lastShown.current = entry;
+    }
+  }, [hasResult, entry]);
+
+  /** Goes back to where the wait began: the result before a what-if, or else Battle Setup. */
+  function cancel(): void {
+    if (stepToUndo?.before.entry === lastShown.current) {
+      dispatch(editUndone({ editionId: entry.editionId }));
+    } else {
+      navigation.goBack();
+    }
+  }
+
   return (
-    <Screen footer={hasUndo && <WhatIfUndo step={stepToUndo} />}>
-      <ScrollBody>
+    <Screen footer={hasUndo && <WhatIfUndo step={stepToUndo?.name ?? null} />}>
+      <SteadyScroll isSteady={hasResult}>
         <BattleSummary battle={battle} />
-        {isBusy && <Busy onCancel={() => navigation.goBack()} />}
-        {answer && answer.failure !== null && (
+        {isBusy && <Busy onCancel={cancel} />}
+        {answer?.failure && (
           <>
-            <Announcement text={answer.failure} />
+            <Announcement text={answer.failure.message} />
             <Heading variant="title">No result</Heading>
-            <Label role="alert">{answer.failure}</Label>
+            <Label role="alert">{answer.failure.message}</Label>
             <Button
               label="Back to the setup"
               variant="primary"
@@ -52,7 +72,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
           </>
         )}
         {answer?.result && <ResultDetails battle={battle} result={answer.result} />}
-      </ScrollBody>
+      </SteadyScroll>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { button, count, enter, notice, openBattle, pass, press } from '../../test/openApp';
 import { startPhoneClock } from '../../test/phoneClock';
-import { selectSettings } from '../reducers/settings';
+import { editionChosen, selectSettings } from '../reducers/settings';
 import { techSwitched } from '../reducers/techs';
 
 const choose = name => fireEvent.press(screen.getByRole('radio', { name }));
@@ -89,6 +89,16 @@ describe('Battle Setup', () => {
     expect(conditions()).toHaveTextContent('Options');
     await press('More: Defender Infantry');
     expect(conditions()).toHaveTextContent('Over 60 units on a side: this may be slow');
+  });
+
+  test('a battleship says that it takes two hits, where it does', async () => {
+    const notes = () => screen.queryAllByText('Takes two hits');
+    expect(notes()).toHaveLength(0);
+    await choose('Sea');
+    expect(notes()).toHaveLength(2);
+    await act(() => store.dispatch(editionChosen('classic')));
+    await choose('Sea');
+    expect(notes()).toHaveLength(0);
   });
 
   test('the country pickers', async () => {

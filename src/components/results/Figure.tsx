@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../helpers/theme';
-import { Label } from '../Label';
+import { Label, useWordRoom } from '../Label';
+
+/** Fits "10 battleships,", which has no break in it. */
+const WORD_WIDTH = 124;
 
 interface Props {
   label: string;
@@ -9,11 +12,11 @@ interface Props {
   isMinor?: boolean;
 }
 
-/** A name and its number on one line. */
+/** A name and its number on one line, or on two under large text. */
 export function Figure({ label, value, isMinor = false }: Props): ReactElement {
   return (
     <View accessible style={styles.figure}>
-      <Label variant={isMinor ? 'small' : 'body'} style={styles.label}>
+      <Label variant={isMinor ? 'small' : 'body'} style={useWordRoom(WORD_WIDTH)}>
         {label}
       </Label>
       <Label variant={isMinor ? 'label' : 'strong'}>{value}</Label>
@@ -22,6 +25,11 @@ export function Figure({ label, value, isMinor = false }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  label: { flex: 1 },
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.s,
+  },
 });

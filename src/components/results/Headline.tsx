@@ -1,60 +1,65 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { defenseLabelOf } from '../../helpers/defense';
+import { defenderLabelOf, SURFACE_SHIP_LABEL } from '../../helpers/defense';
 import { PENDING } from '../../helpers/format';
 import { TRANSPORTS_LABEL } from '../../helpers/headline';
 import type { Odds } from '../../helpers/odds';
 import { SPACE } from '../../helpers/theme';
 import type { Battle } from '../../types';
 import { Announcement } from '../Announcement';
-import { Label, useTightRoom } from '../Label';
-import { MUST_TAKE_LEAD, MustTakeFigures } from '../MustTakeFigures';
+import { Label, useWordRoom } from '../Label';
 import { OddsBar } from '../OddsBar';
 import { useTheme } from '../themed';
-import { useDefense } from '../useDefense';
+import { useDefenderFigures } from '../useDefenderFigures';
+import { AllOutLine } from './AllOutLine';
 
-const FIGURE_LINE_HEIGHT = 32;
+/** Fits "territory" in the title's type. */
+const WORD_WIDTH = 100;
 
 interface LineProps {
   testID: string;
   label: string;
   percent: string;
   color: string;
+  /** It counts a part of the line above. */
+  isPart?: boolean;
 }
 
-function Line({ testID, label, percent, color }: LineProps): ReactElement {
+function Line({ testID, label, percent, color, isPart = false }: LineProps): ReactElement {
   return (
     <View accessible testID={testID} style={styles.line}>
-      <Label variant="strong" color={color} style={styles.name}>
+      <Label variant={isPart ? 'body' : 'strong'} color={color} style={useWordRoom(WORD_WIDTH)}>
         {label}
       </Label>
-      <Label variant="figure" color={color}>
+      <Label variant={isPart ? 'title' : 'figure'} color={color}>
         {percent}
       </Label>
     </View>
   );
 }
 
-/** The bar and the defender's figure. They may come after the headline, and then move nothing. */
-function Defense({ battle }: { battle: Battle }): ReactElement {
+function BarAndDefender({ battle }: { battle: Battle }): ReactElement {
   const { defender } = useTheme();
-  const { hasMustTakeLine, status, defense, bar } = useDefense(battle);
-  const figureHeight = useTightRoom(FIGURE_LINE_HEIGHT);
+  const { allOut, status, figures, bar } = useDefenderFigures(battle);
   return (
     <>
       <OddsBar bar={bar} height={20} />
-      {hasMustTakeLine ? (
-        <View accessible testID="must-take">
-          <Label variant="strong">{MUST_TAKE_LEAD} </Label>
-          <Label tight variant="strong" style={{ minHeight: figureHeight }}>
-            <MustTakeFigures words="strong" figures="figure" {...{ status, defense }} />
-          </Label>
-        </View>
+      {allOut ? (
+        <AllOutLine {...{ allOut, status, figures }} />
       ) : (
         <Line
           testID="defender-figure"
-          label={defenseLabelOf(battle)}
-          percent={defense?.kept ?? PENDING}
+          label={defenderLabelOf(battle)}
+          percent={figures?.kept ?? PENDING}
+          color={defender.ink}
+        />
+      )}
+      {figures?.withSurfaceShip && (
+        <Line
+          isPart
+          testID="with-surface-ship"
+          label={SURFACE_SHIP_LABEL}
+          percent={figures.withSurfaceShip}
           color={defender.ink}
         />
       )}
@@ -70,7 +75,7 @@ export function Headline({ battle, odds }: { battle: Battle; odds: Odds }): Reac
     <View style={styles.headline}>
       <Announcement isQueued text={`${headline.label} ${headline.percent}`} />
       <View accessible testID="headline" style={styles.line}>
-        <Label variant="title" color={attacker.ink} style={styles.name}>
+        <Label variant="title" color={attacker.ink} style={useWordRoom(WORD_WIDTH)}>
           {headline.label}
         </Label>
         <Label variant="headline" color={attacker.ink} maxFontSizeMultiplier={1.5}>
@@ -79,13 +84,14 @@ export function Headline({ battle, odds }: { battle: Battle; odds: Odds }): Reac
       </View>
       {withTransports !== null && (
         <Line
+          isPart
           testID="with-transports"
           label={TRANSPORTS_LABEL}
           percent={withTransports}
           color={attacker.ink}
         />
       )}
-      <Defense battle={battle} />
+      <BarAndDefender battle={battle} />
     </View>
   );
 }
@@ -93,5 +99,4 @@ export function Headline({ battle, odds }: { battle: Battle; odds: Odds }): Reac
 const styles = StyleSheet.create({
   headline: { gap: SPACE.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

@@ -5,7 +5,8 @@ import { SPACE } from '../../helpers/theme';
 import { Label } from '../Label';
 import { themed } from '../themed';
 
-const TICK_WIDTH = 32;
+/** Fits three digits of the largest `tight` text. */
+const TICK_WIDTH = 34;
 
 export function PlotAxis({ total, width }: { total: number; width: number }): ReactElement {
   const styles = useStyles();

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { selectProgress } from '../../reducers/calc';
+import { useAppSelector } from '../../reducers/hooks';
 import { themed } from '../themed';
 
-export function ProgressBar({ percent }: { percent: number }): ReactElement {
+export function ProgressBar(): ReactElement {
   const styles = useStyles();
+  const percent = useAppSelector(state => Math.round(100 * selectProgress(state)));
   return (
     <View
       accessible

@@ -17,7 +17,6 @@ import { Note } from '../Note';
 import { Figure } from './Figure';
 import { Headline } from './Headline';
 import { IpcRow } from './IpcRow';
-import { NeverShorter } from './NeverShorter';
 import { SideResult } from './SideResult';
 import { Verdicts } from './Verdicts';
 import { WhatIfs } from './WhatIfs';
@@ -34,7 +33,7 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
   // The survivors lie below the answer and take longest to draw, so they come a frame after it.
   const showsSides = useDeferredValue(true, false);
   return (
-    <NeverShorter>
+    <>
       <Headline battle={battle} odds={odds} />
       {retreatBan !== null && <Note>{retreatBan}</Note>}
       <IpcRow result={result} />
@@ -66,7 +65,7 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
             }
           />
         ))}
-    </NeverShorter>
+    </>
   );
 });
 

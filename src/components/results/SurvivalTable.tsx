@@ -65,6 +65,6 @@ const useStyles = themed(theme =>
       borderBottomWidth: 1,
       borderColor: theme.line,
     },
-    cell: { minWidth: 76, textAlign: 'right' },
+    cell: { minWidth: 88, textAlign: 'right' },
   }),
 );

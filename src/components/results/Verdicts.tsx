@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { allOutWordsOf } from '../../helpers/allOut';
 import type { Odds, VerdictOdds } from '../../helpers/odds';
 import { SPACE } from '../../helpers/theme';
-import { mustTakeOf } from '../../reducers/battleSelectors';
+import { allOutBattleOf } from '../../reducers/battleSelectors';
 import type { Battle } from '../../types';
-import { Heading, Label } from '../Label';
+import { Heading, Label, useWordRoom } from '../Label';
 import { Flag } from '../SideBand';
 import { useTheme } from '../themed';
 import { Figure } from './Figure';
+
+/** Fits the flag and "(attacker". */
+const NAME_WIDTH = 112;
 
 function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactElement {
   const theme = useTheme();
@@ -15,7 +19,7 @@ function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactEleme
   return (
     <View testID={`odds-${verdict}`} style={[styles.result, { backgroundColor: tint }]}>
       <View accessible style={styles.line}>
-        <View style={styles.name}>
+        <View style={[styles.name, useWordRoom(NAME_WIDTH)]}>
           {verdict !== 'draw' && <Flag role={verdict} color={ink} />}
           <Label variant="strong" color={ink} style={styles.shrinks}>
             {label}
@@ -35,7 +39,9 @@ function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactEleme
 export function Verdicts({ battle, odds }: { battle: Battle; odds: Odds }): ReactElement {
   return (
     <View style={styles.panel}>
-      <Heading>How the fighting ends{mustTakeOf(battle) && ' without must take'}</Heading>
+      <Heading>
+        How the fighting ends{allOutBattleOf(battle) && ` ${allOutWordsOf(battle).otherwise}`}
+      </Heading>
       {odds.verdicts.map(verdict => (
         <VerdictRow key={verdict.verdict} {...verdict} />
       ))}
@@ -47,6 +53,6 @@ const styles = StyleSheet.create({
   panel: { gap: 2 },
   result: { gap: 2, paddingHorizontal: SPACE.s, paddingVertical: 6 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
-  name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, flexGrow: 1, flexBasis: 150 },
+  name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   shrinks: { flexShrink: 1 },
 });

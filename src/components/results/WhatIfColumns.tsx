@@ -1,46 +1,74 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hasTransports } from '../../helpers/battle';
 import { PENDING } from '../../helpers/format';
-import { GOAL_LABELS, goalOf, BRIEF_TRANSPORTS_LABEL } from '../../helpers/headline';
+import { BRIEF_TRANSPORTS_LABEL, headlineLabelOf } from '../../helpers/headline';
 import type { Odds } from '../../helpers/odds';
 import { SPACE } from '../../helpers/theme';
 import type { Battle } from '../../types';
 import { Label, useTightRoom } from '../Label';
 
-/** Fits ">99.99%". */
-const COLUMN_WIDTH = 58;
+/** Fits ">99.99%" and "Attacker’s" in a font that is a fifth wider than Roboto. */
+const COLUMN_WIDTH = 72;
 
-export function headingsOf(battle: Battle): string[] {
-  const transports = hasTransports(battle) ? [BRIEF_TRANSPORTS_LABEL] : [];
-  return [GOAL_LABELS[goalOf(battle)], ...transports, 'Attacker’s net IPC'];
+export interface Cells {
+  headline: string;
+  transports: string;
+  netIpc: string;
 }
 
-export function cellsOf(battle: Battle, odds: Odds | null): string[] {
-  const transports = hasTransports(battle) ? [odds?.withTransports] : [];
-  return [odds?.headline.percent, ...transports, odds?.netIpc].map(cell => cell ?? PENDING);
+/** The transports' column has its heading only if some row has a figure in it. */
+export function headingsOf(battle: Battle, showsTransports: boolean): Cells {
+  return {
+    headline: headlineLabelOf(battle),
+    transports: showsTransports ? BRIEF_TRANSPORTS_LABEL : '',
+    netIpc: 'Attacker’s net IPC',
+  };
+}
+
+export function cellsOf(odds: Odds | null, showsTransports: boolean): Cells {
+  const headline = odds?.headline.percent ?? PENDING;
+  return {
+    headline,
+    transports: showsTransports ? odds?.withTransports ?? headline : '',
+    netIpc: odds?.netIpc ?? PENDING,
+  };
 }
 
 interface Props {
-  cells: string[];
+  battle: Battle;
+  /** Text stands across all the columns. */
+  cells: Cells | string;
   isHeading?: boolean;
 }
 
-/** The columns have a fixed width, so that nothing moves when their figures arrive. */
-export function Columns({ cells, isHeading = false }: Props): ReactElement[] {
-  const width = useTightRoom(COLUMN_WIDTH);
-  return cells.map((cell, index) => (
-    <Label
-      key={index}
-      tight
-      variant={isHeading ? 'caption' : 'label'}
-      muted={isHeading}
-      style={[rowStyles.cell, { width }]}
-    >
-      {cell}
-    </Label>
-  ));
+/** Each column that may be needed has its room from the start, so that nothing moves later. */
+export function Columns({ battle, cells, isHeading = false }: Props): ReactElement {
+  const columns: (keyof Cells)[] = hasTransports(battle)
+    ? ['headline', 'transports', 'netIpc']
+    : ['headline', 'netIpc'];
+  const texts = typeof cells === 'string' ? [cells] : columns.map(column => cells[column]);
+  return (
+    <View style={[styles.columns, { width: useTightRoom(COLUMN_WIDTH) * columns.length }]}>
+      {texts.map((text, index) => (
+        <Label
+          key={index}
+          tight
+          variant={isHeading ? 'caption' : 'label'}
+          muted={isHeading}
+          style={styles.cell}
+        >
+          {text}
+        </Label>
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-end' },
+  cell: { flex: 1, textAlign: 'right' },
+});
 
 export const rowStyles = StyleSheet.create({
   row: {
@@ -49,10 +77,8 @@ export const rowStyles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'flex-end',
-    columnGap: 3,
     paddingHorizontal: 6,
     paddingVertical: SPACE.xs,
   },
   name: { flexGrow: 1, flexBasis: 98 },
-  cell: { textAlign: 'right' },
 });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { Answer } from '../../helpers/answers';
 import { inSentence, ROLE_NAMES } from '../../helpers/format';
 import { TRANSPORTS_LABEL } from '../../helpers/headline';
 import { describeOdds } from '../../helpers/odds';
 import type { Odds } from '../../helpers/odds';
 import type { WhatIf } from '../../helpers/whatIfs';
-import { selectAnswer, selectIsOutOfTime } from '../../reducers/calc';
+import { selectAnswer, selectIsStopped } from '../../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';
 import { tacticApplied } from '../../reducers/setups';
@@ -19,23 +20,34 @@ function inWords({ headline, withTransports, netIpc }: Odds): string {
   return `${headline.label} ${headline.percent}${transports}, net ${netIpc} IPC`;
 }
 
-export function WhatIfRow({ tactic, battle }: WhatIf): ReactElement {
+function excuseOf(answer: Answer | undefined, isStopped: boolean): string | null {
+  if (answer?.failure) {
+    return answer.failure.isTooLarge ? 'Too large' : 'No result';
+  }
+  return !answer && isStopped ? 'Tap to calculate' : null;
+}
+
+interface Props extends WhatIf {
+  showsTransports: boolean;
+}
+
+export function WhatIfRow({ tactic, battle, caveat, showsTransports }: Props): ReactElement {
   const { ink, tint } = useTheme()[tactic.role];
   const dispatch = useAppDispatch();
   const decimals = useAppSelector(selectDecimals);
   const answer = useAppSelector(state => selectAnswer(state, battle));
-  const isOutOfTime = useAppSelector(state => selectIsOutOfTime(state, battle));
+  const isStopped = useAppSelector(state => selectIsStopped(state, battle));
   const odds = answer?.result ? describeOdds(battle, answer.result, decimals) : null;
-  const isRefused = answer?.result === null;
-  const excuse = isRefused ? 'Too large' : !answer && isOutOfTime && 'Tap to calculate';
+  const excuse = excuseOf(answer, isStopped);
+  const outcome = odds ? inWords(odds) : excuse ?? 'Calculating';
   const choice = `${ROLE_NAMES[tactic.role]}’s choice`;
   return (
     <Touchable
       testID="what-if"
-      label={`Apply ${tactic.label}, ${inSentence(choice)}: ${
-        odds ? inWords(odds) : excuse || 'Calculating'
+      label={`Apply ${tactic.label}, ${inSentence(choice)}: ${outcome}${
+        caveat ? `. ${caveat}` : ''
       }`}
-      disabled={isRefused}
+      disabled={Boolean(answer?.failure)}
       onPress={() => dispatch(tacticApplied({ editionId: battle.edition.id, tactic }))}
       style={[rowStyles.row, { backgroundColor: tint }]}
     >
@@ -47,13 +59,14 @@ export function WhatIfRow({ tactic, battle }: WhatIf): ReactElement {
           {choice}
         </Label>
       </View>
-      {excuse ? (
-        <Label tight variant="small">
-          {excuse}
+      <Columns battle={battle} cells={excuse ?? cellsOf(odds, showsTransports)} />
+      {caveat !== null && (
+        <Label tight variant="caption" style={styles.caveat}>
+          {caveat}
         </Label>
-      ) : (
-        <Columns cells={cellsOf(battle, odds)} />
       )}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ caveat: { width: '100%' } });

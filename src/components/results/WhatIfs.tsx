@@ -1,17 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { hasTransports } from '../../helpers/battle';
+import { describeOdds } from '../../helpers/odds';
 import type { Odds } from '../../helpers/odds';
 import { selectWhatIfs } from '../../reducers/battleSelectors';
+import { selectResult } from '../../reducers/calc';
 import { useAppSelector } from '../../reducers/hooks';
+import { selectDecimals } from '../../reducers/settings';
+import type { RootState } from '../../reducers/store';
 import type { Battle } from '../../types';
 import { Heading, Label } from '../Label';
 import { useTheme } from '../themed';
 import { cellsOf, Columns, headingsOf, rowStyles } from './WhatIfColumns';
 import { WhatIfRow } from './WhatIfRow';
 
+function selectHasTransportsFigure(state: RootState, battle: Battle): boolean {
+  const result = hasTransports(battle) && selectResult(state, battle);
+  return Boolean(result && describeOdds(battle, result, selectDecimals(state)).withTransports);
+}
+
 export function WhatIfs({ battle, odds }: { battle: Battle; odds: Odds }): ReactElement | null {
   const { panel } = useTheme();
   const whatIfs = useAppSelector(selectWhatIfs);
+  const showsTransports = useAppSelector(
+    state =>
+      odds.withTransports !== null ||
+      whatIfs.some(whatIf => selectHasTransportsFigure(state, whatIf.battle)),
+  );
   if (whatIfs.length === 0) {
     return null;
   }
@@ -24,16 +39,20 @@ export function WhatIfs({ battle, odds }: { battle: Battle; odds: Odds }): React
             Tap to apply
           </Label>
         </View>
-        <Columns isHeading cells={headingsOf(battle)} />
+        <Columns isHeading battle={battle} cells={headingsOf(battle, showsTransports)} />
       </View>
       <View accessible testID="as-entered" style={[rowStyles.row, { backgroundColor: panel }]}>
         <Label tight variant="label" style={rowStyles.name}>
           As it is now
         </Label>
-        <Columns cells={cellsOf(battle, odds)} />
+        <Columns battle={battle} cells={cellsOf(odds, showsTransports)} />
       </View>
       {whatIfs.map(whatIf => (
-        <WhatIfRow key={whatIf.battle.key + whatIf.tactic.label} {...whatIf} />
+        <WhatIfRow
+          key={whatIf.battle.key + whatIf.tactic.label}
+          {...whatIf}
+          showsTransports={showsTransports}
+        />
       ))}
     </View>
   );

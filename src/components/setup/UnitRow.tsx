@@ -35,6 +35,11 @@ export const UnitRow = memo(function UnitRowView({ role, group, unit }: Props): 
             {value}
           </Label>
         </Label>
+        {group === 'units' && unit.hitsToKill > 1 && (
+          <Label variant="caption" muted style={styles.note}>
+            Takes two hits
+          </Label>
+        )}
       </View>
       <CountStepper
         field={{ role, group, unitId: unit.id }}
@@ -53,5 +58,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.xs,
     paddingBottom: 2,
   },
+  note: { width: '100%' },
   shrinks: { flexShrink: 1 },
 });

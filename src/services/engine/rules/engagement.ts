@@ -2,8 +2,8 @@ import { lossOrderInForce, unitsInOrder, idsOf } from '../../../helpers/lossOrde
 import {
   byRole,
   hasGroundOptions,
+  isRaid,
   missingForces,
-  mustSinkEverything,
   rostersOf,
 } from '../../../helpers/roster';
 import { setupProblem } from '../../../helpers/validity';
@@ -81,9 +81,7 @@ export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engag
     aircraftRetreat: aircraftRetreat && hasGroundOptions(battleType),
     attacker,
     defender: lines.defender,
-    inTheWay: mustSinkEverything(kindsIn(attacker), kindsIn(lines.defender))
-      ? ALL_KINDS
-      : SURFACE_SHIPS,
+    inTheWay: isRaid(kindsIn(attacker), kindsIn(lines.defender)) ? SURFACE_SHIPS : ALL_KINDS,
     aaFire: aaFireOf(edition, rosters.defender, setup.defender.units, attacker),
     bombardment: bombardmentOf(edition, rosters.attacker, setup.attacker.units),
   };

@@ -1,0 +1,53 @@
+import { expect, test } from './player.mjs';
+
+/** Runs in the page. Lists the texts with a word that is broken, or that sticks out of its box. */
+function brokenWords() {
+  const broken = [];
+  const walker = document.createTreeWalker(document.body, window.NodeFilter.SHOW_TEXT);
+  for (let node; (node = walker.nextNode()); ) {
+    const box = node.parentElement.closest('div');
+    for (const { 0: word, index } of box?.checkVisibility() ? node.data.matchAll(/[^\s-]+/g) : []) {
+      const range = new window.Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const rects = range.getClientRects();
+      if (rects.length > 1 || rects[0].right > box.getBoundingClientRect().right + 2) {
+        broken.push(word);
+      }
+    }
+  }
+  return broken;
+}
+
+test.beforeEach(async ({ player, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await player.start();
+  await player.tap('Settings');
+  await player.choose('2');
+  await player.back();
+  // A letter of Roboto is about 0.5 em wide, so this makes text a fifth wider, as an iPhone's may be.
+  await page.addStyleTag({ content: '[dir=auto], span { letter-spacing: 0.1em }' });
+});
+
+for (const [name, battleType, attackers, defenders, line] of [
+  ['a raid', 'Sea', { Bomber: 30 }, { Carrier: 9, Fighter: 2, Battleship: 2 }, 'live-defender'],
+  ['submarines', 'Sea', { Submarine: 12 }, { Carrier: 1, Fighter: 2 }, 'live-surface'],
+  ['transports', 'Sea', { Transport: 2, Destroyer: 9 }, { Submarine: 2 }, 'live-transports'],
+  ['a strafe', 'Land', { Infantry: 20, Fighter: 9 }, { Infantry: 2, Bomber: 1 }, 'live-all-out'],
+]) {
+  test(`the figures of ${name} fit at 320 wide, in a wide font`, async ({ player, page }, info) => {
+    const footerHeight = async () => (await page.getByTestId('footer').boundingBox()).height;
+    const whileEmpty = await footerHeight();
+    await player.choose(battleType);
+    await player.enter(attackers, defenders);
+    await player.pick('Max rounds', '20');
+    await expect(page.getByTestId(line)).toContainText('%');
+    await page.screenshot({ path: info.outputPath('setup.png') });
+    expect(await footerHeight()).toBe(whileEmpty);
+    await player.calculate();
+    await expect(page.getByText('…')).toHaveCount(0);
+    await page.getByTestId('defender-result').waitFor();
+    await page.screenshot({ path: info.outputPath('results.png') });
+    expect(await page.evaluate(brokenWords)).toEqual([]);
+  });
+}
