@@ -128,7 +128,7 @@ test('the longest storage notices keep to their place', async ({ player, page })
     };
   });
   await page.reload();
-  for (const text of [/^Couldn’t read the saved battles and technologies/, /^A newer app/]) {
+  for (const text of [/^A newer app/, /^Couldn’t read the saved battles and technologies/]) {
     await expect(page.getByRole('alert')).toHaveText(text);
     expect((await page.getByTestId('notice').boundingBox()).height).toBe(44);
     await player.tap('Dismiss notice');

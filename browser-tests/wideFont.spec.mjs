@@ -29,6 +29,31 @@ test.beforeEach(async ({ player, page }) => {
   await page.addStyleTag({ content: '[dir=auto], span { letter-spacing: 0.1em }' });
 });
 
+test('the longest notices and a full, marked fleet fit at 320 wide, in a wide font', async ({
+  player,
+  page,
+}, info) => {
+  const footerHeight = async () => (await page.getByTestId('footer').boundingBox()).height;
+  const whileEmpty = await footerHeight();
+  await player.enter({ Fighter: 10, Bomber: 10 }, { Fighter: 10, Bomber: 10 });
+  await player.choose('Sea');
+  const ships = { Transport: 1, Submarine: 1, Destroyer: 1, Carrier: 1 };
+  await player.enter(ships, ships);
+  await player.reorder('Attacker', 'Submarine up');
+  await player.reorder('Defender', 'Submarine up');
+  await player.enter({ Battleship: 1 }, { Battleship: 1 });
+  for (const text of [/came along, 10 hidden/, /both orders/]) {
+    await expect(page.getByRole('alert')).toHaveText(text);
+    await expect(page.getByTestId('live-net')).toBeVisible();
+    await page.screenshot({ path: info.outputPath(`${text.source.slice(0, 4)}.png`) });
+    expect(await footerHeight()).toBe(whileEmpty);
+    for (const piece of await page.getByTestId(/^brief-/).all()) {
+      await expect(piece).toBeInViewport({ ratio: 0.99 });
+    }
+    await player.tap(page.getByTestId('notice').getByRole('button').last());
+  }
+});
+
 for (const [name, battleType, attackers, defenders, line] of [
   ['a raid', 'Sea', { Bomber: 30 }, { Carrier: 9, Fighter: 2, Battleship: 2 }, 'live-defender'],
   ['submarines', 'Sea', { Submarine: 12 }, { Carrier: 1, Fighter: 2 }, 'live-surface'],

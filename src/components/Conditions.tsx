@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { describeBriefly } from '../helpers/summary';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
 import { relevantTechsOf } from '../reducers/battleSelectors';
+import { useAppSelector } from '../reducers/hooks';
+import { selectAreTechsUnread } from '../reducers/techs';
 import type { Battle } from '../types';
 import { Icon } from './Icon';
 import { Label, useTightRoom } from './Label';
 import { useTheme } from './themed';
 import { Touchable } from './Touchable';
 
-/** Room for two lines. */
-const CONDITIONS_HEIGHT = 30;
+const TWO_LINES = 30;
 
 interface Props {
   battle: Battle;
@@ -20,8 +21,9 @@ interface Props {
 /** The line under the live odds that names the options in force. */
 export function Conditions({ battle, onShowOptions }: Props): ReactElement {
   const { muted } = useTheme();
-  const minHeight = useTightRoom(CONDITIONS_HEIGHT);
-  const conditions = describeBriefly(battle, Object.values(relevantTechsOf(battle)).flat());
+  const minHeight = useTightRoom(onShowOptions ? TOUCH_TARGET : TWO_LINES);
+  const techs = Object.values(relevantTechsOf(battle)).flat();
+  const conditions = describeBriefly(battle, techs, useAppSelector(selectAreTechsUnread));
   const text = conditions || (onShowOptions ? 'Options' : '');
   const line = (
     <View testID="conditions" style={[styles.conditions, { minHeight }]}>
@@ -35,7 +37,6 @@ export function Conditions({ battle, onShowOptions }: Props): ReactElement {
     <Touchable
       label={conditions ? `${conditions}. Show the options` : text}
       onPress={onShowOptions}
-      style={styles.reach}
     >
       {line}
     </Touchable>
@@ -44,11 +45,7 @@ export function Conditions({ battle, onShowOptions }: Props): ReactElement {
   );
 }
 
-/** To be a thumb high, the line's touch target reaches up over the figures, which take no taps. */
-const REACH = TOUCH_TARGET - CONDITIONS_HEIGHT;
-
 const styles = StyleSheet.create({
-  reach: { marginTop: -REACH, paddingTop: REACH },
   conditions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   conditionsText: { flex: 1, lineHeight: 15 },
 });

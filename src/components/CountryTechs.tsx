@@ -5,7 +5,7 @@ import { techsOf } from '../helpers/techs';
 import { SPACE } from '../helpers/theme';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { selectEdition } from '../reducers/settings';
-import { selectResearch, techSwitched } from '../reducers/techs';
+import { selectAreTechsUnread, selectResearch, techSwitched } from '../reducers/techs';
 import type { Country } from '../types';
 import { Label } from './Label';
 import { LinkRow, SwitchRow } from './Row';
@@ -16,6 +16,7 @@ export function CountryTechs({ country }: { country: Country }): ReactElement {
   const dispatch = useAppDispatch();
   const edition = useAppSelector(selectEdition);
   const researched = techsOf(edition, useAppSelector(selectResearch), country.id);
+  const none = useAppSelector(selectAreTechsUnread) ? 'Not read' : 'No technologies';
   const [isOpen, setOpen] = useState(false);
 
   if (!country.canResearch) {
@@ -32,7 +33,7 @@ export function CountryTechs({ country }: { country: Country }): ReactElement {
     <View>
       <LinkRow
         title={country.name}
-        detail={researched.map(({ name }) => name).join(', ') || 'No technologies'}
+        detail={researched.map(({ name }) => name).join(', ') || none}
         icon={isOpen ? 'up' : 'down'}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}

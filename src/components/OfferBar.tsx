@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MARKS } from '../helpers/marks';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
 import { useAppDispatch } from '../reducers/hooks';
 import type { Offer } from '../reducers/offers';
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export function OfferBar({ offer, onReorder }: Props): ReactElement {
-  const { text, tone, accept, reorder, dismiss } = offer;
+  const { text, tone, mark, accept, reorder, dismiss } = offer;
   const theme = useTheme();
   const dispatch = useAppDispatch();
   const minHeight = useTightRoom(TOUCH_TARGET);
@@ -44,6 +45,17 @@ export function OfferBar({ offer, onReorder }: Props): ReactElement {
     // The key gives each offer new buttons, so the tap guard drops the second half of a double tap.
     <View key={text} testID="notice" style={[styles.bar, { backgroundColor, minHeight }]}>
       <Announcement text={text} />
+      {mark && (
+        <Label
+          tight
+          aria-hidden
+          variant="briefLabel"
+          color={theme.onSignal}
+          style={[styles.sign, { backgroundColor: theme.signal }]}
+        >
+          {MARKS[mark].sign}
+        </Label>
+      )}
       <Label tight role="alert" variant="briefLabel" color={color} style={styles.text}>
         {text}
       </Label>
@@ -68,6 +80,7 @@ export function OfferBar({ offer, onReorder }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.m },
+  sign: { paddingHorizontal: SPACE.xs, marginRight: SPACE.xs },
   text: { flex: 1, lineHeight: 14 },
   action: { paddingHorizontal: SPACE.s },
   actionText: { textDecorationLine: 'underline' },

@@ -43,7 +43,7 @@ export const UnitName = memo(function UnitNameView({ role, unit }: Props): React
 });
 
 const styles = StyleSheet.create({
-  brief: { width: 30, height: 19, flexShrink: 1 },
+  brief: { width: 29, height: 18, flexShrink: 1 },
   small: { width: 32, height: 20 },
   large: { width: 40, height: 25 },
   // If it could shrink too, Yoga would squeeze it where its row should wrap.

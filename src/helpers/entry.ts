@@ -28,8 +28,17 @@ export function emptySide(countryId: SideEntry['countryId']): SideEntry {
   return { countryId, units: {}, bombarding: {}, lossOrders: { land: [], sea: [] } };
 }
 
+export function hasAny(counts: UnitCounts): boolean {
+  return Object.values(counts).some(count => count > 0);
+}
+
 export function countIn(entry: Entry, { role, group, unitId }: CountField): number {
   return entry[role][group][unitId] ?? 0;
+}
+
+/** Hidden ones count too. */
+export function hasUnits(entry: Entry): boolean {
+  return ROLES.some(role => hasAny(entry[role].units) || hasAny(entry[role].bombarding));
 }
 
 export function isSameField(a: CountField, b: CountField): boolean {

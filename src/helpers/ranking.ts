@@ -1,10 +1,7 @@
 // A ranking is a saved loss order. Unlike the order in force, it may hold types that are absent.
 import type { Battle, Role, Unit, UnitId } from '../types';
-import { formatList, inSentence } from './format';
 import { idsOf, inLossOrder, isAlwaysLast, unitsInOrder } from './lossOrder';
 import { strengthOf } from './unitValue';
-
-const MOST_NAMES = 2;
 
 /** Every type that the side could have in this battle type, and whose place may be chosen. */
 function rankableTypesOf({ edition, rosters }: Battle, role: Role, ranking: UnitId[]): Unit[] {
@@ -40,18 +37,4 @@ export function transportsLast(battle: Battle, role: Role, ranking: UnitId[]): U
     ...types.filter(({ canAttack }) => canAttack),
     ...types.filter(({ canAttack }) => !canAttack),
   ]);
-}
-
-/** Names the types that have joined at the end, if that puts them behind a ranked type. */
-export function describeNewTypes(battle: Battle, role: Role, ranking: UnitId[]): string | null {
-  const present = listOf(battle, role, ranking).filter(unit => isPresent(battle, role, unit));
-  const newTypes = present.filter(({ id }) => !ranking.includes(id));
-  const lastRanked = present.filter(({ id }) => ranking.includes(id)).pop();
-  if (!lastRanked || newTypes.length === 0) {
-    return null;
-  }
-  const nameOf = ({ pluralName }: Unit): string => inSentence(pluralName);
-  const names =
-    newTypes.length > MOST_NAMES ? `${newTypes.length} types` : formatList(newTypes.map(nameOf));
-  return `New to the ${role}’s order: ${names}, lost after ${nameOf(lastRanked)}.`;
 }

@@ -16,6 +16,8 @@ import { countsOf, countUnits, isSubmarine } from './roster';
 /** About two lines of a small phone. A longer line counts ships and technologies instead. */
 const LONGEST_NAMING = 76;
 
+export const TECHS_UNREAD = 'The saved technologies couldn’t be read, so the odds leave them out.';
+
 function optionsOf({ setup: { maxRounds, aircraftRetreat, mustTake } }: Battle): string {
   return joined([
     maxRounds !== null && `Max ${formatQuantity(maxRounds, 'round')}`,
@@ -64,7 +66,11 @@ export function describeSide(
 }
 
 /** All that counts in the battle besides its forces, for the footer. It may be empty. */
-export function describeBriefly(battle: Battle, techs: Tech[]): string {
+export function describeBriefly(
+  battle: Battle,
+  techs: Tech[],
+  areTechsUnread: boolean = false,
+): string {
   const { edition, rosters } = battle;
   const ships = bombardmentIn(battle);
   const shipCount = countUnits(rosters.attacker.oneShot, ships);
@@ -77,6 +83,7 @@ export function describeBriefly(battle: Battle, techs: Tech[]): string {
       optionsOf(battle),
       customs > 0 && (customs > 1 ? 'Custom orders' : 'Custom order'),
       ...techNames,
+      areTechsUnread && 'Technologies not read',
       isLarge && warning,
     ]);
   const named = conditions(

@@ -1,16 +1,20 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { allOutOf } from '../helpers/allOut';
 import { countryNameOf } from '../helpers/battle';
+import type { Carried } from '../helpers/carriedAircraft';
 import { battleOf } from '../helpers/entry';
+import { idsOf } from '../helpers/lossOrder';
+import type { Marked } from '../helpers/marks';
+import { newTypesOf } from '../helpers/newTypes';
 import { byRole, missingForces, rosterOf } from '../helpers/roster';
 import { techsOf } from '../helpers/techs';
 import { formatUnitValue } from '../helpers/unitValue';
 import { whatIfsOf } from '../helpers/whatIfs';
 import { hitValuesOf } from '../services/engine';
 import { relevantTechs } from '../services/relevantTechs';
-import type { Battle, Role, Tech, Unit } from '../types';
+import type { Battle, Entry, Role, Tech, Unit } from '../types';
 import { selectEdition } from './settings';
-import { selectBattleType, selectCountryId, selectEntry } from './setups';
+import { selectBattleType, selectCountryId, selectEntry, selectForm } from './setups';
 import type { RootState } from './store';
 import { selectResearch } from './techs';
 
@@ -23,6 +27,18 @@ export const selectBattle = createSelector([selectEdition, selectEntry, selectRe
 export const allOutBattleOf = weakMapMemoize(allOutOf);
 
 export const selectWhatIfs = createSelector([selectBattle, selectEntry], whatIfsOf);
+
+function typesByMark(battle: Battle, entry: Entry, carried: Carried): Record<Role, Marked> {
+  return byRole(role => ({
+    newToOrder: idsOf(newTypesOf(battle, entry, role)),
+    cameAlong: carried[role],
+  }));
+}
+
+export const selectMarked = createSelector(
+  [selectBattle, selectEntry, (state: RootState) => selectForm(state).carried],
+  typesByMark,
+);
 
 export const selectTechs = createSelector(
   [selectEdition, selectResearch, selectCountryId],

@@ -1,6 +1,6 @@
 import { NONE_CARRIED } from '../helpers/carriedAircraft';
 import type { Carried } from '../helpers/carriedAircraft';
-import { isSameEntry } from '../helpers/entry';
+import { hasUnits, isSameEntry } from '../helpers/entry';
 import { parseCount } from '../helpers/parseCount';
 import { defaultEntry } from '../services/storage';
 import type { CountField, Entry } from '../types';
@@ -48,16 +48,20 @@ export function isRefused(typing: Typing | null): typing is Typing {
 
 /**
  * The form once the stored battle has been read. Two battles are never merged: the stored one
- * fills a form that is like a fresh one, and is otherwise set aside.
+ * fills a form without units, and is otherwise set aside.
  */
 export function withStored(form: Form, stored: Entry): Form {
-  const fresh = defaultEntry(stored.editionId);
   if (isSameEntry(form.entry, stored)) {
     return { ...form, entry: stored };
   }
-  if (isSameEntry(form.entry, fresh)) {
-    // Without its history, since an Undo would put another battle over the stored one.
-    return formOf(stored);
+  if (isSameEntry(stored, defaultEntry(stored.editionId))) {
+    return form;
   }
-  return isSameEntry(stored, fresh) ? form : { ...form, setAside: stored };
+  // A filled form has no history, since an Undo would put another battle over the stored one.
+  return hasUnits(form.entry) ? { ...form, setAside: stored } : formOf(stored);
+}
+
+/** A form without units never takes the place of a battle that the player hasn't seen. */
+export function entryToStore({ entry, setAside }: Form): Entry {
+  return setAside && !hasUnits(entry) ? setAside : entry;
 }

@@ -2,7 +2,7 @@ import { atTheTable } from '../../test/atTheTable';
 import { memoryStorage } from '../../test/memoryStorage';
 import { startPhoneClock } from '../../test/phoneClock';
 import { wait } from '../../test/startedStore';
-import { selectCanUndo, setupCleared } from './setups';
+import { countryChosen, selectCanUndo, setupCleared } from './setups';
 import { storageRetried } from './storage';
 
 const KEY = 'setup:revised';
@@ -157,11 +157,49 @@ describe('a stored battle that is read late', () => {
     expect([tanks(), player.offer()]).toEqual([3, null]);
   });
 
-  test('from a newer release doesn’t keep the entered battle from being saved', async () => {
-    await reopen('failingReads', '{"version":4}');
+  test.each([
+    ['Sea', () => player.switchTo('sea')],
+    ['a country', () => player.edit(countryChosen, { role: 'attacker', countryId: 'uk' })],
+  ])('fills a form on which only %s was chosen, with its loss order', async (_, choose) => {
+    player.set('attacker', { fighter: 1 });
+    player.save('attacker', ['fighter', 'tank']);
+    await wait(300);
+    const before = storage.items.get(KEY);
+    await reopen('failingReads');
+    choose();
+    await retry();
+    expect([storage.items.get(KEY), player.order('attacker')]).toEqual([
+      before,
+      ['fighter', 'tank'],
+    ]);
+  });
+
+  test('is stored again after +, the read and Undo, and can’t be dismissed for nothing', async () => {
+    await reopen('failingReads');
+    player.set('attacker', { tank: 1 });
+    await retry();
+    player.undo();
+    player.dismiss();
+    await wait(300);
+    expect(storage.json(KEY).attacker.units).toEqual({ tank: 8 });
+    expect(player.offer()).toMatchObject({ accept: { label: 'Restore' }, dismiss: undefined });
+  });
+
+  test('from a newer release is replaced only by units that are entered after its notice', async () => {
+    const NEWER = '{"version":4}';
+    await reopen('failingReads', NEWER);
     player.enter({ tank: 3 });
     await retry();
-    expect([storage.json(KEY).attacker.units, player.offer()]).toEqual([{ tank: 3 }, null]);
+    await wait(5000);
+    expect([storage.items.get(KEY), tanks()]).toEqual([NEWER, 3]);
+    expect(player.offer().text).toMatch(/^A newer app saved/);
+    player.edit(setupCleared);
+    player.switchTo('sea');
+    await wait(300);
+    expect(storage.items.get(KEY)).toBe(NEWER);
+    player.enter({ destroyer: 1 });
+    await wait(300);
+    expect([storage.json(KEY).attacker.units, player.offer()]).toEqual([{ destroyer: 1 }, null]);
   });
 
   test('by an overdue read, after a later read and a Clear, changes nothing', async () => {

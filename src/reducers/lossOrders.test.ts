@@ -22,6 +22,7 @@ test('a new type behind a ranked one is named until the order is saved', () => {
   expect(player.offer()).toEqual({
     text: 'New to the attacker’s order: submarines, lost after battleships.',
     tone: 'offer',
+    mark: 'newToOrder',
     reorder: 'attacker',
   });
   expect(player.list('attacker')).toEqual(['destroyer', 'battleship', 'transport', 'submarine']);
@@ -100,8 +101,9 @@ describe('with fighters saved before tanks, and neither present', () => {
     };
     expect(after({ tank: 1 })).toBe('infantry and artillery, lost after tanks.');
     expect(after({ bomber: 1, fighter: 1 })).toBe('3 types, lost after tanks.');
-    expect(after({ infantry: 0, artillery: 0, tank: 0 })).toBe('bombers, lost after fighters.');
-    expect(after({ bomber: 0 })).toBeUndefined();
+    expect(after({ infantry: 0, artillery: 0 })).toBe('bombers, lost after tanks.');
+    // Fighters and then bombers is the default order.
+    expect(after({ tank: 0 })).toBeUndefined();
   });
 
   test('the line yields to the aircraft that came along', () => {
@@ -120,6 +122,21 @@ describe('with fighters saved before tanks, and neither present', () => {
     player.edit(setupCleared);
     expect(player.offer().text).toBe('Battle cleared.');
   });
+});
+
+test.each([
+  ['land', 'Battle', () => player.set('attacker', { battleship: 1 }, 'bombarding')],
+  ['land', 'Battle', () => player.set('attacker', { aaGun: 1 })],
+  ['land', 'Both land and sea', () => player.set('defender', { submarine: 1 })],
+  ['sea', 'Battle', () => player.set('defender', { submarine: 1 })],
+  ['sea', 'Both land and sea', () => player.set('defender', { bomber: 1 })],
+  ['sea', 'Both land and sea', () => player.set('attacker', { battleship: 1 }, 'bombarding')],
+])('on %s, Clear says “%s cleared” (case %#)', (battleType, subject, enterMore) => {
+  player.switchTo(battleType);
+  player.enter({ fighter: 1 });
+  enterMore();
+  player.edit(setupCleared);
+  expect(player.offer().text).toBe(`${subject} cleared.`);
 });
 
 test('an order stays with its role when sides are swapped', () => {

@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { describeCarried } from '../helpers/carriedAircraft';
-import { rankingOf } from '../helpers/entry';
+import { hasUnits } from '../helpers/entry';
+import type { Mark } from '../helpers/marks';
+import { describeNewTypes, rolesWithNewTypes } from '../helpers/newTypes';
 import { describeRefusal } from '../helpers/parseCount';
-import { describeNewTypes } from '../helpers/ranking';
 import type { Battle, Role } from '../types';
 import { selectBattle } from './battleSelectors';
 import { isRefused } from './form';
@@ -26,6 +27,8 @@ export interface Offer {
   text: string;
   /** A note goes away by itself. */
   tone: 'fault' | 'offer' | 'note';
+  /** What marks the types that it is about, among the forces. */
+  mark?: Mark;
   /** `action` is a function, so that an edit carries the time of the tap. */
   accept?: { label: string; action: () => UnknownAction };
   /** In place of `accept`, the side whose Loss Order the button opens. */
@@ -64,13 +67,15 @@ function refusalOffer({ entry: { editionId }, typing }: Form): Offer | null {
     : null;
 }
 
-function restoreOffer({ entry: { editionId }, setAside }: Form): Offer | null {
+function restoreOffer({ entry, setAside }: Form): Offer | null {
+  const { editionId } = entry;
   return (
     setAside && {
       text: 'The battle from last time has been read.',
       tone: 'fault',
       accept: { label: 'Restore', action: () => storedBattleRestored({ editionId }) },
-      dismiss: storedBattleDismissed({ editionId }),
+      // Dismissed from an empty form, it would be lost for nothing.
+      dismiss: hasUnits(entry) ? storedBattleDismissed({ editionId }) : undefined,
     }
   );
 }
@@ -83,14 +88,17 @@ function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | n
     : {
         text,
         tone: 'offer',
+        mark: 'cameAlong',
         accept: { label: 'Remove', action: () => carriedAircraftRemoved({ editionId }) },
         dismiss: carriedAircraftKept({ editionId }),
       };
 }
 
-function reorderOffer(battle: Battle, { entry }: Form, role: Role): Offer | null {
-  const text = describeNewTypes(battle, role, rankingOf(entry, role));
-  return text === null ? null : { text, tone: 'offer', reorder: role };
+/** With new types on both sides, the button leads to the defender's once the attacker's is saved. */
+function reorderOffer(battle: Battle, { entry }: Form): Offer | null {
+  const text = describeNewTypes(battle, entry);
+  const [reorder] = rolesWithNewTypes(battle, entry);
+  return text === null ? null : { text, tone: 'offer', mark: 'newToOrder', reorder };
 }
 
 /** What the one place in Battle Setup's footer shows: the most urgent of these. */
@@ -102,6 +110,5 @@ export const selectOffer = createSelector(
     storageOffer ??
     restoreOffer(form) ??
     aircraftOffer(battle, form) ??
-    reorderOffer(battle, form, 'attacker') ??
-    reorderOffer(battle, form, 'defender'),
+    reorderOffer(battle, form),
 );

@@ -244,7 +244,7 @@ describe('a value from a newer release', () => {
       [techsReset('classic'), appBackgrounded()].forEach(store.dispatch);
       await wait(5000);
       expect(storage.items.get(key)).toBe(newer);
-      expect(noticeIn(store)).toBe(`A newer app saved the ${name}. An edit replaces that.`);
+      expect(noticeIn(store)).toBe(`A newer app saved the ${name}. An edit may replace that.`);
       edit(store);
       await wait(300);
       expect(noticeIn(store)).toBeNull();

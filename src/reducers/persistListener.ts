@@ -4,6 +4,7 @@ import { EDITION_IDS } from '../services/editions';
 import { createKeeper } from '../services/storage';
 import type { KeyValueStorage, StoredValues } from '../services/storage';
 import { appBackgrounded, appForegrounded, appStarted, storageRead } from './appEvents';
+import { entryToStore } from './form';
 import { faultFound, faultMended, retryEnded, storageOpened, storageRetried } from './storage';
 import type { RootState, StartListening } from './store';
 
@@ -12,7 +13,7 @@ const SETUP_DEBOUNCE_MS = 300;
 export function storedValues({ settings, setups, techs }: RootState): StoredValues {
   const values: StoredValues = { settings };
   EDITION_IDS.forEach(id => {
-    values[`setup:${id}`] = setups[id].entry;
+    values[`setup:${id}`] = entryToStore(setups[id]);
     values[`techs:${id}`] = techs[id];
   });
   return values;
@@ -23,7 +24,7 @@ function needsWritingAtOnce(state: RootState, before: RootState): boolean {
 }
 
 function hasEditedBattle({ setups }: RootState, before: RootState): boolean {
-  return EDITION_IDS.some(id => setups[id].entry !== before.setups[id].entry);
+  return EDITION_IDS.some(id => entryToStore(setups[id]) !== entryToStore(before.setups[id]));
 }
 
 export function listenForPersistence(

@@ -1,7 +1,8 @@
 import { createSlice, current, isAnyOf } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { aircraftIn, NONE_CARRIED } from '../helpers/carriedAircraft';
-import { countIn, emptySide, isSameField, withRanking } from '../helpers/entry';
+import { cleared, describeClearing } from '../helpers/clearing';
+import { countIn, isSameField, withRanking } from '../helpers/entry';
 import { countryNameIn, inSentence, ROLE_ADJECTIVES } from '../helpers/format';
 import { isCount } from '../helpers/limits';
 import { AIRCRAFT_LEAVE, OPTION_NAMES, rivalIn, withOptionOn } from '../helpers/options';
@@ -132,14 +133,10 @@ export const setupsSlice = createSlice({
       return { name: 'the removal of aircraft', note: 'Aircraft removed.' };
     }),
     setupCleared: edit(form => {
-      const { entry } = form;
-      const rankings = ROLES.flatMap(role => Object.values(entry[role].lossOrders));
-      const hadOrder = rankings.some(ranking => ranking.length > 0);
-      ROLES.forEach(role => (entry[role] = emptySide(entry[role].countryId)));
-      entry.maxRounds = null;
-      entry.aircraftRetreat = entry.mustTake = false;
+      const entry = current(form.entry);
+      form.entry = cleared(entry);
       form.carried = NONE_CARRIED;
-      const note = hadOrder ? 'Battle cleared, and custom loss orders reset.' : 'Battle cleared.';
+      const note = describeClearing(EDITIONS[entry.editionId], entry);
       return { name: 'Clear', note };
     }),
     storedBattleRestored: edit(form => {

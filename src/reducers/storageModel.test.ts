@@ -1,17 +1,28 @@
+import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
 import { startPhoneClock } from '../../test/phoneClock';
 import { startedStore, wait } from '../../test/startedStore';
 import { appBackgrounded } from './appEvents';
+import { selectOffer } from './offers';
 import { storedValues } from './persistListener';
 import { decimalsChosen, editionChosen } from './settings';
-import { sidesSwapped, unitCountChanged } from './setups';
-import { selectStorageNotice } from './storage';
+import {
+  battleTypeChosen,
+  countryChosen,
+  editUndone,
+  lossOrderSaved,
+  selectEntry,
+  setupCleared,
+  sidesSwapped,
+  unitCountChanged,
+} from './setups';
+import { selectStorageNotice, storageRetried } from './storage';
 import { techSwitched } from './techs';
 
 // The model is the stored settings and technologies, changed directly, as if storage never failed.
-// A battle is never merged: `turns.test.ts` has the promises about those.
+// A battle is never merged, and has a promise of its own at the end.
 
 const editionId = fc.constantFrom('classic', 'anniv50');
 const key = fc.constantFrom(...Object.keys(stored));
@@ -113,4 +124,113 @@ test('no run of edits and storage faults loses anything', async () => {
     ),
     { seed: 1, numRuns: 150 },
   );
+});
+
+describe('a stored battle that the player hasn’t seen', () => {
+  const KEY = 'setup:anniv50';
+  const tap =
+    (creator, payload) =>
+    ({ store }) =>
+      store.dispatch(creator({ editionId: 'anniv50', ...payload }));
+  const answer =
+    button =>
+    ({ store }) => {
+      const offer = selectOffer(store.getState());
+      const action = button === 'accept' ? offer?.accept?.action() : offer?.dismiss;
+      return action && store.dispatch(action);
+    };
+  const infantry = { role: 'attacker', group: 'units', unitId: 'infantry' };
+  const formStep = fc.constantFrom(
+    ...[0, 1].map(count => tap(unitCountChanged, { field: infantry, count })),
+    ...['land', 'sea'].map(battleType => tap(battleTypeChosen, { battleType })),
+    tap(countryChosen, { role: 'attacker', countryId: 'japan' }),
+    tap(lossOrderSaved, { role: 'attacker', ranking: ['tank', 'infantry'] }),
+    ...[sidesSwapped, setupCleared, editUndone, editUndone, storageRetried].map(it => tap(it)),
+    ...['accept', 'dismiss'].map(answer),
+  );
+  const storageStep = fc.constantFrom(
+    mend,
+    ({ storage }) => storage.failingWrites.add(KEY),
+    () => wait(300),
+    () => wait(2500),
+  );
+  const unitsOf = ({ attacker, defender }) =>
+    [attacker, defender]
+      .flatMap(side => Object.values({ ...side.bombarding, ...side.units }))
+      .filter(Boolean);
+
+  /** Plays random steps from a failed or slow read, and calls `check` with each write of the key. */
+  function withEachWrite(text, check) {
+    startPhoneClock();
+    const steps = fc.array(fc.oneof(formStep, formStep, storageStep), {
+      minLength: 8,
+      maxLength: 30,
+    });
+    return fc.assert(
+      fc.asyncProperty(fc.constantFrom('failingReads', 'held'), steps, async (kind, runs) => {
+        const storage = memoryStorage({ ...stored, [KEY]: text });
+        storage[kind].add(KEY);
+        const store = await startedStore(storage);
+        await wait(2000);
+        const states = [];
+        store.subscribe(() => states.push(store.getState()));
+        const writes = [];
+        const setItem = storage.setItem.getMockImplementation();
+        storage.setItem.mockImplementation((name, value) => {
+          if (name === KEY) {
+            writes.push([JSON.parse(value), storage.items.get(KEY), [...states]]);
+          }
+          return setItem(name, value);
+        });
+        for (const run of [...runs, mend, tap(storageRetried), () => wait(5000)]) {
+          await run({ store, storage });
+        }
+        store.dispatch(appBackgrounded());
+        writes.forEach(write => check(...write));
+      }),
+      { seed: 2, numRuns: 250 },
+    );
+  }
+
+  test('is never replaced by a form without units', async () => {
+    const { attacker } = JSON.parse(stored[KEY]);
+    const offersRestore = state => selectOffer(state)?.accept?.label === 'Restore';
+    let emptyWrites = 0;
+    await withEachWrite(stored[KEY], (written, _, states) => {
+      const wasSeen = states.some(state =>
+        isDeepStrictEqual(selectEntry(state).attacker, attacker),
+      );
+      // The player may also turn it down, in favour of a battle of their own.
+      const wasDeclined = states.some(
+        (state, index) =>
+          index > 0 &&
+          offersRestore(states[index - 1]) &&
+          state.setups.anniv50.setAside === null &&
+          unitsOf(selectEntry(state)).length > 0,
+      );
+      if (unitsOf(written).length === 0) {
+        emptyWrites++;
+        expect(wasSeen || wasDeclined).toBe(true);
+      }
+    });
+    expect(emptyWrites).toBeGreaterThan(5);
+  });
+
+  test('and, if a newer release stored it, only by an edit after the notice', async () => {
+    const NEWER = '{"version":4}';
+    let replaced = 0;
+    await withEachWrite(NEWER, (written, before, states) => {
+      if (before === NEWER) {
+        replaced++;
+        const noticed = states.findIndex(({ storage }) => storage.faults.newer.includes(KEY));
+        const entriesSince = new Set(states.slice(noticed).map(selectEntry));
+        expect([noticed >= 0, entriesSince.size > 1, unitsOf(written).length > 0]).toEqual([
+          true,
+          true,
+          true,
+        ]);
+      }
+    });
+    expect(replaced).toBeGreaterThan(20);
+  });
 });

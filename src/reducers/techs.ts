@@ -44,5 +44,9 @@ export const techsSlice = createSlice({
 
 export const { techSwitched, techsReset } = techsSlice.actions;
 
+/** Until they are read, the odds leave the stored technologies out. */
+export const selectAreTechsUnread = (state: RootState): boolean =>
+  state.journal.unread.includes(`techs:${selectEditionId(state)}`);
+
 export const selectResearch = (state: RootState): CountryTech[] =>
   state.techs[selectEditionId(state)];

@@ -2,89 +2,16 @@
 import fc from 'fast-check';
 import { atTheTable } from '../../test/atTheTable';
 import stored from '../../test/fixtures/stored-format-2.json';
+import { game, savedOrders, turn } from '../../test/gameTurns';
 import { memoryStorage } from '../../test/memoryStorage';
 import { startPhoneClock } from '../../test/phoneClock';
 import { wait } from '../../test/startedStore';
+import { hasUnits } from '../helpers/entry';
 import { orDefault } from '../helpers/lossOrder';
+import { ROLES } from '../types';
 import { appBackgrounded } from './appEvents';
-import { selectWhatIfs } from './battleSelectors';
-import {
-  maxRoundsChosen,
-  mustTakeSwitched,
-  selectCanUndo,
-  setupCleared,
-  sidesSwapped,
-} from './setups';
+import { selectCanUndo } from './setups';
 import { storageRetried } from './storage';
-
-const ROLES = ['attacker', 'defender'];
-const TYPES = {
-  land: ['infantry', 'artillery', 'tank', 'fighter', 'bomber'],
-  sea: ['transport', 'submarine', 'fighter', 'destroyer', 'bomber', 'carrier', 'battleship'],
-};
-
-const role = fc.constantFrom(...ROLES);
-const numbers = fc.array(fc.nat(2), { minLength: 7, maxLength: 7 });
-
-/** A move that sets loss orders returns them, as the player saw or chose them. */
-const newBattle = fc
-  .tuple(fc.constantFrom('land', 'land', 'sea'), numbers, numbers)
-  .map(([type, ...counts]) => player => {
-    player.switchTo(type);
-    player.enter(
-      ...counts.map(side => Object.fromEntries(TYPES[type].map((id, at) => [id, side[at]]))),
-    );
-  });
-
-const editing = (creator, payload) => player => {
-  player.edit(creator, payload);
-};
-
-function savedOrders(player) {
-  return Object.fromEntries(
-    ROLES.flatMap(side =>
-      Object.entries(player.entry()[side].lossOrders).map(([type, ids]) => [
-        `${side} ${type}`,
-        ids,
-      ]),
-    ),
-  );
-}
-
-const move = fc.oneof(
-  fc.tuple(role, numbers).map(([side, places]) => player => {
-    const shown = player.list(side);
-    const list = [...shown].sort((a, b) => places[shown.indexOf(a)] - places[shown.indexOf(b)]);
-    player.save(side, list);
-    return { [`${side} ${player.entry().battleType}`]: list };
-  }),
-  fc.nat().map(pick => player => {
-    const whatIfs = player.select(selectWhatIfs);
-    const { tactic } = whatIfs[pick % whatIfs.length] ?? {};
-    if (tactic) {
-      player.apply(tactic.label, tactic.role);
-      return { [`${tactic.role} ${player.entry().battleType}`]: tactic.ranking };
-    }
-  }),
-  fc.oneof(
-    role.map(side => player => {
-      player.reset(side);
-      return { [`${side} ${player.entry().battleType}`]: [] };
-    }),
-    fc.constant(editing(sidesSwapped)),
-    fc.boolean().map(isOn => editing(mustTakeSwitched, { isOn })),
-    fc.constantFrom('All', 2).map(rounds => editing(maxRoundsChosen, { rounds })),
-    fc.constant(player => {
-      player.edit(setupCleared);
-      return Object.fromEntries(Object.keys(savedOrders(player)).map(name => [name, []]));
-    }),
-  ),
-);
-
-const turn = fc
-  .tuple(newBattle, fc.array(move, { maxLength: 3 }))
-  .map(([first, rest]) => [first, ...rest]);
-const game = fc.array(fc.tuple(turn, fc.boolean()), { minLength: 3, maxLength: 7 });
 
 /** Takes or dismisses every offer that can be dismissed. */
 function answerOffers(player, takesOffers) {
@@ -193,7 +120,7 @@ test('whenever storage answers, the battle is one that was entered or stored who
         storage.release();
         player.store.dispatch(storageRetried());
         await wait(300);
-        if (turns.length > 0) {
+        if (hasUnits(onScreen)) {
           expect(player.entry()).toBe(onScreen);
           expect(storage.json(KEY)).toMatchObject(onScreen);
           while (player.offer().accept?.label !== 'Restore') {

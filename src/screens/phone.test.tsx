@@ -194,7 +194,7 @@ describe('a screen reader', () => {
     expect(announced()).toEqual([
       expect.stringMatching(/^then: Clears the sea zone in 20 rounds \d+\.\d\d%$/),
       '122 is over 99. Kept 1.',
-      'Battle cleared, and custom loss orders reset.',
+      'Both land and sea cleared, and custom loss orders reset.',
       'then: Add a unit to each side.',
     ]);
   });

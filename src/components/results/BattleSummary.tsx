@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countryNameOf } from '../../helpers/battle';
-import { describeSide } from '../../helpers/summary';
+import { describeSide, TECHS_UNREAD } from '../../helpers/summary';
 import { SPACE } from '../../helpers/theme';
 import { relevantTechsOf } from '../../reducers/battleSelectors';
+import { useAppSelector } from '../../reducers/hooks';
+import { selectAreTechsUnread } from '../../reducers/techs';
 import { ROLES } from '../../types';
 import type { Battle } from '../../types';
 import { Label } from '../Label';
+import { Note } from '../Note';
 import { useTheme } from '../themed';
 
 /** The forces and options that the odds are for, so that the other players can check them. */
 export function BattleSummary({ battle }: { battle: Battle }): ReactElement {
   const theme = useTheme();
+  const areTechsUnread = useAppSelector(selectAreTechsUnread);
   return (
     <View testID="summary" style={styles.summary}>
       {ROLES.map(role => {
@@ -28,6 +32,7 @@ export function BattleSummary({ battle }: { battle: Battle }): ReactElement {
           </View>
         );
       })}
+      {areTechsUnread && <Note>{TECHS_UNREAD}</Note>}
     </View>
   );
 }

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MUST_TAKE } from '../../helpers/options';
 import { hasGroundOptions } from '../../helpers/roster';
+import { TECHS_UNREAD } from '../../helpers/summary';
 import { selectRelevantTechs } from '../../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import { mustTakeSwitched, selectBattleType, selectEntry } from '../../reducers/setups';
+import { selectAreTechsUnread } from '../../reducers/techs';
 import { ROLES } from '../../types';
 import { LinkRow, SwitchRow } from '../Row';
 import { MaxRounds } from './MaxRounds';
@@ -22,6 +24,7 @@ export function BattleOptions({
   const techCount = useAppSelector(
     state => ROLES.flatMap(role => selectRelevantTechs(state, role)).length,
   );
+  const areTechsUnread = useAppSelector(selectAreTechsUnread);
   return (
     <View>
       <MaxRounds />
@@ -35,7 +38,8 @@ export function BattleOptions({
       )}
       <LinkRow
         title="Technologies applied"
-        value={String(techCount || 'None')}
+        value={areTechsUnread ? 'Not read' : String(techCount || 'None')}
+        detail={areTechsUnread ? TECHS_UNREAD : undefined}
         onPress={onOpenTechnology}
       />
     </View>

@@ -22,26 +22,25 @@ interface Props {
   onCalculate: () => void;
 }
 
-function SetupOdds({
+/** All that follows the battle. A notice takes the place of the options line, and of nothing else. */
+function BattleInBrief({
   isCramped,
   onShowOptions,
-}: Pick<Props, 'isCramped' | 'onShowOptions'>): ReactElement {
+  onReorder,
+}: Omit<Props, 'onClear' | 'onCalculate'>): ReactElement {
   const battle = useAppSelector(selectBattle);
   return (
     <>
       <LiveOdds battle={battle} howToAsk="Tap Calculate" />
-      {!isCramped && <Conditions battle={battle} onShowOptions={onShowOptions} />}
+      <OfferPlace onReorder={onReorder}>
+        {!isCramped && <Conditions battle={battle} onShowOptions={onShowOptions} />}
+      </OfferPlace>
+      {!isCramped && <ForcesInBrief battle={battle} />}
     </>
   );
 }
 
-export function SetupFooter({
-  isCramped,
-  onShowOptions,
-  onReorder,
-  onClear,
-  onCalculate,
-}: Props): ReactElement {
+export function SetupFooter({ onClear, onCalculate, ...props }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const editionId = useAppSelector(selectEditionId);
   const canUndo = useAppSelector(selectCanUndo);
@@ -49,8 +48,7 @@ export function SetupFooter({
   const isTypingRefusedText = useAppSelector(selectIsTypingRefusedText);
   return (
     <>
-      <SetupOdds isCramped={isCramped} onShowOptions={onShowOptions} />
-      <OfferPlace onReorder={onReorder}>{!isCramped && <ForcesInBrief />}</OfferPlace>
+      <BattleInBrief {...props} />
       <ButtonRow>
         <Button tight label="Clear" onPress={onClear} />
         <Button

@@ -6,7 +6,7 @@ const SENTENCES: Record<FaultKind, (data: string) => string> = {
   unsaved: data => `Couldn’t save the ${data}.`,
   unread: data => `Couldn’t read the saved ${data}.`,
   repaired: data => `Reset damaged data in the ${data}.`,
-  newer: data => `A newer app saved the ${data}. An edit replaces that.`,
+  newer: data => `A newer app saved the ${data}. An edit may replace that.`,
 };
 
 /** Several keys are named by their kinds, such as "battles", which keeps the notice short. */

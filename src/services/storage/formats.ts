@@ -1,3 +1,5 @@
+import { hasUnits } from '../../helpers/entry';
+import type { Entry } from '../../types';
 import { EDITIONS } from '../editions';
 import { migrateSetup } from './migrate';
 import { DEFAULT_SETTINGS, validateSettings } from './settings';
@@ -12,6 +14,8 @@ interface Format {
   kind: string;
   fresh: StoredValue;
   validate: (stored: unknown) => Validated<StoredValue>;
+  /** Whether a value is worth the loss of what a newer release stored. */
+  hasContent: (value: StoredValue) => boolean;
   /** The first format of any key has no `version` field. */
   version: number;
 }
@@ -22,6 +26,7 @@ export const FORMATS: Record<StorageKey, Format> = {
     kind: 'settings',
     fresh: DEFAULT_SETTINGS,
     validate: validateSettings,
+    hasContent: () => true,
     version: 1,
   },
 };
@@ -31,6 +36,7 @@ Object.values(EDITIONS).forEach(edition => {
     kind: 'battles',
     fresh: defaultEntry(edition.id),
     validate: stored => validateSetup(edition, migrateSetup(edition, stored)),
+    hasContent: value => hasUnits(value as Entry),
     version: SETUP_VERSION,
   };
   FORMATS[`techs:${edition.id}`] = {
@@ -38,6 +44,7 @@ Object.values(EDITIONS).forEach(edition => {
     kind: 'technologies',
     fresh: [],
     validate: stored => validateTechs(edition, stored),
+    hasContent: () => true,
     version: 1,
   };
 });

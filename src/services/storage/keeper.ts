@@ -32,23 +32,25 @@ function patiently(work: Promise<void>): Promise<void> {
 
 /** Keeps one key in step with the app. It is never written before it has been read. */
 function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () => Promise<void> {
-  let isRead = false;
+  /** `newer` while storage holds what a later release wrote. */
+  let holds: 'unread' | 'newer' | 'ours' = 'unread';
   let wasReportedUnread = false;
   /** What storage holds, as this release would write it. Null if that is damaged or unknown. */
   let stored: string | null = null;
   /** One write at a time, so that an older value can't land after a newer one. */
   let writing: Promise<void> | null = null;
   const wanted = (): string => encode(key, app.values()[key]);
+  const isRead = (): boolean => holds !== 'unread';
+  const mayWrite = (): boolean => holds === 'ours' || FORMATS[key].hasContent(app.values()[key]);
 
   async function read(): Promise<void> {
     const text = await storage.getItem(key);
     // An overdue read may answer after a later one, and after a write.
-    if (isRead) {
+    if (isRead()) {
       return;
     }
     const { value, isRepaired, isNewer } = decode(key, text);
-    isRead = true;
-    // A newer release's value is read as a fresh one, so it stays unless the player has edited.
+    holds = isNewer ? 'newer' : 'ours';
     stored = isRepaired ? null : encode(key, value);
     app.onRead({ [key]: value } as Partial<StoredValues>);
     app.onMended({ kind: 'unread', key });
@@ -56,17 +58,22 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
       app.onFault({ kind: 'repaired', key });
     }
     if (isNewer) {
+      // Edits so far were made without the notice, so they count as written.
+      stored = wanted();
       app.onFault({ kind: 'newer', key });
     }
     save();
   }
 
   async function writeUntilCurrent(): Promise<void> {
-    for (let text = wanted(), tried; text !== tried; text = wanted()) {
+    for (let text = wanted(), tried; text !== tried && mayWrite(); text = wanted()) {
       tried = text;
       stored = null;
       await storage.setItem(key, text).then(
-        () => (stored = text),
+        () => {
+          stored = text;
+          holds = 'ours';
+        },
         () => app.onFault({ kind: 'unsaved', key }),
       );
     }
@@ -77,7 +84,7 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
   }
 
   async function save(): Promise<void> {
-    if (stored !== wanted()) {
+    if (stored !== wanted() && mayWrite()) {
       writing ??= writeUntilCurrent().finally(() => (writing = null));
       const awaited = writing;
       await patiently(awaited);
@@ -90,11 +97,11 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
   }
 
   return async function sync(): Promise<void> {
-    if (isRead) {
+    if (isRead()) {
       return save();
     }
     await patiently(read());
-    if (isRead) {
+    if (isRead()) {
       return;
     }
     if (!wasReportedUnread) {

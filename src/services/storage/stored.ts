@@ -15,7 +15,7 @@ export type StorageKey = keyof StoredValues;
 export type StoredValue = StoredValues[StorageKey];
 
 /** What can go wrong with a key, most urgent first. */
-export const FAULT_KINDS = ['unsaved', 'unread', 'repaired', 'newer'] as const;
+export const FAULT_KINDS = ['unsaved', 'newer', 'unread', 'repaired'] as const;
 export type FaultKind = (typeof FAULT_KINDS)[number];
 
 export interface Fault {
