@@ -23,6 +23,10 @@
         margin: 0 4px;
         justify-content: center;
       }
+      /* A phone's list stops scrolling as a grip is pressed. A browser decides before that. */
+      [data-testid^='grip-'] {
+        touch-action: none;
+      }
       /* As on a phone, the header's text stays a size that fits it. */
       h1 {
         font-size: 20px !important;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
@@ -6,13 +6,12 @@ import { Conditions } from '../components/Conditions';
 import { Label } from '../components/Label';
 import { LiveOdds } from '../components/LiveOdds';
 import { LossOrderList } from '../components/LossOrderList';
-import type { Move } from '../components/LossOrderList';
 import { LossOrderRow } from '../components/LossOrderRow';
 import { Note } from '../components/Note';
 import { ButtonRow, Screen } from '../components/Screen';
 import { SideBand } from '../components/SideBand';
 import { canCapture, countryNameOf, lossOrderOf } from '../helpers/battle';
-import { battleOf, rankingOf, withRanking } from '../helpers/entry';
+import { battleOf, isSameEntry, rankingOf, withRanking } from '../helpers/entry';
 import { idsOf, isAlwaysLast, isDefaultOrder } from '../helpers/lossOrder';
 import { moveItem } from '../helpers/moveItem';
 import { listOf, weakestFirst } from '../helpers/ranking';
@@ -32,8 +31,9 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
   const entry = useAppSelector(selectEntry);
   const { edition, research } = saved;
   const { editionId, battleType } = entry;
-  const [ranking, setRanking] = useState(rankingOf(entry, role));
-  const drag = useRef<Move | null>(null);
+  // A draft belongs to its battle. One that is read late brings its own order.
+  const [draft, setDraft] = useState({ entry, ranking: rankingOf(entry, role) });
+  const ranking = isSameEntry(draft.entry, entry) ? draft.ranking : rankingOf(entry, role);
   const list = useMemo(() => listOf(saved, role, ranking), [saved, role, ranking]);
   const battle = useMemo(
     () => battleOf(edition, withRanking(edition, entry, role, idsOf(list)), research),
@@ -51,12 +51,12 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
     [dispatch],
   );
 
-  function after(move: Move | null): UnitId[] {
-    return idsOf(move ? moveItem(list, move.from, move.to) : list);
+  function setRanking(ids: UnitId[]): void {
+    setDraft({ entry, ranking: ids });
   }
 
   function save(): void {
-    dispatch(lossOrderSaved({ editionId, role, ranking: after(drag.current) }));
+    dispatch(lossOrderSaved({ editionId, role, ranking: idsOf(list) }));
     navigation.goBack();
   }
 
@@ -77,8 +77,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
       <LossOrderList
         role={role}
         units={list}
-        drag={drag}
-        onMove={move => setRanking(after(move))}
+        onMove={(from, to) => setRanking(idsOf(moveItem(list, from, to)))}
         header={
           <>
             <SideBand

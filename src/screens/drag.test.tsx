@@ -9,18 +9,26 @@ import { startPhoneClock } from '../../test/phoneClock';
 const TOUCHES = { down: 1, up: 3, cancelled: 4 };
 const IDS = ['infantry', 'tank', 'fighter'];
 const ROW = 54;
+const TOUCH_Y = 300;
+/** On both platforms, a pan's translation starts only where it activates. */
+const TO_ACTIVATION = 16;
 
 let pans;
 const pan = () => pans.mock.results.findLast(({ value }) => value.handlerTag > 0).value;
 const list = () => screen.getByTestId('loss-order');
 const touch = type =>
-  emit('onGestureHandlerEvent', { handlerTag: pan().handlerTag, eventType: TOUCHES[type] });
-const changeState = (oldState, state, translationY = 0) =>
+  emit('onGestureHandlerEvent', {
+    handlerTag: pan().handlerTag,
+    eventType: TOUCHES[type],
+    allTouches: [{ absoluteY: TOUCH_Y }],
+  });
+const fingerAt = offset => ({ absoluteY: TOUCH_Y + offset, translationY: offset - TO_ACTIVATION });
+const changeState = (oldState, state, offset = TO_ACTIVATION) =>
   emit('onGestureHandlerStateChange', {
     handlerTag: pan().handlerTag,
     oldState,
     state,
-    translationY,
+    ...fingerAt(offset),
   });
 
 function above(element, test) {
@@ -28,6 +36,7 @@ function above(element, test) {
 }
 
 const cellOf = id => above(screen.getByTestId(`order-${id}`), props => 'pointerEvents' in props);
+const order = () => screen.getAllByTestId(/^order-/).map(({ props }) => props.testID.slice(6));
 const isLifted = id => StyleSheet.flatten(cellOf(id).props.style).zIndex > 0;
 const offsetOf = id => getAnimatedStyle(cellOf(id)).transform[0].translateY;
 const layout = (element, y, height) =>
@@ -61,11 +70,11 @@ async function lift(id) {
 
 async function dragThrough(...offsets) {
   await changeState(State.BEGAN, State.ACTIVE);
-  for (const translationY of offsets) {
+  for (const offset of offsets) {
     await emit('onGestureHandlerEvent', {
       handlerTag: pan().handlerTag,
       state: State.ACTIVE,
-      translationY,
+      ...fingerAt(offset),
     });
     await pass(300);
   }
@@ -112,6 +121,24 @@ test('a row is put down when scrolling takes its touch', async () => {
   await pass(100);
   expect(isLifted('tank')).toBe(false);
   expect(list()).toHaveProp('scrollEnabled', true);
+});
+
+test('a row lands under the finger, although the pan leaves out its first 16 points', async () => {
+  await openLossOrder(200);
+  await lift('infantry');
+  await dragThrough(ROW / 2 + 5);
+  expect(order()).toEqual(['tank', 'infantry', 'fighter']);
+});
+
+test('a drag that is over before the JavaScript thread hears of its press still counts', async () => {
+  await openLossOrder(200);
+  await changeState(State.UNDETERMINED, State.BEGAN);
+  await touch('down');
+  await dragThrough(2 * ROW);
+  await fireEvent(screen.getByTestId('grip-infantry'), 'pressIn');
+  await pass(100);
+  await pass(100);
+  expect([order(), isLifted('infantry')]).toEqual([['tank', 'fighter', 'infantry'], false]);
 });
 
 test('with Reduce Motion, no rows overlap after a drag that comes back to its start', async () => {

@@ -111,3 +111,36 @@ test('"Reset all" while technologies are unread also resets the stored ones', as
   expect(storage.json('techs:anniv50')).toEqual([]);
   expect(button('Italy. No technologies')).toBeOnTheScreen();
 });
+
+test('Retry on Loss Order brings the stored order into the list, and Save keeps it', async () => {
+  storage.failingReads.add('setup:anniv50');
+  await openApp(storage);
+  await press(/^Attacker loss order/);
+  await press('Weakest first');
+  storage.failingReads.clear();
+  await press('Retry');
+  await pass(10);
+  expect(screen.getAllByTestId(/^order-/).map(({ props }) => props.testID)).toEqual([
+    'order-battleship',
+    'order-bomber',
+  ]);
+  await press('Save');
+  await pass(400);
+  expect(storage.items.get('setup:anniv50')).toBe(stored['setup:anniv50']);
+});
+
+test('technologies are said to be unread until they are read, also without the notice', async () => {
+  storage.failingReads.add('techs:anniv50');
+  await openApp(storage);
+  await press('Dismiss notice');
+  expect(screen.getByTestId('conditions')).toHaveTextContent(/Technologies not read/);
+  await press('Calculate');
+  expect(screen.getByTestId('summary')).toHaveTextContent(/so the odds leave them out/);
+  const results = screen.container.queryAll(({ type }) => type === 'RNSScreen').pop();
+  await fireEvent(results, 'dismissed', { nativeEvent: { dismissCount: 1 } });
+  expect(button(/^Technologies applied: Not read/)).toBeOnTheScreen();
+  storage.failingReads.clear();
+  await press('More: Attacker Cruiser');
+  await pass(400);
+  expect(button('Technologies applied: 1')).toBeOnTheScreen();
+});
