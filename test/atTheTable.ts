@@ -1,7 +1,7 @@
-import { headlineChance } from '../src/helpers/headline';
-import { rankingOf } from '../src/helpers/entry';
-import { idsOf } from '../src/helpers/lossOrder';
-import { listOf } from '../src/helpers/ranking';
+import { headlineChance } from '../src/helpers/battle/goal';
+import { listedTypesOf } from '../src/helpers/battle/rankings';
+import { rankingOf } from '../src/helpers/entry/entry';
+import { idsOf } from '../src/helpers/rules/unitTypes';
 import { selectBattle, selectWhatIfs } from '../src/reducers/battleSelectors';
 import { selectOffer } from '../src/reducers/offers';
 import { editionChosen, selectEditionId } from '../src/reducers/settings';
@@ -25,7 +25,7 @@ export async function atTheTable(storage) {
   const offer = () => select(selectOffer);
   /** The list that Loss Order shows for a ranking, which is the saved one when it opens. */
   const list = (role, ranking = rankingOf(select(selectEntry), role)) =>
-    idsOf(listOf(battle(), role, ranking));
+    idsOf(listedTypesOf(battle(), role, ranking));
   const save = (role, ranking = list(role)) => edit(lossOrderSaved, { role, ranking });
   return {
     store,

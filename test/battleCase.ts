@@ -1,5 +1,7 @@
-import { battleOf } from '../src/helpers/entry';
-import { byRole } from '../src/helpers/roster';
+import { battleOf } from '../src/helpers/battle/battleOf';
+import { firstCountriesOf } from '../src/helpers/rules/countries';
+import { optionsIn } from '../src/helpers/rules/options';
+import { byRole } from '../src/helpers/rules/roles';
 import { EDITIONS } from '../src/services/editions';
 import type {
   Battle,
@@ -8,6 +10,7 @@ import type {
   CountryId,
   CountryTech,
   EditionId,
+  Options,
   Result,
   Side,
   TechId,
@@ -22,20 +25,18 @@ export interface CaseSide {
 }
 
 /** A battle as the fixtures write it. */
-export interface BattleCase {
+export interface BattleCase extends Partial<Options> {
   name: string;
   edition: EditionId;
   type: BattleType;
   attacker: CaseSide;
   defender: CaseSide;
-  maxRounds?: number;
-  aircraftRetreat?: boolean;
-  mustTake?: boolean;
   expected?: Partial<Result>;
 }
 
-/** The engine's arguments for a case, with Germany attacking the USSR. */
+/** The engine's arguments for a case, between the edition's first countries. */
 export function inputOf(battle: BattleCase): [BattleSetup, CountryTech[]] {
+  const countries = firstCountriesOf(EDITIONS[battle.edition]);
   const side = ({ units, lossOrder = [] }: CaseSide, countryId: CountryId): Side => ({
     countryId,
     units,
@@ -45,16 +46,22 @@ export function inputOf(battle: BattleCase): [BattleSetup, CountryTech[]] {
     {
       editionId: battle.edition,
       battleType: battle.type,
-      attacker: side(battle.attacker, 'germany'),
-      defender: side(battle.defender, 'ussr'),
-      maxRounds: battle.maxRounds ?? null,
-      aircraftRetreat: battle.aircraftRetreat,
-      mustTake: battle.mustTake ?? false,
+      attacker: side(battle.attacker, countries.attacker),
+      defender: side(battle.defender, countries.defender),
+      ...optionsIn(battle),
       updatedAt: new Date(0).toISOString(),
     },
     [
-      { editionId: battle.edition, countryId: 'germany', techIds: battle.attacker.techs ?? [] },
-      { editionId: battle.edition, countryId: 'ussr', techIds: battle.defender.techs ?? [] },
+      {
+        editionId: battle.edition,
+        countryId: countries.attacker,
+        techIds: battle.attacker.techs ?? [],
+      },
+      {
+        editionId: battle.edition,
+        countryId: countries.defender,
+        techIds: battle.defender.techs ?? [],
+      },
     ],
   ];
 }
@@ -62,10 +69,9 @@ export function inputOf(battle: BattleCase): [BattleSetup, CountryTech[]] {
 /** The case as the screens see it. */
 export function battleFrom(battle: BattleCase): Battle {
   const [setup, research] = inputOf(battle);
-  const { aircraftRetreat = false } = setup;
   const sides = byRole(role => {
     const { countryId, units, lossOrder } = setup[role];
     return { countryId, units, bombarding: units, lossOrders: { land: lossOrder, sea: lossOrder } };
   });
-  return battleOf(EDITIONS[battle.edition], { ...setup, ...sides, aircraftRetreat }, research);
+  return battleOf(EDITIONS[battle.edition], { ...setup, ...sides, ...optionsIn(setup) }, research);
 }

@@ -70,7 +70,7 @@ const move = fc.oneof(
     }),
     fc.constant(editing(sidesSwapped)),
     fc.boolean().map(isOn => editing(mustTakeSwitched, { isOn })),
-    fc.constantFrom('All', 2).map(rounds => editing(maxRoundsChosen, { rounds })),
+    fc.constantFrom('all', 2).map(rounds => editing(maxRoundsChosen, { rounds })),
     fc.constant(player => {
       player.edit(setupCleared);
       return Object.fromEntries(Object.keys(savedOrders(player)).map(name => [name, []]));

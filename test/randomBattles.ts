@@ -1,4 +1,4 @@
-import { rosterOf } from '../src/helpers/roster';
+import { rosterOf } from '../src/helpers/rules/roster';
 import { EDITION_IDS, EDITIONS } from '../src/services/editions';
 import type { BattleType, Edition, Role, UnitCounts } from '../src/types';
 import type { BattleCase, CaseSide } from './battleCase';

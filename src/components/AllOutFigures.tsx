@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { PENDING } from '../helpers/format';
+import { PENDING } from '../helpers/wording/format';
 import { Label } from './Label';
 import { useTheme } from './themed';
 import type { DefenderInView } from './useDefenderFigures';

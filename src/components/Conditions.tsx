@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeBriefly } from '../helpers/summary';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
+import { describeBriefly } from '../helpers/wording/summary';
 import { relevantTechsOf } from '../reducers/battleSelectors';
 import { useAppSelector } from '../reducers/hooks';
 import { selectAreTechsUnread } from '../reducers/techs';

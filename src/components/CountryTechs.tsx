@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { techsOf } from '../helpers/techs';
+import { techsOf } from '../helpers/rules/techs';
 import { SPACE } from '../helpers/theme';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { selectEdition } from '../reducers/settings';

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { defenderLabelOf, SURFACE_SHIP_LABEL } from '../helpers/defense';
-import { inSentence, PENDING } from '../helpers/format';
-import { BRIEF_TRANSPORTS_LABEL, headlineLabelOf } from '../helpers/headline';
-import { describeOdds } from '../helpers/odds';
+import { describeOdds } from '../helpers/results/odds';
 import { SPACE } from '../helpers/theme';
+import { inSentence, PENDING } from '../helpers/wording/format';
+import {
+  BRIEF_TRANSPORTS_LABEL,
+  defenderLabelOf,
+  headlineLabelOf,
+  SURFACE_SHIP_LABEL,
+} from '../helpers/wording/headline';
 import { selectResult } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
 import { selectDecimals } from '../reducers/settings';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { missingForces } from '../helpers/roster';
+import { missingForces } from '../helpers/rules/validity';
 import { selectAnswer, selectStatus } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
 import type { Battle } from '../types';

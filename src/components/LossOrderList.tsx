@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { idsOf } from '../helpers/lossOrder';
+import { idsOf } from '../helpers/rules/unitTypes';
 import { SPACE } from '../helpers/theme';
 import type { Role, Unit } from '../types';
 import { Label } from './Label';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
-import { valueNameOf } from '../helpers/unitValue';
+import { valueNameOf } from '../helpers/wording/unitValue';
 import { selectUnitValue } from '../reducers/battleSelectors';
 import { useAppSelector } from '../reducers/hooks';
 import { selectCount } from '../reducers/setups';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_PARTS } from '../helpers/defense';
-import type { Bar } from '../helpers/defense';
+import { BAR_PARTS } from '../helpers/results/defenderFigures';
+import type { Bar } from '../helpers/results/defenderFigures';
 import { useTheme } from './themed';
 
 /** A part whose figure isn't known yet is left empty. */

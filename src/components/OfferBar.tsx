@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MARKS } from '../helpers/marks';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
+import { MARKS } from '../helpers/wording/marks';
 import { useAppDispatch } from '../reducers/hooks';
 import type { Offer } from '../reducers/offers';
 import type { Role } from '../types';

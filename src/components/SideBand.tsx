@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ROLE_NAMES } from '../helpers/format';
 import { SPACE } from '../helpers/theme';
+import { ROLE_NAMES } from '../helpers/wording/format';
 import type { Role } from '../types';
 import { Heading, Label } from './Label';
 import { useTheme } from './themed';

@@ -1,8 +1,8 @@
-import { allOutWordsOf } from '../helpers/allOut';
-import type { AllOutWords } from '../helpers/allOut';
-import { defenderFiguresOf } from '../helpers/defense';
-import type { Bar, DefenderFigures } from '../helpers/defense';
-import { headlineChance } from '../helpers/headline';
+import { headlineChance } from '../helpers/battle/goal';
+import { defenderFiguresOf } from '../helpers/results/defenderFigures';
+import type { Bar, DefenderFigures } from '../helpers/results/defenderFigures';
+import { allOutWordsOf } from '../helpers/wording/allOut';
+import type { AllOutWords } from '../helpers/wording/allOut';
 import { allOutBattleOf } from '../reducers/battleSelectors';
 import { selectResult, selectStatus } from '../reducers/calc';
 import type { Status } from '../reducers/calc';

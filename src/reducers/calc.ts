@@ -1,8 +1,8 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { answerFor, withinBounds } from '../helpers/answers';
-import type { Answer } from '../helpers/answers';
-import { missingForces } from '../helpers/roster';
+import { answerFor, withinBounds } from '../helpers/results/answers';
+import type { Answer } from '../helpers/results/answers';
+import { missingForces } from '../helpers/rules/validity';
 import type { Battle, Result } from '../types';
 import { appBackgrounded, appForegrounded, appStarted } from './appEvents';
 import type { RootState } from './store';

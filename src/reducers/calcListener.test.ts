@@ -3,7 +3,7 @@ import { battleFrom } from '../../test/battleCase';
 import { startPhoneClock } from '../../test/phoneClock';
 import { slowEngine } from '../../test/slowEngine';
 import { setCounts, startedStore, wait } from '../../test/startedStore';
-import { MOST_ANSWERS } from '../helpers/answers';
+import { MOST_ANSWERS } from '../helpers/results/answers';
 import * as engine from '../services/engine';
 import { appBackgrounded, appForegrounded } from './appEvents';
 import { selectBattle, selectWhatIfs } from './battleSelectors';
@@ -238,7 +238,7 @@ test('rapid edits, switches and Calculates never show a figure for another setup
       ...[
         ...['land', 'sea'].map(battleType => battleTypeChosen({ editionId, battleType })),
         ...['classic', editionId].map(id => editionChosen(id)),
-        ...[1, 'All'].map(rounds => maxRoundsChosen({ editionId, rounds })),
+        ...[1, 'all'].map(rounds => maxRoundsChosen({ editionId, rounds })),
         ...[true, false].flatMap(isOn => [
           mustTakeSwitched({ editionId, isOn }),
           techSwitched({ editionId, countryId: 'germany', techId: 'heavyBombers', isOn }),

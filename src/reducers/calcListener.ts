@@ -1,5 +1,5 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
-import type { Answer } from '../helpers/answers';
+import type { Answer } from '../helpers/results/answers';
 import { BattleTooLargeError, battleSteps } from '../services/engine';
 import { runInSlices } from '../services/runInSlices';
 import type { Battle } from '../types';

@@ -1,18 +1,9 @@
-import { NONE_CARRIED } from '../helpers/carriedAircraft';
-import type { Carried } from '../helpers/carriedAircraft';
-import { hasUnits, isSameEntry } from '../helpers/entry';
-import { parseCount } from '../helpers/parseCount';
+import { NONE_CARRIED } from '../helpers/entry/carriedAircraft';
+import type { Carried } from '../helpers/entry/carriedAircraft';
+import { hasUnits, isSameEntry } from '../helpers/entry/entry';
 import { defaultEntry } from '../services/storage';
 import type { CountField, Entry } from '../types';
-
-/** The text last typed into a count. If it is refused, it stays to be explained. */
-export interface Typing {
-  field: CountField;
-  text: string;
-  /** What to go back to if the text isn't a count. */
-  before: { count: number; carried: Carried };
-  isFinished: boolean;
-}
+import type { Typing } from './typing';
 
 /** A change that Undo can take back. */
 export interface Step {
@@ -40,10 +31,6 @@ export const NOTHING_PENDING = { typing: null, openCount: null, note: null };
 
 export function formOf(entry: Entry): Form {
   return { entry, carried: NONE_CARRIED, history: [], setAside: null, ...NOTHING_PENDING };
-}
-
-export function isRefused(typing: Typing | null): typing is Typing {
-  return typing !== null && parseCount(typing.text) === null;
 }
 
 /**

@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { describeCarried } from '../helpers/carriedAircraft';
-import { hasUnits } from '../helpers/entry';
-import type { Mark } from '../helpers/marks';
-import { describeNewTypes, rolesWithNewTypes } from '../helpers/newTypes';
-import { describeRefusal } from '../helpers/parseCount';
+import { rolesWithNewTypes } from '../helpers/battle/newTypes';
+import { hasUnits } from '../helpers/entry/entry';
+import { describeRefusal } from '../helpers/entry/parseCount';
+import { describeCarried } from '../helpers/wording/carriedAircraft';
+import type { Mark } from '../helpers/wording/marks';
+import { describeNewTypes } from '../helpers/wording/newTypes';
 import type { Battle, Role } from '../types';
 import { selectBattle } from './battleSelectors';
-import { isRefused } from './form';
 import type { Form } from './form';
 import { selectEditionId } from './settings';
 import {
@@ -21,6 +21,7 @@ import {
 } from './setups';
 import { faultsDismissed, selectStorageNotice, storageRetried } from './storage';
 import type { RootState } from './store';
+import { isRefused } from './typing';
 
 /** A line for the player, with at most one button. */
 export interface Offer {

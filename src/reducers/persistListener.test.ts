@@ -4,7 +4,7 @@ import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
 import { startPhoneClock } from '../../test/phoneClock';
 import { setCounts, startedStore, wait } from '../../test/startedStore';
-import { battleOf } from '../helpers/entry';
+import { battleOf } from '../helpers/battle/battleOf';
 import { EDITION_IDS, EDITIONS } from '../services/editions';
 import { solveBattle } from '../services/engine';
 import { DEFAULT_SETTINGS, defaultEntry } from '../services/storage';

@@ -1,9 +1,11 @@
 import { current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { isSameEntry, isSameField } from '../helpers/entry';
+import { isSameEntry, isSameField } from '../helpers/entry/entry';
 import type { CountField, EditionId } from '../types';
-import { isRefused, NOTHING_PENDING } from './form';
-import type { Form, Step, Typing } from './form';
+import { NOTHING_PENDING } from './form';
+import type { Form, Step } from './form';
+import { isRefused } from './typing';
+import type { Typing } from './typing';
 
 const MOST_STEPS = 200;
 /** Changes to one count that follow each other within this time are one step. */

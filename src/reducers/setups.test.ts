@@ -1,9 +1,9 @@
 import { atTheTable } from '../../test/atTheTable';
 import { memoryStorage } from '../../test/memoryStorage';
 import { startPhoneClock } from '../../test/phoneClock';
-import { unitTotalOf } from '../helpers/battle';
-import { bombardmentCaveat } from '../helpers/bombardment';
-import { describeBriefly } from '../helpers/summary';
+import { unitTotalOf } from '../helpers/battle/forces';
+import { bombardmentCaveat } from '../helpers/wording/landing';
+import { describeBriefly } from '../helpers/wording/summary';
 import { defaultEntry } from '../services/storage';
 import {
   selectBattle,
@@ -188,7 +188,7 @@ describe('a full entry', () => {
 
 describe('must take and the retreat of aircraft', () => {
   const options = () => [player.entry().mustTake, player.entry().aircraftRetreat];
-  const leave = () => edit(maxRoundsChosen, { rounds: 'Aircraft leave' });
+  const leave = () => edit(maxRoundsChosen, { rounds: 'aircraftRetreat' });
 
   test('turn each other off, with a note, and Undo brings the other back', () => {
     leave();

@@ -1,30 +1,32 @@
 import { createSlice, current, isAnyOf } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { aircraftIn, NONE_CARRIED } from '../helpers/carriedAircraft';
-import { cleared, describeClearing } from '../helpers/clearing';
-import { countIn, isSameField, withRanking } from '../helpers/entry';
-import { countryNameIn, inSentence, ROLE_ADJECTIVES } from '../helpers/format';
-import { isCount } from '../helpers/limits';
-import { AIRCRAFT_LEAVE, OPTION_NAMES, rivalIn, withOptionOn } from '../helpers/options';
-import type { GroundOption } from '../helpers/options';
-import { parseCount } from '../helpers/parseCount';
-import { opponentOf } from '../helpers/roster';
-import { roundsOf, withRounds } from '../helpers/rounds';
-import type { Rounds } from '../helpers/rounds';
-import { withTactic } from '../helpers/whatIfs';
-import type { Tactic } from '../helpers/whatIfs';
+import { withTactic } from '../helpers/battle/whatIfs';
+import type { Tactic } from '../helpers/battle/whatIfs';
+import { aircraftIn, NONE_CARRIED } from '../helpers/entry/carriedAircraft';
+import { cleared } from '../helpers/entry/clearing';
+import { countIn, isSameField, withRanking } from '../helpers/entry/entry';
+import { parseCount } from '../helpers/entry/parseCount';
+import { withOptionOn } from '../helpers/entry/rivalOptions';
+import { roundsOf, withRounds } from '../helpers/entry/rounds';
+import type { Rounds } from '../helpers/entry/rounds';
+import { isCount } from '../helpers/rules/limits';
+import { opponentOf } from '../helpers/rules/roles';
+import { describeClearing } from '../helpers/wording/clearing';
+import { countryNameIn, inSentence, ROLE_ADJECTIVES } from '../helpers/wording/format';
+import { describeRivalry, roundsNameOf } from '../helpers/wording/options';
 import { EDITION_IDS, EDITIONS } from '../services/editions';
 import { defaultEntry } from '../services/storage';
 import { ROLES } from '../types';
 import type { BattleType, CountField, CountryId, EditionId, Entry, Role, UnitId } from '../types';
 import { storageRead } from './appEvents';
 import { resultsOpened } from './calc';
-import { formOf, isRefused, NOTHING_PENDING, withStored } from './form';
+import { formOf, NOTHING_PENDING, withStored } from './form';
 import type { Form, Step } from './form';
 import { editionChosen, selectEditionId } from './settings';
 import { edit, undo } from './setupEdit';
 import type { Change, SetupsState } from './setupEdit';
 import type { RootState } from './store';
+import { isRefused } from './typing';
 
 type InEdition<T = object> = PayloadAction<T & { editionId: EditionId }>;
 
@@ -44,11 +46,6 @@ function setCount({ entry, carried }: Form, field: CountField, count: number): C
   }
   carried[role] = carried[role].filter(id => id !== unitId);
   return { name, field };
-}
-
-function rivalNote(entry: Entry, option: GroundOption): string | undefined {
-  const rival = rivalIn(entry, option);
-  return rival ? `“${OPTION_NAMES[option]}” has turned “${rival}” off.` : undefined;
 }
 
 export const setupsSlice = createSlice({
@@ -114,13 +111,14 @@ export const setupsSlice = createSlice({
     maxRoundsChosen: edit<{ rounds: Rounds }>((form, { rounds }) => {
       const entry = current(form.entry);
       form.entry = withRounds(entry, rounds);
-      const note = rounds === AIRCRAFT_LEAVE ? rivalNote(entry, 'aircraftRetreat') : undefined;
-      return { name: `Max rounds, back to ${roundsOf(entry)}`, note };
+      const note =
+        rounds === 'aircraftRetreat' ? describeRivalry(entry, 'aircraftRetreat') : undefined;
+      return { name: `Max rounds, back to ${roundsNameOf(roundsOf(entry))}`, note };
     }),
     mustTakeSwitched: edit<{ isOn: boolean }>((form, { isOn }) => {
       const entry = current(form.entry);
       form.entry = isOn ? withOptionOn(entry, 'mustTake') : { ...entry, mustTake: false };
-      const note = isOn ? rivalNote(entry, 'mustTake') : undefined;
+      const note = isOn ? describeRivalry(entry, 'mustTake') : undefined;
       return { name: `Must take, back to ${isOn ? 'off' : 'on'}`, note };
     }),
     tacticApplied: edit<{ tactic: Tactic }>((form, { tactic }) => {

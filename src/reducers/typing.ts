@@ -1,21 +1,16 @@
-import { isSameField } from '../helpers/entry';
+import type { Carried } from '../helpers/entry/carriedAircraft';
+import { parseCount } from '../helpers/entry/parseCount';
 import type { CountField } from '../types';
-import { isRefused } from './form';
-import { selectForm } from './setups';
-import type { RootState } from './store';
 
-/** The text that a field shows in place of its count while it is typed in. */
-export function selectTypedText(state: RootState, field: CountField): string | null {
-  const { typing } = selectForm(state);
-  return typing && !typing.isFinished && isSameField(typing.field, field) ? typing.text : null;
+/** The text last typed into a count. If it is refused, it stays to be explained. */
+export interface Typing {
+  field: CountField;
+  text: string;
+  /** What to go back to if the text isn't a count. */
+  before: { count: number; carried: Carried };
+  isFinished: boolean;
 }
 
-export function selectIsRefused(state: RootState, field: CountField): boolean {
-  const { typing } = selectForm(state);
-  return isRefused(typing) && isSameField(typing.field, field);
-}
-
-export function selectIsTypingRefusedText(state: RootState): boolean {
-  const { typing } = selectForm(state);
-  return isRefused(typing) && !typing.isFinished;
+export function isRefused(typing: Typing | null): typing is Typing {
+  return typing !== null && parseCount(typing.text) === null;
 }

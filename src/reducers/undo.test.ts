@@ -62,7 +62,7 @@ test('the player’s own order comes back after two what-ifs', () => {
 test.each([
   ['the battle type already chosen', () => player.switchTo('land')],
   ['a second Clear', () => player.edit(setupCleared)],
-  ['the rounds already chosen', () => player.edit(maxRoundsChosen, { rounds: 'All' })],
+  ['the rounds already chosen', () => player.edit(maxRoundsChosen, { rounds: 'all' })],
   ['Reset and Save of the default', () => player.reset('attacker')],
   ['refused text', () => ['x', ''].forEach(type)],
   ['+ and then −', () => [1, 0].forEach(tank => player.set('attacker', { tank }))],
@@ -110,6 +110,13 @@ test.each([
   expect(tanks()).toBe(expected);
 });
 
+test('a count that comes back to its start doesn’t join the step before it', () => {
+  player.set('attacker', { tank: 3 });
+  [3, 2, 3].forEach(infantry => player.set('attacker', { infantry }));
+  player.undo();
+  expect(player.entry().attacker.units).toMatchObject({ tank: 3, infantry: 2 });
+});
+
 test('a held + is one step, however long it is held', async () => {
   for (let tank = 3; tank < 50; tank++) {
     player.set('attacker', { tank });
@@ -132,7 +139,7 @@ test('Undo of a refusal clears only the refusal, also with no step behind it', (
 });
 
 test('the note for Max rounds names the choice that came back', () => {
-  ['Aircraft leave', 3, 'All'].forEach(rounds => player.edit(maxRoundsChosen, { rounds }));
+  ['aircraftRetreat', 3, 'all'].forEach(rounds => player.edit(maxRoundsChosen, { rounds }));
   ['3', 'Aircraft leave', 'All'].forEach(value => {
     player.undo();
     expect(player.offer().text).toBe(`Undone: Max rounds, back to ${value}.`);

@@ -10,13 +10,16 @@ import { LossOrderRow } from '../components/LossOrderRow';
 import { Note } from '../components/Note';
 import { ButtonRow, Screen } from '../components/Screen';
 import { SideBand } from '../components/SideBand';
-import { canCapture, countryNameOf, lossOrderOf } from '../helpers/battle';
-import { battleOf, isSameEntry, rankingOf, withRanking } from '../helpers/entry';
-import { idsOf, isAlwaysLast, isDefaultOrder } from '../helpers/lossOrder';
-import { moveItem } from '../helpers/moveItem';
-import { listOf, weakestFirst } from '../helpers/ranking';
+import { battleOf } from '../helpers/battle/battleOf';
+import { canCapture } from '../helpers/battle/forces';
+import { listedTypesOf, weakestFirst } from '../helpers/battle/rankings';
+import { WEAKEST_FIRST } from '../helpers/battle/whatIfs';
+import { isSameEntry, rankingOf, withRanking } from '../helpers/entry/entry';
+import { moveItem } from '../helpers/entry/moveItem';
+import { isAlwaysLast, isDefaultOrder, lossOrderOf } from '../helpers/rules/lossOrder';
+import { idsOf } from '../helpers/rules/unitTypes';
 import { SPACE } from '../helpers/theme';
-import { WEAKEST_FIRST } from '../helpers/whatIfs';
+import { countryNameOf } from '../helpers/wording/format';
 import { selectBattle } from '../reducers/battleSelectors';
 import { battlePreviewed } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
@@ -34,7 +37,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
   // A draft belongs to its battle. One that is read late brings its own order.
   const [draft, setDraft] = useState({ entry, ranking: rankingOf(entry, role) });
   const ranking = isSameEntry(draft.entry, entry) ? draft.ranking : rankingOf(entry, role);
-  const list = useMemo(() => listOf(saved, role, ranking), [saved, role, ranking]);
+  const list = useMemo(() => listedTypesOf(saved, role, ranking), [saved, role, ranking]);
   const battle = useMemo(
     () => battleOf(edition, withRanking(edition, entry, role, idsOf(list)), research),
     [edition, entry, role, list, research],

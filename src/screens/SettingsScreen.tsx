@@ -3,7 +3,7 @@ import { Choices } from '../components/Choices';
 import { Heading, Label } from '../components/Label';
 import { LinkRow, SwitchRow } from '../components/Row';
 import { Screen, ScrollBody } from '../components/Screen';
-import { formatPercent } from '../helpers/percent';
+import { formatPercent } from '../helpers/wording/percent';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import {
   decimalsChosen,

@@ -1,8 +1,10 @@
-import { bombardmentIn, hasAaGun, hasUnit, lossOrderOf } from '../helpers/battle';
-import { unitsInOrder } from '../helpers/lossOrder';
-import { isPresent } from '../helpers/ranking';
-import { isAaTarget, rosterOf } from '../helpers/roster';
-import { effectsOf, techsOf } from '../helpers/techs';
+import { hasAaGun, hasUnit, isPresent } from '../helpers/battle/forces';
+import { bombardmentIn } from '../helpers/battle/landing';
+import { typesPresent } from '../helpers/rules/counts';
+import { inLossOrder, lossOrderOf } from '../helpers/rules/lossOrder';
+import { rosterOf } from '../helpers/rules/roster';
+import { effectsOf, techsOf } from '../helpers/rules/techs';
+import { isAaTarget } from '../helpers/rules/unitTypes';
 import type { Battle, Role, Tech, TechEffect, Unit } from '../types';
 import { rollsAlike } from './engine';
 
@@ -14,7 +16,12 @@ const changesDice: Test = (battle, role, _, tech) => {
   const { countryId, units, lossOrder } = setup[role];
   const others = techsOf(edition, research, countryId).filter(other => other !== tech);
   const without = rosterOf(edition, others, setup.battleType, role).combatants;
-  return !rollsAlike(lossOrderOf(battle, role), unitsInOrder(without, lossOrder), units, role);
+  return !rollsAlike(
+    lossOrderOf(battle, role),
+    inLossOrder(typesPresent(without, units), lossOrder),
+    units,
+    role,
+  );
 };
 
 /** For each effect, whether it changes the battle through a type that the side has. */
@@ -33,7 +40,7 @@ const MATTERS: Record<TechEffect['effect'], Test> = {
 export function relevantTechs(battle: Battle, role: Role): Tech[] {
   const { edition, research, rosters, setup } = battle;
   const { combatants, oneShot } = rosters[role];
-  const present = [...combatants, ...oneShot].filter(({ id }) => setup[role].units[id]);
+  const present = typesPresent([...combatants, ...oneShot], setup[role].units);
   return techsOf(edition, research, setup[role].countryId).filter(tech =>
     effectsOf(tech).some(({ effect, targets }) =>
       present.some(unit => targets.includes(unit.id) && MATTERS[effect](battle, role, unit, tech)),

@@ -15,17 +15,26 @@ export interface Side {
   lossOrder: UnitId[];
 }
 
-/** One battle as it is fought. Bombarding ships are among the attacker's `units`. */
-export interface BattleSetup {
+/** The attacker's choices. Add a new one here, and the compiler asks for it wherever it counts. */
+export interface Options {
+  /** `null` fights to the end. */
+  maxRounds: number | null;
+  /** On land, the attacker retreats once it has only aircraft. */
+  aircraftRetreat: boolean;
+  mustTake: boolean;
+}
+
+export type OptionId = keyof Options;
+
+/**
+ * One battle as it is fought. Bombarding ships are among the attacker's `units`. An option that is
+ * missing is off.
+ */
+export interface BattleSetup extends Partial<Options> {
   editionId: EditionId;
   battleType: BattleType;
   attacker: Side;
   defender: Side;
-  /** `null` fights to the end. */
-  maxRounds: number | null;
-  /** On land, the attacker retreats once it has only aircraft. Off where it is missing. */
-  aircraftRetreat?: boolean;
-  mustTake: boolean;
   updatedAt: string;
 }
 
@@ -48,7 +57,10 @@ export interface Battle {
   key: string;
   edition: Edition;
   /** An option that can't act in this battle is off here, whatever was entered. */
-  setup: BattleSetup;
+  setup: BattleSetup & Options;
   research: CountryTech[];
   rosters: Record<Role, Roster>;
 }
+
+/** A battle that has no key yet, which is enough to ask about its forces. */
+export type Sides = Pick<Battle, 'edition' | 'rosters'> & { setup: BattleSetup };

@@ -1,5 +1,5 @@
-import type { BattleSetup, BattleType, Role, UnitCounts } from './battle';
-import type { CountryId, UnitId } from './edition';
+import type { BattleType, Options, Role, UnitCounts } from './battle';
+import type { CountryId, EditionId, UnitId } from './edition';
 
 export interface SideEntry {
   countryId: CountryId;
@@ -12,7 +12,11 @@ export interface SideEntry {
 }
 
 /** All that the player has entered for one edition, on land and at sea. */
-export interface Entry extends Required<Omit<BattleSetup, Role>>, Record<Role, SideEntry> {}
+export interface Entry extends Required<Options>, Record<Role, SideEntry> {
+  editionId: EditionId;
+  battleType: BattleType;
+  updatedAt: string;
+}
 
 /** One count on the form. */
 export interface CountField {

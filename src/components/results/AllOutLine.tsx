@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AllOutWords } from '../../helpers/allOut';
 import { SPACE, TOUCH_TARGET } from '../../helpers/theme';
+import type { AllOutWords } from '../../helpers/wording/allOut';
 import { selectIsBusy, waitingContinued, workCancelled } from '../../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { AllOutFigures } from '../AllOutFigures';

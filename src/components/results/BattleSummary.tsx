@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countryNameOf } from '../../helpers/battle';
-import { describeSide, TECHS_UNREAD } from '../../helpers/summary';
 import { SPACE } from '../../helpers/theme';
+import { countryNameOf } from '../../helpers/wording/format';
+import { describeSide, TECHS_UNREAD } from '../../helpers/wording/summary';
 import { relevantTechsOf } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectAreTechsUnread } from '../../reducers/techs';

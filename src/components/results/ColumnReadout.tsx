@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatForce, formatQuantity } from '../../helpers/format';
-import { likeliestFirst } from '../../helpers/survivors';
-import type { Column } from '../../helpers/survivors';
+import { likeliestFirst } from '../../helpers/results/survivors';
+import type { Column } from '../../helpers/results/survivors';
 import { SPACE } from '../../helpers/theme';
+import { formatForce, formatQuantity } from '../../helpers/wording/format';
 import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { defenderLabelOf, SURFACE_SHIP_LABEL } from '../../helpers/defense';
-import { PENDING } from '../../helpers/format';
-import { TRANSPORTS_LABEL } from '../../helpers/headline';
-import type { Odds } from '../../helpers/odds';
+import type { Odds } from '../../helpers/results/odds';
 import { SPACE } from '../../helpers/theme';
+import { PENDING } from '../../helpers/wording/format';
+import {
+  defenderLabelOf,
+  SURFACE_SHIP_LABEL,
+  TRANSPORTS_LABEL,
+} from '../../helpers/wording/headline';
 import type { Battle } from '../../types';
 import { Announcement } from '../Announcement';
 import { Label, useWordRoom } from '../Label';

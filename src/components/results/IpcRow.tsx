@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNetIpc } from '../../helpers/headline';
+import { formatNetIpc } from '../../helpers/results/odds';
 import { SPACE } from '../../helpers/theme';
 import type { Result } from '../../types';
 import { Label } from '../Label';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ticksOf } from '../../helpers/plotScale';
+import { ticksOf } from '../../helpers/results/plotScale';
 import { SPACE } from '../../helpers/theme';
 import { Label } from '../Label';
 import { themed } from '../themed';

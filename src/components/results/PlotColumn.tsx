@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layersOf } from '../../helpers/plotScale';
-import type { Column } from '../../helpers/survivors';
+import { layersOf } from '../../helpers/results/plotScale';
+import type { Column } from '../../helpers/results/survivors';
 import { themed, useTheme } from '../themed';
 
 const PLOT_HEIGHT = 140;

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countryNameOf, unitTotalOf } from '../../helpers/battle';
-import { formatForce, formatQuantity } from '../../helpers/format';
-import { likeliestIndex } from '../../helpers/outcomes';
-import { openingSizeOf } from '../../helpers/plotScale';
-import { columnsOf, likeliestSizeOf } from '../../helpers/survivors';
+import { unitTotalOf } from '../../helpers/battle/forces';
+import { likeliestIndex } from '../../helpers/results/outcomes';
+import { openingSizeOf } from '../../helpers/results/plotScale';
+import { columnsOf, likeliestSizeOf } from '../../helpers/results/survivors';
 import { SPACE } from '../../helpers/theme';
+import { countryNameOf, formatForce, formatQuantity } from '../../helpers/wording/format';
 import type { Outcome, Result } from '../../types';
 import { Label } from '../Label';
 import { SideBand } from '../SideBand';

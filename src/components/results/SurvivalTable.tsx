@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { survivalByType } from '../../helpers/survivors';
+import { survivalByType } from '../../helpers/results/survivors';
 import { SPACE } from '../../helpers/theme';
 import type { Outcome } from '../../types';
 import { Label } from '../Label';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { allOutWordsOf } from '../../helpers/allOut';
-import type { Odds, VerdictOdds } from '../../helpers/odds';
+import type { Odds, VerdictOdds } from '../../helpers/results/odds';
 import { SPACE } from '../../helpers/theme';
+import { allOutWordsOf } from '../../helpers/wording/allOut';
 import { allOutBattleOf } from '../../reducers/battleSelectors';
 import type { Battle } from '../../types';
 import { Heading, Label, useWordRoom } from '../Label';

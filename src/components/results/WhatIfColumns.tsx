@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasTransports } from '../../helpers/battle';
-import { PENDING } from '../../helpers/format';
-import { BRIEF_TRANSPORTS_LABEL, headlineLabelOf } from '../../helpers/headline';
-import type { Odds } from '../../helpers/odds';
+import { hasTransports } from '../../helpers/battle/forces';
+import type { Odds } from '../../helpers/results/odds';
 import { SPACE } from '../../helpers/theme';
+import { PENDING } from '../../helpers/wording/format';
+import { BRIEF_TRANSPORTS_LABEL, headlineLabelOf } from '../../helpers/wording/headline';
 import type { Battle } from '../../types';
 import { Label, useTightRoom } from '../Label';
 

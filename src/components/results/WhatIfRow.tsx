@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Answer } from '../../helpers/answers';
-import { inSentence, ROLE_NAMES } from '../../helpers/format';
-import { TRANSPORTS_LABEL } from '../../helpers/headline';
-import { describeOdds } from '../../helpers/odds';
-import type { Odds } from '../../helpers/odds';
-import type { WhatIf } from '../../helpers/whatIfs';
+import type { WhatIf } from '../../helpers/battle/whatIfs';
+import type { Answer } from '../../helpers/results/answers';
+import { describeOdds } from '../../helpers/results/odds';
+import type { Odds } from '../../helpers/results/odds';
+import { inSentence, ROLE_NAMES } from '../../helpers/wording/format';
+import { TRANSPORTS_LABEL } from '../../helpers/wording/headline';
 import { selectAnswer, selectIsStopped } from '../../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';

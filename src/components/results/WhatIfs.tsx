@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasTransports } from '../../helpers/battle';
-import { describeOdds } from '../../helpers/odds';
-import type { Odds } from '../../helpers/odds';
+import { hasTransports } from '../../helpers/battle/forces';
+import { describeOdds } from '../../helpers/results/odds';
+import type { Odds } from '../../helpers/results/odds';
 import { selectWhatIfs } from '../../reducers/battleSelectors';
 import { selectResult } from '../../reducers/calc';
 import { useAppSelector } from '../../reducers/hooks';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MUST_TAKE } from '../../helpers/options';
-import { hasGroundOptions } from '../../helpers/roster';
-import { TECHS_UNREAD } from '../../helpers/summary';
+import { hasGroundOptions } from '../../helpers/rules/options';
+import { OPTION_NAMES } from '../../helpers/wording/options';
+import { TECHS_UNREAD } from '../../helpers/wording/summary';
 import { selectRelevantTechs } from '../../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
@@ -30,7 +30,7 @@ export function BattleOptions({
       <MaxRounds />
       {hasGroundOptions(battleType) && (
         <SwitchRow
-          title={MUST_TAKE}
+          title={OPTION_NAMES.mustTake}
           detail="The attacker keeps one ground unit until last"
           isOn={mustTake}
           onPress={() => dispatch(mustTakeSwitched({ editionId, isOn: !mustTake }))}

@@ -6,7 +6,7 @@ import { TOUCH_TARGET, TYPE } from '../../helpers/theme';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import { countLeft, countTyped } from '../../reducers/setups';
-import { selectIsRefused, selectTypedText } from '../../reducers/typing';
+import { selectIsRefused, selectTypedText } from '../../reducers/typingSelectors';
 import type { CountField } from '../../types';
 import { useTapGuard } from '../tapGuard';
 import { useTheme } from '../themed';

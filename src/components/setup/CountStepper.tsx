@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_COUNT } from '../../helpers/limits';
+import { MAX_COUNT } from '../../helpers/rules/limits';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import { selectCount, unitCountChanged } from '../../reducers/setups';

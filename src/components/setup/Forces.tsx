@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { bombardmentCaveat } from '../../helpers/bombardment';
-import { ONE_SHOT_GROUPS } from '../../helpers/entry';
-import { byRole } from '../../helpers/roster';
+import { ONE_SHOT_GROUPS } from '../../helpers/entry/entry';
+import { byRole } from '../../helpers/rules/roles';
 import { SPACE } from '../../helpers/theme';
+import { bombardmentCaveat } from '../../helpers/wording/landing';
 import { selectBattle, selectRoster } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import { ROLES } from '../../types';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { oneShotUnitsOf } from '../../helpers/battle';
-import { formatForce, formatList, ROLE_NAMES } from '../../helpers/format';
-import { marksOn } from '../../helpers/marks';
-import type { Marked } from '../../helpers/marks';
+import { oneShotUnitsOf } from '../../helpers/battle/forces';
+import { formatForce, formatList, ROLE_NAMES } from '../../helpers/wording/format';
+import { marksOn } from '../../helpers/wording/marks';
+import type { Marked } from '../../helpers/wording/marks';
 import { selectMarked } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import { ROLES } from '../../types';

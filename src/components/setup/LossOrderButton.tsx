@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasCustomOrder, lossOrderOf } from '../../helpers/battle';
-import { ROLE_NAMES } from '../../helpers/format';
+import { hasCustomOrder } from '../../helpers/battle/forces';
+import { lossOrderOf } from '../../helpers/rules/lossOrder';
 import { SPACE } from '../../helpers/theme';
+import { ROLE_NAMES } from '../../helpers/wording/format';
 import { selectBattle } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import type { Role } from '../../types';

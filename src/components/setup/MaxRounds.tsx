@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { inSentence } from '../../helpers/format';
-import { MAX_ROUNDS } from '../../helpers/limits';
-import { AIRCRAFT_LEAVE } from '../../helpers/options';
-import { hasGroundOptions } from '../../helpers/roster';
-import { ALL_ROUNDS, roundsOf } from '../../helpers/rounds';
-import type { Rounds } from '../../helpers/rounds';
+import { roundsOf } from '../../helpers/entry/rounds';
+import type { Rounds } from '../../helpers/entry/rounds';
+import { MAX_ROUNDS } from '../../helpers/rules/limits';
+import { hasGroundOptions } from '../../helpers/rules/options';
+import { inSentence } from '../../helpers/wording/format';
+import { OPTION_NAMES, roundsNameOf } from '../../helpers/wording/options';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import { maxRoundsChosen, selectBattleType, selectEntry } from '../../reducers/setups';
@@ -19,12 +19,12 @@ const COLUMNS = 5;
 const WHEN_AIRCRAFT_LEAVE = 'The attacker retreats once it has only aircraft';
 
 function choiceOf(value: Rounds, span?: number): Choice<Rounds> {
-  return { value, label: String(value), span };
+  return { value, label: roundsNameOf(value), span };
 }
 
 const LIMITS = Array.from({ length: MAX_ROUNDS }, (_, index) => choiceOf(index + 1));
-const ON_LAND = [choiceOf(ALL_ROUNDS), choiceOf(AIRCRAFT_LEAVE, COLUMNS - 1), ...LIMITS];
-const AT_SEA = [choiceOf(ALL_ROUNDS, COLUMNS), ...LIMITS];
+const ON_LAND = [choiceOf('all'), choiceOf('aircraftRetreat', COLUMNS - 1), ...LIMITS];
+const AT_SEA = [choiceOf('all', COLUMNS), ...LIMITS];
 
 export function MaxRounds(): ReactElement {
   const dispatch = useAppDispatch();
@@ -33,7 +33,7 @@ export function MaxRounds(): ReactElement {
   const chosen = useAppSelector(state => roundsOf(selectEntry(state)));
   const [isPicking, setPicking] = useState(false);
   const isOnLand = hasGroundOptions(battleType);
-  const retreat = chosen === AIRCRAFT_LEAVE ? WHEN_AIRCRAFT_LEAVE : 'Then the attacker retreats';
+  const retreat = chosen === 'aircraftRetreat' ? WHEN_AIRCRAFT_LEAVE : 'Then the attacker retreats';
 
   function choose(rounds: Rounds): void {
     dispatch(maxRoundsChosen({ editionId, rounds }));
@@ -44,8 +44,8 @@ export function MaxRounds(): ReactElement {
     <>
       <LinkRow
         title="Max rounds"
-        detail={chosen === ALL_ROUNDS ? undefined : retreat}
-        value={String(chosen)}
+        detail={chosen === 'all' ? undefined : retreat}
+        value={roundsNameOf(chosen)}
         icon="down"
         onPress={() => setPicking(true)}
       />
@@ -60,7 +60,7 @@ export function MaxRounds(): ReactElement {
           />
           {isOnLand && (
             <Label variant="small" muted>
-              {AIRCRAFT_LEAVE}: {inSentence(WHEN_AIRCRAFT_LEAVE)}.
+              {OPTION_NAMES.aircraftRetreat}: {inSentence(WHEN_AIRCRAFT_LEAVE)}.
             </Label>
           )}
         </Dialog>

@@ -4,7 +4,7 @@ import { selectBattle, selectMissingForces } from '../../reducers/battleSelector
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import { editUndone, selectCanUndo } from '../../reducers/setups';
-import { selectIsTypingRefusedText } from '../../reducers/typing';
+import { selectIsTypingRefusedText } from '../../reducers/typingSelectors';
 import type { Role } from '../../types';
 import { Button } from '../Button';
 import { Conditions } from '../Conditions';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { unitTotalOf } from '../../helpers/battle';
-import { formatQuantity, ROLE_NAMES } from '../../helpers/format';
-import { opponentOf } from '../../helpers/roster';
+import { unitTotalOf } from '../../helpers/battle/forces';
+import { opponentOf } from '../../helpers/rules/roles';
 import { SPACE } from '../../helpers/theme';
+import { formatQuantity, ROLE_NAMES } from '../../helpers/wording/format';
 import { selectBattle, selectCountryName } from '../../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEdition } from '../../reducers/settings';

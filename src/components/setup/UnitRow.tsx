@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ROLE_NAMES } from '../../helpers/format';
 import { SPACE } from '../../helpers/theme';
-import { valueNameOf } from '../../helpers/unitValue';
+import { ROLE_NAMES } from '../../helpers/wording/format';
+import { valueNameOf } from '../../helpers/wording/unitValue';
 import { selectUnitValue } from '../../reducers/battleSelectors';
 import { useAppSelector } from '../../reducers/hooks';
 import type { CountField, Role, Unit } from '../../types';

@@ -85,16 +85,18 @@ describe('an invalid setup', () => {
       battle(tank, tank, { maxRounds }),
       /round limit/,
     ]),
-    [
-      'an unknown edition',
-      battle(tank, tank, { edition: 'constructor' }),
-      /Unknown edition "constructor"/,
-    ],
     ['an unknown battle type', battle(tank, tank, { type: 'air' }), /Unknown battle type "air"/],
   ])('is refused for %s', (_, invalid, message) => {
     const run = () => solveBattle(...inputOf(invalid));
     expect(run).toThrow(InvalidSetupError);
     expect(run).toThrow(message);
+  });
+
+  test('is refused for an unknown edition', () => {
+    const [setup] = inputOf(battle(tank, tank));
+    const run = () => solveBattle({ ...setup, editionId: 'constructor' }, []);
+    expect(run).toThrow(InvalidSetupError);
+    expect(run).toThrow(/Unknown edition "constructor"/);
   });
 
   test.each([

@@ -1,6 +1,6 @@
 import { inputOf } from '../../../test/battleCase';
 import { randomBattles } from '../../../test/randomBattles';
-import { unitsLeft } from '../../helpers/outcomes';
+import { unitsLeft } from '../../helpers/results/outcomes';
 import { runSlice } from '../runInSlices';
 import { battleSteps, solveBattle } from '.';
 

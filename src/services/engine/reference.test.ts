@@ -4,7 +4,7 @@ import { withDrawChances } from '../../../test/drawChances';
 import cases from '../../../test/fixtures/cases.json';
 import { randomBattles } from '../../../test/randomBattles';
 import { solveByTheBook } from '../../../test/referenceSolver';
-import { unitsLeft } from '../../helpers/outcomes';
+import { unitsLeft } from '../../helpers/results/outcomes';
 import { EDITIONS } from '../editions';
 import { solveBattle } from '.';
 

@@ -1,4 +1,4 @@
-import { formatList } from '../../helpers/format';
+import { formatList } from '../../helpers/wording/format';
 import { FORMATS } from './formats';
 import type { FaultKind, StorageKey } from './stored';
 

@@ -1,4 +1,4 @@
-import { hasUnits } from '../../helpers/entry';
+import { hasUnits } from '../../helpers/entry/entry';
 import type { Entry } from '../../types';
 import { EDITIONS } from '../editions';
 import { migrateSetup } from './migrate';

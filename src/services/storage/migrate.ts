@@ -1,7 +1,11 @@
-import { idsOf, isDefaultOrder, lossOrderInForce } from '../../helpers/lossOrder';
-import { byRole, countsOf, isCombatant, rosterOf } from '../../helpers/roster';
+import { countsOf, typesPresent } from '../../helpers/rules/counts';
+import { inLossOrder, isDefaultOrder } from '../../helpers/rules/lossOrder';
+import { NO_OPTIONS, OPTION_IDS } from '../../helpers/rules/options';
+import { byRole } from '../../helpers/rules/roles';
+import { rosterOf } from '../../helpers/rules/roster';
+import { idsOf, isCombatant } from '../../helpers/rules/unitTypes';
 import type { BattleType, Edition, Role, UnitId } from '../../types';
-import { isCounts, isRanking } from './setup';
+import { isCounts, isRanking, SETUP_VERSION, STORED_OPTIONS } from './setup';
 import { fieldsOf } from './stored';
 
 /** Format 1 had one loss order for land and sea, and its fleet was also its bombardment. */
@@ -11,9 +15,9 @@ function sideFromFormat1(edition: Edition, role: Role, isOnLand: boolean, side: 
     return null;
   }
   const rankingFor = (battleType: BattleType): UnitId[] => {
-    const types = idsOf(edition.unitTypes.filter(unit => isCombatant(unit, battleType, role)));
-    const ranking = lossOrder.filter(id => types.includes(id));
-    const inForce = idsOf(lossOrderInForce(edition, battleType, role, { units, lossOrder }));
+    const types = edition.unitTypes.filter(unit => isCombatant(unit, battleType, role));
+    const ranking = lossOrder.filter(id => idsOf(types).includes(id));
+    const inForce = idsOf(inLossOrder(typesPresent(types, units), lossOrder));
     return isDefaultOrder(edition, ranking) && isDefaultOrder(edition, inForce) ? [] : ranking;
   };
   const ships = rosterOf(edition, edition.techs, 'land', 'attacker').oneShot;
@@ -33,13 +37,19 @@ function fromFormat1(edition: Edition, fields: Fields): Fields {
   return { ...fields, ...sides, version: 2 };
 }
 
-function fromFormat2(fields: Fields): Fields {
-  return { ...fields, aircraftRetreat: false, version: 3 };
+/** The formats after 2 have only added options. */
+function withLaterOptions(fields: Fields, version: number): Fields {
+  const later = OPTION_IDS.filter(id => STORED_OPTIONS[id].sinceFormat > version);
+  const options = Object.fromEntries(later.map(id => [id, NO_OPTIONS[id]]));
+  return { ...fields, ...options, version: SETUP_VERSION };
 }
 
 /** Brings a stored setup up to the current format. It still has to pass validation. */
 export function migrateSetup(edition: Edition, stored: unknown): unknown {
   const fields = fieldsOf(stored);
   const versioned = 'version' in fields ? fields : fromFormat1(edition, fields);
-  return versioned.version === 2 ? fromFormat2(versioned) : versioned;
+  const { version } = versioned;
+  const isOlder =
+    Number.isInteger(version) && Number(version) >= 2 && Number(version) < SETUP_VERSION;
+  return isOlder ? withLaterOptions(versioned, Number(version)) : versioned;
 }

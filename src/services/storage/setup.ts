@@ -1,22 +1,41 @@
-import { emptySide } from '../../helpers/entry';
-import { isCount } from '../../helpers/limits';
-import { setupProblem } from '../../helpers/validity';
+import { emptySide } from '../../helpers/entry/entry';
+import { firstCountriesOf } from '../../helpers/rules/countries';
+import { isCount, isRoundLimit } from '../../helpers/rules/limits';
+import { NO_OPTIONS, OPTION_IDS, optionsIn } from '../../helpers/rules/options';
+import { byRole } from '../../helpers/rules/roles';
+import { setupProblem } from '../../helpers/rules/validity';
 import { BATTLE_TYPES } from '../../types';
-import type { Edition, EditionId, Entry, SideEntry, UnitCounts, UnitId } from '../../types';
+import type {
+  Edition,
+  EditionId,
+  Entry,
+  OptionId,
+  SideEntry,
+  UnitCounts,
+  UnitId,
+} from '../../types';
+import { EDITIONS } from '../editions';
 import { fieldsOf, isDistinct, isIdOf, isRecord } from './stored';
 import type { Validated } from './stored';
 
-export const SETUP_VERSION = 3;
+const isSwitch = (stored: unknown): boolean => typeof stored === 'boolean';
+
+/** A new option needs a new format. Setups from before that are read with the option off. */
+export const STORED_OPTIONS: Record<OptionId, { sinceFormat: number; isValid: typeof isSwitch }> = {
+  maxRounds: { sinceFormat: 1, isValid: isRoundLimit },
+  aircraftRetreat: { sinceFormat: 3, isValid: isSwitch },
+  mustTake: { sinceFormat: 1, isValid: isSwitch },
+};
+
+export const SETUP_VERSION = Math.max(...OPTION_IDS.map(id => STORED_OPTIONS[id].sinceFormat));
 
 export function defaultEntry(editionId: EditionId): Entry {
+  const countries = firstCountriesOf(EDITIONS[editionId]);
   return {
     editionId,
     battleType: 'land',
-    attacker: emptySide('germany'),
-    defender: emptySide('ussr'),
-    maxRounds: null,
-    aircraftRetreat: false,
-    mustTake: false,
+    ...byRole(role => emptySide(countries[role])),
+    ...NO_OPTIONS,
     updatedAt: '1970-01-01T00:00:00.000Z',
   };
 }
@@ -41,18 +60,16 @@ function isSide(edition: Edition, stored: unknown): stored is SideEntry {
 }
 
 export function validateSetup(edition: Edition, stored: unknown): Validated<Entry> {
-  const { version, editionId, battleType, attacker, defender, ...rest } = fieldsOf(stored);
-  const { maxRounds, aircraftRetreat, mustTake, updatedAt } = rest;
+  const fields = fieldsOf(stored);
+  const { version, editionId, battleType, attacker, defender, updatedAt } = fields;
   const isValid =
     version === SETUP_VERSION &&
     editionId === edition.id &&
     isSide(edition, attacker) &&
     isSide(edition, defender) &&
-    typeof aircraftRetreat === 'boolean' &&
-    typeof mustTake === 'boolean' &&
+    OPTION_IDS.every(id => STORED_OPTIONS[id].isValid(fields[id])) &&
     typeof updatedAt === 'string' &&
-    setupProblem(edition, { battleType, attacker, defender, maxRounds }) === null;
-  const options = { maxRounds, aircraftRetreat, mustTake };
-  const entry = { editionId, battleType, attacker, defender, ...options, updatedAt };
+    setupProblem(edition, { ...fields, attacker, defender }) === null;
+  const entry = { editionId, battleType, attacker, defender, ...optionsIn(fields), updatedAt };
   return { value: isValid ? (entry as Entry) : defaultEntry(edition.id), isRepaired: !isValid };
 }

@@ -1,4 +1,4 @@
-import { ACCURACY } from '../../../helpers/limits';
+import { ACCURACY } from '../../../helpers/rules/limits';
 
 /** The error budget: how much chance may still be dropped as too unlikely to follow. */
 export interface Accuracy {

@@ -63,3 +63,12 @@ export function checkSunkWithoutRoll(line: Line, before: Counts, after: Counts):
     LOSSES_ONLY,
   );
 }
+
+/** The plain pass moves a chance to the next defending force for each hit. */
+export function checkChain(afterPlainHit: number[]): void {
+  const last = afterPlainHit.length - 1;
+  assume(
+    afterPlainHit.every((next, id) => next === (id < last ? id + 1 : last)),
+    'without submarines, no hit passes over a defending unit to take a later one',
+  );
+}

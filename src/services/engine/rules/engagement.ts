@@ -1,18 +1,16 @@
-import { lossOrderInForce, unitsInOrder, idsOf } from '../../../helpers/lossOrder';
-import {
-  byRole,
-  hasGroundOptions,
-  isRaid,
-  missingForces,
-  rostersOf,
-} from '../../../helpers/roster';
-import { setupProblem } from '../../../helpers/validity';
+import { lossOrderOf } from '../../../helpers/rules/lossOrder';
+import { hasGroundOptions, optionsIn } from '../../../helpers/rules/options';
+import { isRaid } from '../../../helpers/rules/raid';
+import { byRole } from '../../../helpers/rules/roles';
+import { rostersOf } from '../../../helpers/rules/roster';
+import { missingForces, setupProblem } from '../../../helpers/rules/validity';
 import type {
   BattleSetup,
   BattleType,
   CountryTech,
   Edition,
   EditionRules,
+  Options,
   Role,
   UnitKind,
 } from '../../../types';
@@ -27,11 +25,9 @@ import { aaFireOf, bombardmentOf } from './openingFire';
 import type { AaFire, Bombardment } from './openingFire';
 
 /** A setup with its technologies applied and its sides lined up. */
-export interface Engagement extends Record<Role, Line> {
+export interface Engagement extends Required<Options>, Record<Role, Line> {
   rules: EditionRules;
   battleType: BattleType;
-  maxRounds: number | null;
-  aircraftRetreat: boolean;
   /** The defending kinds that keep a sea zone from being cleared. */
   inTheWay: Kinds;
   aaFire: AaFire[];
@@ -55,21 +51,18 @@ function withTypesPresent(edition: Edition, { attacker, defender }: BattleSetup)
 }
 
 export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engagement {
-  const { editionId, battleType, maxRounds, mustTake, aircraftRetreat = false } = setup;
+  const { editionId, battleType } = setup;
+  const { maxRounds, aircraftRetreat, mustTake } = optionsIn(setup);
   refuseIf(EDITION_IDS.includes(editionId) ? null : `Unknown edition "${editionId}".`);
-  refuseIf(setupProblem(EDITIONS[editionId], setup));
+  refuseIf(setupProblem(EDITIONS[editionId], { ...setup, maxRounds }));
   const edition = withTypesPresent(EDITIONS[editionId], setup);
   const rosters = rostersOf(edition, research, setup);
   refuseIf(missingForces(setup, rosters));
 
   const lines = byRole(role => {
-    const { combatants, oneShot } = rosters[role];
-    const order = unitsInOrder(
-      combatants,
-      idsOf(lossOrderInForce(edition, battleType, role, setup[role])),
-    );
+    const order = lossOrderOf({ edition, rosters, setup }, role);
     const line = lineUp(order, setup[role].units, role);
-    order.concat(oneShot).forEach(checkUnit);
+    order.concat(rosters[role].oneShot).forEach(checkUnit);
     checkLine(line);
     return line;
   });
@@ -79,6 +72,7 @@ export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engag
     battleType,
     maxRounds,
     aircraftRetreat: aircraftRetreat && hasGroundOptions(battleType),
+    mustTake,
     attacker,
     defender: lines.defender,
     inTheWay: isRaid(kindsIn(attacker), kindsIn(lines.defender)) ? SURFACE_SHIPS : ALL_KINDS,

@@ -1,4 +1,4 @@
-import { NO_ROLL } from '../../../helpers/dice';
+import { NO_ROLL } from '../../../helpers/rules/dice';
 import type { Role, Unit, UnitCounts } from '../../../types';
 import { countDice, diceTableOf } from './diceTable';
 import { fullCounts, lineUp } from './line';

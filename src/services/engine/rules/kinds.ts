@@ -1,4 +1,4 @@
-import { isSurfaceShip } from '../../../helpers/roster';
+import { isSurfaceShip } from '../../../helpers/rules/kinds';
 import { UNIT_KINDS } from '../../../types';
 import type { UnitKind } from '../../../types';
 

@@ -1,7 +1,10 @@
-import { aaGunOf, bombardingShips, isAaTarget } from '../../../helpers/roster';
+import { bombardingShips } from '../../../helpers/rules/bombardment';
+import { aaGunOf } from '../../../helpers/rules/roster';
+import { isAaTarget } from '../../../helpers/rules/unitTypes';
 import type { Edition, Roster, UnitCounts } from '../../../types';
 import { sizeOf } from './line';
 import type { Line, Segment } from './line';
+import type { HitKind } from './targeting';
 
 /** `dice` dice that each hit on `value` or less. */
 export interface Shots {
@@ -34,11 +37,12 @@ export function aaFireOf(
   }));
 }
 
-/**
- * Bombardment scores plain hits, once: before round 1, or with it so that its victims fire back.
- */
+/** Ships bombard once: before round 1, or with it so that their victims fire back. */
 export interface Bombardment {
   beforeRound1: Shots[];
+  /** The kind of hit that those shots score. */
+  earlyHitKind: HitKind;
+  /** These are rolled with the attacker's own dice, and so are always plain. */
   inRound1: Shots[];
 }
 
@@ -46,6 +50,6 @@ export function bombardmentOf(edition: Edition, attacker: Roster, counts: UnitCo
   const ships = bombardingShips(edition, attacker, counts);
   const shots = attacker.oneShot.map(({ id, attack }) => ({ value: attack, dice: ships[id] ?? 0 }));
   return edition.rules.bombardmentVictimsFireBack
-    ? { beforeRound1: [], inRound1: shots }
-    : { beforeRound1: shots, inRound1: [] };
+    ? { beforeRound1: [], earlyHitKind: 'plain', inRound1: shots }
+    : { beforeRound1: shots, earlyHitKind: 'plain', inRound1: [] };
 }

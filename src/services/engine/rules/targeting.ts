@@ -1,4 +1,4 @@
-import { isSubmarine } from '../../../helpers/roster';
+import { isSubmarine } from '../../../helpers/rules/unitTypes';
 import type { Unit } from '../../../types';
 
 /** A set of the three classes of unit. Ground units count as surface. */

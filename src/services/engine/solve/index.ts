@@ -1,4 +1,4 @@
-import { chanceToHit } from '../../../helpers/dice';
+import { chanceToHit } from '../../../helpers/rules/dice';
 import type { Result } from '../../../types';
 import { checkTotal } from '../budget/accuracy';
 import type { Steps } from '../budget/pacing';

@@ -1,7 +1,6 @@
 import { drop } from '../budget/accuracy';
 import type { Steps } from '../budget/pacing';
 import { addFire } from '../chance/rollThrough';
-import type { Spread } from '../chance/spread';
 import { NO_VOLLEY, withDice } from '../chance/volley';
 import type { Volley } from '../chance/volley';
 import { afterLosing } from '../rules/casualties';
@@ -11,6 +10,7 @@ import type { Counts } from '../rules/line';
 import type { AaFire, Shots } from '../rules/openingFire';
 import { nodeOf } from '../state/army';
 import type { Node } from '../state/army';
+import { successorsOf } from '../state/census';
 import { spreadOf } from '../state/table';
 import { diceOf } from '../state/volleys';
 import { effortOfStart } from './progress';
@@ -27,18 +27,6 @@ interface Start {
 
 function volleyOfShots(shots: Shots[]): Volley {
   return withDice(NO_VOLLEY, diceOf(shots));
-}
-
-/** Adds what a volley of plain hits leaves of one defending force, the miss included. */
-export function addPlainFire(
-  solver: Solver,
-  into: Spread,
-  id: number,
-  weight: number,
-  volley: Volley,
-): void {
-  const { accuracy, successors } = solver;
-  drop(accuracy, addFire(into, id, weight, volley, successors.plain, accuracy.cutoff));
 }
 
 function afterAaFire(
@@ -88,7 +76,9 @@ function enterStart(solver: Solver, { counts, chance }: Start, bombardment: Voll
   const node = nodeOf(solver.attacker, counts);
   const opponents = solver.defenders.slice(0, bombardment.hi);
   const rounds = startsLikeLaterRounds(solver, node, opponents) ? 1 : 0;
-  addPlainFire(solver, spreadOf(solver.table, node, rounds, 'ready'), 0, chance, bombardment);
+  const ready = spreadOf(solver.table, node, rounds, 'ready');
+  const successors = successorsOf(solver.successors, solver.engagement.bombardment.earlyHitKind);
+  drop(solver.accuracy, addFire(ready, 0, chance, bombardment, successors, solver.accuracy.cutoff));
   return node;
 }
 

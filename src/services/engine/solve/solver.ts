@@ -4,7 +4,6 @@ import { createMemory } from '../budget/memory';
 import type { Memory } from '../budget/memory';
 import { createPacer } from '../budget/pacing';
 import type { IsDue, Steps } from '../budget/pacing';
-import type { Successors } from '../chance/rollThrough';
 import type { Engagement } from '../rules/engagement';
 import { sizeOf } from '../rules/line';
 import { SUBMARINES } from '../rules/targeting';
@@ -12,7 +11,7 @@ import type { HitKind } from '../rules/targeting';
 import { createArmy } from '../state/army';
 import type { Army, Node } from '../state/army';
 import { takeCensus } from '../state/census';
-import type { Census } from '../state/census';
+import type { Census, SuccessorTables } from '../state/census';
 import { createPool } from '../state/pool';
 import { createTable } from '../state/table';
 import type { Table } from '../state/table';
@@ -27,11 +26,11 @@ export interface Solver {
   defender: Army;
   /** Every defending force, by id. The last is the empty one. */
   defenders: Node[];
-  successors: Record<HitKind, Successors>;
+  successors: SuccessorTables;
   /** What is left of each defending force without its transports, once that is known. */
   afterTransportsSunk: (Node | null)[];
   /**
-   * Every attacking force, by id, in a battle with submarines. Without any, every hit is plain, and
+   * Every attacking force, by id, in a battle with submarines. Without any, it takes only plain hits, and
    * attacking forces are made as they are reached.
    */
   attackers: Census | null;
@@ -73,7 +72,7 @@ export function* createSolver(engagement: Engagement): Steps<Solver> {
   const { nodes: defenders, successors } = yield* takeCensus(
     defender,
     {
-      kinds: kindsFrom(attacker),
+      kinds: { ...kindsFrom(attacker), [engagement.bombardment.earlyHitKind]: true },
       rankOf: defenderRank(defender),
       check: count => checkForces(engagement, 0, count),
     },

@@ -1,5 +1,6 @@
 import type { IsDue, Steps } from '../budget/pacing';
 import type { Successors } from '../chance/rollThrough';
+import { assume } from '../rules/assumptions';
 import { afterHits } from '../rules/casualties';
 import type { HitKind } from '../rules/targeting';
 import { CAN_TAKE } from '../rules/targeting';
@@ -9,8 +10,28 @@ import type { Army, Node } from './army';
 /** Every force that an army can be reduced to, numbered so that any loss leads to a higher id. */
 export interface Census {
   nodes: Node[];
-  /** A kind that always acts as a plain hit, or is never scored, shares the plain table. */
-  successors: Record<HitKind, Successors>;
+  successors: SuccessorTables;
+}
+
+/**
+ * A kind of hit that the enemy never scores has no table. One that always takes what a plain hit
+ * would take shares the plain table.
+ */
+export type SuccessorTables = Partial<Record<HitKind, Successors>> & { plain: Successors };
+
+export function successorsOf(tables: SuccessorTables, kind: HitKind): Successors {
+  const table = tables[kind];
+  assume(table !== undefined, 'the census is told of every kind of hit that is scored');
+  return table as Successors;
+}
+
+/** For a pass that treats all kinds alike, and rolls no dice of those that have no table. */
+export function withEveryKind({
+  plain,
+  submarine,
+  blind,
+}: SuccessorTables): Record<HitKind, Successors> {
+  return { plain, submarine: submarine ?? plain, blind: blind ?? plain };
 }
 
 /** What one hit of each kind leaves of a force. */
@@ -83,9 +104,12 @@ export function* takeCensus(
     return found[index];
   });
   const plain = order.map(index => links[index].plain.id);
-  const tableOf = (kind: HitKind): Successors =>
-    kinds[kind] && links.some(link => link[kind] !== link.plain)
-      ? order.map(index => links[index][kind].id)
-      : plain;
+  const tableOf = (kind: HitKind): Successors | undefined => {
+    if (!kinds[kind]) {
+      return undefined;
+    }
+    const isPlain = links.every(link => link[kind] === link.plain);
+    return isPlain ? plain : order.map(index => links[index][kind].id);
+  };
   return { nodes, successors: { plain, submarine: tableOf('submarine'), blind: tableOf('blind') } };
 }

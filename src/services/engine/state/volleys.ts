@@ -1,4 +1,4 @@
-import { chanceToHit } from '../../../helpers/dice';
+import { chanceToHit } from '../../../helpers/rules/dice';
 import { arrayBytes } from '../budget/memory';
 import type { Dice } from '../chance/spread';
 import { NO_VOLLEY, withDice } from '../chance/volley';

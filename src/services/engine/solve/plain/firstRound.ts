@@ -1,11 +1,11 @@
 import { drop } from '../../budget/accuracy';
+import { addFire } from '../../chance/rollThrough';
 import { withDice } from '../../chance/volley';
 import { endingOf } from '../../rules/endings';
 import { EVERYTHING } from '../../rules/targeting';
 import { nextOf } from '../../state/army';
 import { spreadOf } from '../../state/table';
 import { diceOf, volleyOf } from '../../state/volleys';
-import { addPlainFire } from '../opening';
 import { isFinished } from '../pass';
 import type { Advance, Pass } from '../pass';
 import { settle } from '../rowInPlay';
@@ -13,7 +13,7 @@ import type { RowInPlay } from '../rowInPlay';
 
 function playRow(row: RowInPlay): Advance {
   const { solver, forceRows, ready, stage, nextRounds } = row;
-  const { engagement, attacker, defenders, table, accuracy, tally } = solver;
+  const { engagement, attacker, defenders, table, accuracy, tally, successors } = solver;
   const ships = diceOf(engagement.bombardment.inRound1);
   const offense = withDice(volleyOf(attacker, forceRows.node, EVERYTHING), ships);
   for (let id = ready.lo; id < defenders.length; id++) {
@@ -38,7 +38,8 @@ function playRow(row: RowInPlay): Advance {
       if (weight < accuracy.cutoff) {
         drop(accuracy, weight);
       } else {
-        addPlainFire(solver, spreadOf(table, left, nextRounds, 'ready'), id, weight, offense);
+        const into = spreadOf(table, left, nextRounds, 'ready');
+        drop(accuracy, addFire(into, id, weight, offense, successors.plain, accuracy.cutoff));
       }
       if (isWipedOut) {
         break;

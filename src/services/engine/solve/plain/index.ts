@@ -1,7 +1,8 @@
-// Battles without submarines, as all are on land. Every hit takes the next unit, so the defending
+// Battles without submarines, on land or at sea. Every hit takes the next unit, so the defending
 // forces follow one another, and a whole row can be worked on at once.
 import { drop } from '../../budget/accuracy';
 import { convolve } from '../../chance/convolve';
+import { checkChain } from '../../rules/assumptions';
 import { EVERYTHING } from '../../rules/targeting';
 import { nextOf } from '../../state/army';
 import type { Node } from '../../state/army';
@@ -11,14 +12,19 @@ import { extraDiceOf, volleyOf } from '../../state/volleys';
 import { isFinished } from '../pass';
 import type { Pass, StartPass } from '../pass';
 import type { Solver } from '../solver';
-import { tabulateDefense } from './defense';
-import type { Defense } from './defense';
+import { tabulateDefenderHits } from './defenderHits';
+import type { DefenderHits } from './defenderHits';
 import { FIRST_ROUND } from './firstRound';
 import { addPlayedRow, sumDebts, collectInherited } from './playedRows';
 import type { PlayedRows, PlayedRow } from './playedRows';
 import { playPlainRow } from './row';
 
-function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds: number): Pass {
+function startPass(
+  solver: Solver,
+  defense: DefenderHits,
+  rounds: number,
+  nextRounds: number,
+): Pass {
   const { attacker, table, accuracy } = solver;
   const { pool } = table;
   const last = solver.defenders.length - 1;
@@ -98,7 +104,8 @@ function startPass(solver: Solver, defense: Defense, rounds: number, nextRounds:
 }
 
 export function plainPasses(solver: Solver): StartPass {
-  const defense = tabulateDefense(solver);
+  checkChain(solver.successors.plain);
+  const defense = tabulateDefenderHits(solver);
   return (rounds, nextRounds) =>
     rounds === 0 ? FIRST_ROUND : startPass(solver, defense, rounds, nextRounds);
 }

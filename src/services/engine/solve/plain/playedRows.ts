@@ -6,7 +6,7 @@ import type { Dice, Spread } from '../../chance/spread';
 import { returnSpread } from '../../state/pool';
 import type { DebtsBySize } from '../../state/table';
 import type { Solver } from '../solver';
-import type { Defense } from './defense';
+import type { DefenderHits } from './defenderHits';
 
 /** What a played row leaves for the smaller forces that the defender's hits reduce it to. */
 export interface PlayedRow {
@@ -25,7 +25,7 @@ interface RowTerm extends Term, PlayedRow {
 /** The played rows that may still lead to a smaller force, each one plain hit from the last. */
 export interface PlayedRows {
   solver: Solver;
-  defense: Defense;
+  defense: DefenderHits;
   terms: RowTerm[];
 }
 

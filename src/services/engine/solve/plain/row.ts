@@ -7,13 +7,13 @@ import { EVERYTHING } from '../../rules/targeting';
 import { volleyOf } from '../../state/volleys';
 import { settle } from '../rowInPlay';
 import type { RowInPlay } from '../rowInPlay';
-import type { Defense } from './defense';
+import type { DefenderHits } from './defenderHits';
 
 /** Playing a pair is costly, so one with a chance of up to this many cutoffs is dropped instead. */
 const CUTOFFS_PER_PAIR = 8;
 
 /** Plays a row, and notes in `fought` how often it fights each defending force. */
-export function playPlainRow(row: RowInPlay, defense: Defense, fought: Spread): void {
+export function playPlainRow(row: RowInPlay, defense: DefenderHits, fought: Spread): void {
   const { solver, rounds, stage, ready, unhit } = row;
   const { engagement, defenders, accuracy } = solver;
   const { node } = row.forceRows;

@@ -1,4 +1,5 @@
 import { addFire } from '../../chance/rollThrough';
+import type { Successors } from '../../chance/rollThrough';
 import { add } from '../../chance/spread';
 import type { Spread } from '../../chance/spread';
 import { NO_VOLLEY } from '../../chance/volley';
@@ -9,6 +10,7 @@ import { intersection, NOTHING, union } from '../../rules/targeting';
 import type { Classes, HitKind } from '../../rules/targeting';
 import { afterRestrictedHits, firstLostOf, nextOf } from '../../state/army';
 import type { Node } from '../../state/army';
+import { withEveryKind } from '../../state/census';
 import type { Census } from '../../state/census';
 import { noDice, prepend, prependAll } from '../../state/owedDice';
 import type { OwedDice } from '../../state/owedDice';
@@ -20,6 +22,7 @@ import type { Solver } from '../solver';
  */
 export interface AttackerFire {
   solver: Solver;
+  successors: Record<HitKind, Successors>;
   noDice: OwedDice;
   /** A cache: the dice of each attacking force's units of some classes, in loss order. */
   dice: (OwedDice | undefined)[][];
@@ -31,6 +34,7 @@ export function createAttackerFire(solver: Solver, attackers: Census): AttackerF
   const { defender, defenders } = solver;
   return {
     solver,
+    successors: withEveryKind(solver.successors),
     noDice: noDice(),
     dice: attackers.nodes.map(() => []),
     hitOrders: defenders.map(({ force }) => hitOrderOf(defender.line, force.counts)),
@@ -41,7 +45,7 @@ export function createAttackerFire(solver: Solver, attackers: Census): AttackerF
  * A force's classes by the kind of hit. Blind hits are plain where there is nothing to pass over.
  */
 export function scoringOf(
-  { successors }: Solver,
+  { successors }: AttackerFire,
   { force: { scoring } }: Node,
 ): Record<HitKind, Classes> {
   return successors.blind === successors.plain
@@ -71,11 +75,10 @@ export function withDiceOf(
   kind: HitKind,
   rest: OwedDice,
 ): OwedDice {
-  const { solver } = attack;
-  const classes = scoringOf(solver, node)[kind];
+  const classes = scoringOf(attack, node)[kind];
   return classes === NOTHING
     ? rest
-    : prependAll(plainDiceOf(attack, node, classes), solver.successors[kind], rest);
+    : prependAll(plainDiceOf(attack, node, classes), attack.successors[kind], rest);
 }
 
 /**
@@ -83,14 +86,13 @@ export function withDiceOf(
  * dropped.
  */
 export function addRestrictedFire(
-  { solver, hitOrders }: AttackerFire,
+  { solver, successors, hitOrders }: AttackerFire,
   into: Spread,
   defender: Node,
   weight: number,
   submarine: Volley,
   blind: Volley,
 ): number {
-  const { successors } = solver;
   const { cutoff } = solver.accuracy;
   const { id } = defender;
   if (blind === NO_VOLLEY) {

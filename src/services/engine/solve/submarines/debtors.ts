@@ -1,5 +1,6 @@
 import type { Spread } from '../../chance/spread';
 import type { Node } from '../../state/army';
+import { withEveryKind } from '../../state/census';
 import type { Census } from '../../state/census';
 import type { OwedDice } from '../../state/owedDice';
 
@@ -31,7 +32,7 @@ export interface Debtor {
 
 /** One debtor for each attacking force, by id. */
 export function debtorsOf({ nodes, successors }: Census): Debtor[] {
-  const { plain, submarine, blind } = successors;
+  const { plain, submarine, blind } = withEveryKind(successors);
   // Hermes copies an array each time that it grows at the front.
   const debtors: Debtor[] = new Array(nodes.length).fill(undefined);
   for (let id = nodes.length - 1; id >= 0; id--) {

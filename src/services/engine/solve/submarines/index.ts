@@ -43,8 +43,8 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
    */
   function bookJointly(fire: DefenderFire, shooter: Node, defender: Node, weight: number): void {
     const { node } = fire.unhit;
-    const submarine = volleyOf(solver.attacker, node, scoringOf(solver, node).submarine);
-    const blind = volleyOf(solver.attacker, shooter, scoringOf(solver, shooter).blind);
+    const submarine = volleyOf(solver.attacker, node, scoringOf(attack, node).submarine);
+    const blind = volleyOf(solver.attacker, shooter, scoringOf(attack, shooter).blind);
     const left = takeSpread(pool);
     drop(solver.accuracy, addRestrictedFire(attack, left, defender, weight, submarine, blind));
     for (let id = left.lo; id < left.hi; id++) {
@@ -62,7 +62,7 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
     const victim = afterSubmarineHits(debtor, sunk);
     // Attackers that are sunk in an answered strike still fire, unless the defender struck first.
     const shooter = submarines === 'alreadyStruck' ? debtor.node : victim.node;
-    const plain = plainDiceOf(attack, shooter, scoringOf(solver, shooter).plain);
+    const plain = plainDiceOf(attack, shooter, scoringOf(attack, shooter).plain);
     const rest = withDiceOf(attack, shooter, 'blind', plain);
     const all =
       submarines === 'blindFirst'
@@ -152,7 +152,7 @@ export function submarinePasses(solver: Solver, attackers: Census): StartPass {
       if (debtor.debts) {
         collect(
           debtor,
-          plainDiceOf(attack, node, scoringOf(solver, node).plain),
+          plainDiceOf(attack, node, scoringOf(attack, node).plain),
           nextRounds,
           'owing',
         );

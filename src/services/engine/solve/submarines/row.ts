@@ -33,12 +33,13 @@ export function playPairs(
   fights: Fights[],
 ): Advance {
   const { solver, rounds, stage, ready, owing, unhit } = row;
-  const { attacker: attackers, defender: defenders, accuracy, tally, table, successors } = solver;
+  const { attacker: attackers, defender: defenders, accuracy, tally, table } = solver;
+  const { successors } = attack;
   const { engagement } = solver;
   const { rules } = engagement;
   const attacker = debtor.node;
   const { force } = attacker;
-  const scoring = scoringOf(solver, attacker);
+  const scoring = scoringOf(attack, attacker);
   const submarineVolley = volleyOf(attackers, attacker, scoring.submarine);
   const blindVolley = volleyOf(attackers, attacker, scoring.blind);
   const plainVolley = volleyOf(attackers, attacker, scoring.plain);

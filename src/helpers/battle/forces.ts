@@ -1,0 +1,54 @@
+import type { Battle, Role, Sides, Unit, UnitCounts, UnitKind } from '../../types';
+import { countGroundUnits, countsOf, countUnits } from '../rules/counts';
+import { kindOf } from '../rules/kinds';
+import { isDefaultOrder, lossOrderOf } from '../rules/lossOrder';
+import { opponentOf } from '../rules/roles';
+import { aaGunOf } from '../rules/roster';
+import { strengthOf } from '../rules/strength';
+import { bombardmentIn } from './landing';
+
+export function unitTotalOf({ rosters, setup }: Battle, role: Role): number {
+  return countUnits(rosters[role].combatants, setup[role].units);
+}
+
+export function hasUnit(battle: Sides, role: Role, test: (unit: Unit) => boolean): boolean {
+  return lossOrderOf(battle, role).some(test);
+}
+
+/** The kinds of unit that one side brings. */
+export function kindsOf(battle: Battle, role: Role): UnitKind[] {
+  return [...new Set(lossOrderOf(battle, role).map(kindOf))];
+}
+
+export function hasTransports(battle: Battle): boolean {
+  return kindsOf(battle, 'attacker').includes('transports');
+}
+
+export function hasAaGun({ rosters, setup }: Battle): boolean {
+  return aaGunOf(rosters.defender, setup.defender.units) !== undefined;
+}
+
+export function hasCustomOrder({ edition, setup }: Battle, role: Role): boolean {
+  return !isDefaultOrder(edition, setup[role].lossOrder);
+}
+
+export function canCapture({ rosters, setup }: Sides): boolean {
+  return countGroundUnits(rosters.attacker, setup.attacker.units) > 0;
+}
+
+/** Whether the enemy has a unit that rolls. If not, no choice of casualties matters. */
+export function isUnderFire(battle: Sides, role: Role): boolean {
+  const enemy = opponentOf(role);
+  return hasUnit(battle, enemy, unit => strengthOf(unit, enemy) > 0);
+}
+
+/** The side's units that fire once and can't be hit: its bombarding ships, or its AA guns. */
+export function oneShotUnitsOf(battle: Battle, role: Role): UnitCounts {
+  return role === 'attacker'
+    ? bombardmentIn(battle)
+    : countsOf(battle.rosters.defender.oneShot, battle.setup.defender.units);
+}
+
+export function isPresent({ setup }: Battle, role: Role, { id }: Unit): boolean {
+  return setup[role].lossOrder.includes(id);
+}

@@ -1,0 +1,84 @@
+import { END_REASONS } from '../../types';
+import type { Battle, Ending, EndReason, Result, Verdict } from '../../types';
+import { canCapture, kindsOf, unitTotalOf } from '../battle/forces';
+import { mayRetreat } from '../battle/retreat';
+import { isOnly } from '../rules/kinds';
+import { ACCURACY } from '../rules/limits';
+import { formatList, inSentence } from './format';
+
+interface Name {
+  label: string;
+  /** It says no more than the name of its result. */
+  isPlain?: boolean;
+}
+
+/** The engine's endings that share a label, with their chances added up. */
+export interface NamedEnding extends Name {
+  verdict: Verdict;
+  chance: number;
+}
+
+function retreatOf({ setup }: Battle): string {
+  return `Attacker retreats after round ${setup.maxRounds}`;
+}
+
+function standOff({ attacker, defender }: Ending): string {
+  return `Attacker has only ${formatList(attacker)}, defender only ${formatList(defender)}`;
+}
+
+const NAMINGS: Record<EndReason, (battle: Battle, ending: Ending) => Name> = {
+  defenderDestroyed({ setup }, { attacker }) {
+    if (setup.battleType === 'sea') {
+      return { label: 'Defender destroyed', isPlain: true };
+    }
+    return attacker.includes('ground')
+      ? { label: 'Territory taken', isPlain: true }
+      : { label: 'Only aircraft left: territory not taken' };
+  },
+  attackerDestroyed: (battle, { defender, canDefenderFire }) =>
+    isOnly('transports', defender) && !canDefenderFire
+      ? { label: 'Attacker destroyed, the defender has only transports' }
+      : { label: 'Attacker destroyed', isPlain: !mayRetreat(battle) },
+  roundLimit: (battle, { isCleared }) =>
+    isCleared
+      ? { label: `Defender’s surface ships sunk, ${inSentence(retreatOf(battle))}` }
+      : { label: retreatOf(battle), isPlain: true },
+  aircraftLeave: battle => ({
+    label: canCapture(battle)
+      ? 'Ground units lost, the aircraft leave'
+      : 'The aircraft leave after round 1',
+  }),
+  bothDestroyed: battle =>
+    unitTotalOf(battle, 'defender') === 0
+      ? { label: 'Aircraft shot down' }
+      : { label: 'Both sides destroyed', isPlain: true },
+  onlyTransports(battle, { defender, canDefenderFire }) {
+    if (defender.length === 0) {
+      return { label: 'Defender destroyed, the attacker has only transports' };
+    }
+    const escort = isOnly('transports', kindsOf(battle, 'attacker')) ? 'No escort' : 'Escort lost';
+    return {
+      label: canDefenderFire
+        ? `${escort}, the defender keeps the zone`
+        : 'Only transports left on both sides',
+    };
+  },
+  outOfReach: (_, ending) => ({ label: `${standOff(ending)}, which are out of reach` }),
+  submarinesSlipAway: (_, ending) => ({ label: `${standOff(ending)}, which slip away` }),
+};
+
+/** Every ending that can happen, likeliest first. Their chances add up to 1. */
+export function namedEndingsOf(battle: Battle, { endings }: Result): NamedEnding[] {
+  const named: NamedEnding[] = [];
+  endings.forEach(ending => {
+    const verdict = END_REASONS[ending.reason];
+    const name = NAMINGS[ending.reason](battle, ending);
+    const same = named.find(other => other.label === name.label);
+    if (same) {
+      same.chance += ending.p;
+    } else {
+      named.push({ ...name, verdict, chance: ending.p });
+    }
+  });
+  return named.filter(({ chance }) => chance > ACCURACY).sort((a, b) => b.chance - a.chance);
+}
