@@ -12,9 +12,10 @@ const CENSUS_BYTES = 4 * FORCE_BYTES;
 /**
  * The most spreads that a battle was found to hold at once, for each attacking force. Where a side
  * loses aircraft before submarines, submarine hits pass over them, and one round reaches far more
- * forces. The figures hold for any round limit. `npm run bench:search` tries to beat them.
+ * forces. A single round may still leave every force with its two spreads for the next.
+ * `npm run bench:search` tries to beat these figures.
  */
-const SPREADS_PER_FORCE = { oneRound: 0.75, aircraftFirst: 5, otherwise: 2.7 };
+const SPREADS_PER_FORCE = { oneRound: 2.2, aircraftFirst: 5, otherwise: 2.7 };
 
 function losesAircraftFirst(line: Line): boolean {
   const classes = line.map(({ unitClass }) => unitClass);
