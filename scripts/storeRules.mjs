@@ -52,6 +52,11 @@ export function checkSigning() {
     /taskGraph\.whenReady[^]*throw new GradleException\([^]*docs\/releasing\.md/,
     'A release without its key must stop before it is compiled, and say where to look.',
   );
+  assert.match(
+    read('android/app/build.gradle'),
+    /hasInjectedKey = .*'android\.injected\.signing\.store\.file'[^]*&& !hasInjectedKey/,
+    'A key from Android Studio’s wizard must not stop the release.',
+  );
 }
 
 export function checkVersions() {
