@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { describeOdds } from '../helpers/results/odds';
 import { SPACE } from '../helpers/theme';
 import { inSentence, PENDING } from '../helpers/wording/format';
@@ -30,12 +31,12 @@ interface MinorProps {
   label: string;
   percent: string | null;
   color: string;
-  align: 'left' | 'right';
+  style?: TextStyle;
 }
 
-function MinorFigure({ testID, label, percent, color, align }: MinorProps): ReactElement {
+function MinorFigure({ testID, label, percent, color, style }: MinorProps): ReactElement {
   return (
-    <Label tight testID={testID} variant="brief" color={color} style={[styles.text, styles[align]]}>
+    <Label tight testID={testID} variant="brief" color={color} style={[styles.text, style]}>
       {label}
       {percent && (
         <Label tight variant="briefLabel" color={color}>
@@ -67,7 +68,6 @@ export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
       label={BRIEF_TRANSPORTS_LABEL}
       percent={odds.withTransports}
       color={attacker.ink}
-      align="left"
     />
   ) : (
     figures?.withSurfaceShip && (
@@ -76,7 +76,7 @@ export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
         label={inSentence(SURFACE_SHIP_LABEL)}
         percent={figures.withSurfaceShip}
         color={defender.ink}
-        align="right"
+        style={styles.right}
       />
     )
   );
@@ -116,7 +116,7 @@ export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
             label={allOut ? `${allOut.lead}:` : defenderLabelOf(battle, true)}
             percent={allOut ? null : figures?.kept ?? PENDING}
             color={allOut ? ink : defender.ink}
-            align="right"
+            style={styles.restOfLine}
           />
         </View>
         {allOut ? (
@@ -141,6 +141,6 @@ const styles = StyleSheet.create({
   text: { lineHeight: LINE_HEIGHT },
   name: { flex: 1 },
   figure: { lineHeight: 2 * LINE_HEIGHT },
-  left: { textAlign: 'left' },
-  right: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  right: { textAlign: 'right' },
+  restOfLine: { flex: 1, textAlign: 'right' },
 });

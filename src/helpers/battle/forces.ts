@@ -1,7 +1,7 @@
 import type { Battle, Role, Sides, Unit, UnitCounts, UnitKind } from '../../types';
-import { countGroundUnits, countsOf, countUnits } from '../rules/counts';
+import { countGroundUnits, countsOf, countUnits, typesPresent } from '../rules/counts';
 import { kindOf } from '../rules/kinds';
-import { isDefaultOrder, lossOrderOf } from '../rules/lossOrder';
+import { isDefaultOrder } from '../rules/lossOrder';
 import { opponentOf } from '../rules/roles';
 import { aaGunOf } from '../rules/roster';
 import { strengthOf } from '../rules/strength';
@@ -11,13 +11,17 @@ export function unitTotalOf({ rosters, setup }: Battle, role: Role): number {
   return countUnits(rosters[role].combatants, setup[role].units);
 }
 
+function typesOf({ rosters, setup }: Sides, role: Role): Unit[] {
+  return typesPresent(rosters[role].combatants, setup[role].units);
+}
+
 export function hasUnit(battle: Sides, role: Role, test: (unit: Unit) => boolean): boolean {
-  return lossOrderOf(battle, role).some(test);
+  return typesOf(battle, role).some(test);
 }
 
 /** The kinds of unit that one side brings. */
 export function kindsOf(battle: Battle, role: Role): UnitKind[] {
-  return [...new Set(lossOrderOf(battle, role).map(kindOf))];
+  return [...new Set(typesOf(battle, role).map(kindOf))];
 }
 
 export function hasTransports(battle: Battle): boolean {
