@@ -186,7 +186,7 @@ describe('a stored battle that is read late', () => {
   });
 
   test('from a newer release is replaced only by units that are entered after its notice', async () => {
-    const NEWER = '{"version":4}';
+    const NEWER = '{"version":99}';
     await reopen('failingReads', NEWER);
     player.enter({ tank: 3 });
     await retry();

@@ -230,7 +230,7 @@ describe('a value from a newer release', () => {
   test.each([
     [
       'setup:anniv50',
-      4,
+      99,
       '50th Anniversary battle',
       store => setCounts(store, 'attacker', { tank: 1 }),
     ],

@@ -217,7 +217,7 @@ describe('a stored battle that the player hasn’t seen', () => {
   });
 
   test('and, if a newer release stored it, only by an edit after the notice', async () => {
-    const NEWER = '{"version":4}';
+    const NEWER = '{"version":99}';
     let replaced = 0;
     await withEachWrite(NEWER, (written, before, states) => {
       if (before === NEWER) {
