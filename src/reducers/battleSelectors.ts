@@ -3,7 +3,6 @@ import { allOutOf } from '../helpers/battle/allOut';
 import { battleOf } from '../helpers/battle/battleOf';
 import { newTypesOf } from '../helpers/battle/newTypes';
 import { whatIfsOf } from '../helpers/battle/whatIfs';
-import type { Carried } from '../helpers/entry/carriedAircraft';
 import { byRole } from '../helpers/rules/roles';
 import { rosterOf } from '../helpers/rules/roster';
 import { techsOf } from '../helpers/rules/techs';
@@ -14,7 +13,7 @@ import type { Marked } from '../helpers/wording/marks';
 import { formatUnitValue } from '../helpers/wording/unitValue';
 import { hitValuesOf } from '../services/engine';
 import { relevantTechs } from '../services/relevantTechs';
-import type { Battle, Entry, Role, Tech, Unit } from '../types';
+import type { Battle, Role, Tech, Unit } from '../types';
 import { selectEdition } from './settings';
 import { selectBattleType, selectCountryId, selectEntry, selectForm } from './setups';
 import type { RootState } from './store';
@@ -30,16 +29,12 @@ export const allOutBattleOf = weakMapMemoize(allOutOf);
 
 export const selectWhatIfs = createSelector([selectBattle, selectEntry], whatIfsOf);
 
-function typesByMark(battle: Battle, entry: Entry, carried: Carried): Record<Role, Marked> {
-  return byRole(role => ({
-    newToOrder: idsOf(newTypesOf(battle, entry, role)),
-    cameAlong: carried[role],
-  }));
-}
+export const selectNewTypes = createSelector([selectBattle, selectEntry], newTypesOf);
 
 export const selectMarked = createSelector(
-  [selectBattle, selectEntry, (state: RootState) => selectForm(state).carried],
-  typesByMark,
+  [selectNewTypes, (state: RootState) => selectForm(state).carried],
+  (newTypes, carried): Record<Role, Marked> =>
+    byRole(role => ({ newToOrder: idsOf(newTypes[role]), cameAlong: carried[role] })),
 );
 
 export const selectTechs = createSelector(

@@ -1,13 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { rolesWithNewTypes } from '../helpers/battle/newTypes';
+import type { NewTypes } from '../helpers/battle/newTypes';
 import { hasUnits } from '../helpers/entry/entry';
 import { describeRefusal } from '../helpers/entry/parseCount';
 import { describeCarried } from '../helpers/wording/carriedAircraft';
 import type { Mark } from '../helpers/wording/marks';
 import { describeNewTypes } from '../helpers/wording/newTypes';
+import { ROLES } from '../types';
 import type { Battle, Role } from '../types';
-import { selectBattle } from './battleSelectors';
+import { selectBattle, selectNewTypes } from './battleSelectors';
 import type { Form } from './form';
 import { selectEditionId } from './settings';
 import {
@@ -96,20 +97,23 @@ function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | n
 }
 
 /** With new types on both sides, the button leads to the defender's once the attacker's is saved. */
-function reorderOffer(battle: Battle, { entry }: Form): Offer | null {
-  const text = describeNewTypes(battle, entry);
-  const [reorder] = rolesWithNewTypes(battle, entry);
-  return text === null ? null : { text, tone: 'offer', mark: 'newToOrder', reorder };
+function reorderOffer(battle: Battle, newTypes: NewTypes): Offer | null {
+  const reorder = ROLES.find(role => newTypes[role].length > 0);
+  if (!reorder) {
+    return null;
+  }
+  const text = describeNewTypes(battle, newTypes, reorder);
+  return { text, tone: 'offer', mark: 'newToOrder', reorder };
 }
 
 /** What the one place in Battle Setup's footer shows: the most urgent of these. */
 export const selectOffer = createSelector(
-  [selectNoteOffer, selectStorageOffer, selectBattle, selectForm],
-  (noteOffer, storageOffer, battle, form): Offer | null =>
+  [selectNoteOffer, selectStorageOffer, selectBattle, selectForm, selectNewTypes],
+  (noteOffer, storageOffer, battle, form, newTypes): Offer | null =>
     refusalOffer(form) ??
     noteOffer ??
     storageOffer ??
     restoreOffer(form) ??
     aircraftOffer(battle, form) ??
-    reorderOffer(battle, form),
+    reorderOffer(battle, newTypes),
 );

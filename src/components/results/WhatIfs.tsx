@@ -1,32 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { hasTransports } from '../../helpers/battle/forces';
+import type { WhatIf } from '../../helpers/battle/whatIfs';
 import { describeOdds } from '../../helpers/results/odds';
 import type { Odds } from '../../helpers/results/odds';
 import { selectWhatIfs } from '../../reducers/battleSelectors';
 import { selectResult } from '../../reducers/calc';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';
-import type { RootState } from '../../reducers/store';
 import type { Battle } from '../../types';
 import { Heading, Label } from '../Label';
 import { useTheme } from '../themed';
 import { cellsOf, Columns, headingsOf, rowStyles } from './WhatIfColumns';
 import { WhatIfRow } from './WhatIfRow';
 
-function selectHasTransportsFigure(state: RootState, battle: Battle): boolean {
-  const result = hasTransports(battle) && selectResult(state, battle);
-  return Boolean(result && describeOdds(battle, result, selectDecimals(state)).withTransports);
+/** Selects the results and describes them afterwards, since a selector runs on every action. */
+function useHasTransportsFigure(whatIfs: WhatIf[]): boolean {
+  const decimals = useAppSelector(selectDecimals);
+  const battles = whatIfs.map(({ battle }) => battle).filter(hasTransports);
+  const results = useAppSelector(
+    state => battles.map(battle => selectResult(state, battle)),
+    shallowEqual,
+  );
+  return results.some(
+    (result, index) => result && describeOdds(battles[index], result, decimals).withTransports,
+  );
 }
 
 export function WhatIfs({ battle, odds }: { battle: Battle; odds: Odds }): ReactElement | null {
   const { panel } = useTheme();
   const whatIfs = useAppSelector(selectWhatIfs);
-  const showsTransports = useAppSelector(
-    state =>
-      odds.withTransports !== null ||
-      whatIfs.some(whatIf => selectHasTransportsFigure(state, whatIf.battle)),
-  );
+  const showsTransports = useHasTransportsFigure(whatIfs) || odds.withTransports !== null;
   if (whatIfs.length === 0) {
     return null;
   }

@@ -1,4 +1,5 @@
 import type { Battle, CountryId, Edition, Role, UnitCounts } from '../../types';
+import { typesPresent } from '../rules/counts';
 
 export const ROLE_NAMES: Record<Role, string> = { attacker: 'Attacker', defender: 'Defender' };
 export const ROLE_ADJECTIVES: Record<Role, string> = {
@@ -36,11 +37,9 @@ export function formatList(items: string[]): string {
 
 /** "2 infantry, 1 tank". No line breaks between a count and its unit. */
 export function formatForce(edition: Edition, units: UnitCounts): string {
-  const parts = edition.unitTypes
-    .filter(({ id }) => units[id])
-    .map(({ id, name, pluralName }) =>
-      `${units[id]} ${inSentence(units[id] === 1 ? name : pluralName)}`.replace(/ /g, '\u00a0'),
-    );
+  const parts = typesPresent(edition.unitTypes, units).map(({ id, name, pluralName }) =>
+    `${units[id]} ${inSentence(units[id] === 1 ? name : pluralName)}`.replace(/ /g, '\u00a0'),
+  );
   return parts.join(', ') || 'No units';
 }
 

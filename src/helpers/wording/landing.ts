@@ -1,6 +1,6 @@
 import type { Battle } from '../../types';
 import { bombardmentIn, isLanding } from '../battle/landing';
-import { mayAircraftLeave } from '../battle/retreat';
+import { mayAircraftLeave, mayRetreat } from '../battle/retreat';
 import { countUnits } from '../rules/counts';
 
 const LANDING_LIMIT = 'ship fires for each unit landed from transports.';
@@ -26,12 +26,13 @@ export function bombardmentCaveat(battle: Battle): string | null {
 
 /** Who may not make the retreat that the player has chosen. Null if everyone may. */
 export function retreatBanOf(battle: Battle): string | null {
-  const { maxRounds, aircraftRetreat } = battle.setup;
-  if (!isLanding(battle) || (maxRounds === null && !aircraftRetreat)) {
+  if (!isLanding(battle) || !mayRetreat(battle)) {
     return null;
   }
   if (!mayAircraftLeave(battle)) {
     return 'No unit may retreat from a landing, not even aircraft.';
   }
-  return maxRounds === null ? null : 'Units that land from transports may not retreat.';
+  return battle.setup.maxRounds === null
+    ? null
+    : 'Units that land from transports may not retreat.';
 }

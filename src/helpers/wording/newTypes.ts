@@ -1,22 +1,21 @@
 import { ROLES } from '../../types';
-import type { Battle, Entry, Role, Unit } from '../../types';
-import { newTypesOf, rolesWithNewTypes } from '../battle/newTypes';
+import type { Battle, Role, Unit } from '../../types';
+import type { NewTypes } from '../battle/newTypes';
 import { lossOrderOf } from '../rules/lossOrder';
 import { formatList, inSentence, ROLE_ADJECTIVES } from './format';
 
 const nameOf = ({ pluralName }: Unit): string => inSentence(pluralName);
 
-function describeOneSide(battle: Battle, entry: Entry, role: Role): string {
-  const types = newTypesOf(battle, entry, role);
+function describeOneSide(battle: Battle, role: Role, types: Unit[]): string {
   const order = lossOrderOf(battle, role);
   const lastRanked = order[order.indexOf(types[0]) - 1];
   const names = types.length > 2 ? `${types.length} types` : formatList(types.map(nameOf));
   return `New to the ${role}’s order: ${names}, lost after ${nameOf(lastRanked)}.`;
 }
 
-function describeBothSides(battle: Battle, entry: Entry): string {
+function describeBothSides(newTypes: NewTypes): string {
   const sides = ROLES.map(role => {
-    const types = newTypesOf(battle, entry, role);
+    const types = newTypes[role];
     return types.length > 1
       ? `${types.length} ${ROLE_ADJECTIVES[role]} types`
       : `${ROLE_ADJECTIVES[role]} ${nameOf(types[0])}`;
@@ -24,10 +23,9 @@ function describeBothSides(battle: Battle, entry: Entry): string {
   return `New at the end of both orders: ${formatList(sides)}.`;
 }
 
-export function describeNewTypes(battle: Battle, entry: Entry): string | null {
-  const [first, second] = rolesWithNewTypes(battle, entry);
-  if (second) {
-    return describeBothSides(battle, entry);
-  }
-  return first ? describeOneSide(battle, entry, first) : null;
+/** `first` is the first side that has any. */
+export function describeNewTypes(battle: Battle, newTypes: NewTypes, first: Role): string {
+  return ROLES.every(role => newTypes[role].length > 0)
+    ? describeBothSides(newTypes)
+    : describeOneSide(battle, first, newTypes[first]);
 }

@@ -30,8 +30,8 @@ export interface Solver {
   /** What is left of each defending force without its transports, once that is known. */
   afterTransportsSunk: (Node | null)[];
   /**
-   * Every attacking force, by id, in a battle with submarines. Without any, it takes only plain hits, and
-   * attacking forces are made as they are reached.
+   * Every attacking force, by id, in a battle with submarines. Without any, it takes only plain
+   * hits, and attacking forces are made as they are reached.
    */
   attackers: Census | null;
   table: Table;
