@@ -1,7 +1,6 @@
 import { battleOf } from '../src/helpers/battle/battleOf';
-import { firstCountriesOf } from '../src/helpers/rules/countries';
 import { optionsIn } from '../src/helpers/rules/options';
-import { byRole } from '../src/helpers/rules/roles';
+import { byRole, firstCountriesOf } from '../src/helpers/rules/roles';
 import { EDITIONS } from '../src/services/editions';
 import type {
   Battle,

@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { allOutOf } from '../helpers/battle/allOut';
 import { battleOf } from '../helpers/battle/battleOf';
-import { newTypesOf } from '../helpers/battle/newTypes';
+import { newTypesOf } from '../helpers/battle/rankings';
 import { whatIfsOf } from '../helpers/battle/whatIfs';
 import { byRole } from '../helpers/rules/roles';
 import { rosterOf } from '../helpers/rules/roster';

@@ -1,8 +1,8 @@
 import { atTheTable } from '../../test/atTheTable';
 import { startPhoneClock } from '../../test/phoneClock';
 import { hasCustomOrder } from '../helpers/battle/forces';
+import { moveItem } from '../helpers/battle/rankings';
 import { rankingOf } from '../helpers/entry/entry';
-import { moveItem } from '../helpers/entry/moveItem';
 import { setupCleared, sidesSwapped } from './setups';
 
 let player;

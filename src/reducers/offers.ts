@@ -1,11 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { NewTypes } from '../helpers/battle/newTypes';
+import type { NewTypes } from '../helpers/battle/rankings';
 import { hasUnits } from '../helpers/entry/entry';
 import { describeRefusal } from '../helpers/entry/parseCount';
-import { describeCarried } from '../helpers/wording/carriedAircraft';
+import { describeCarried, describeNewTypes } from '../helpers/wording/marks';
 import type { Mark } from '../helpers/wording/marks';
-import { describeNewTypes } from '../helpers/wording/newTypes';
 import { ROLES } from '../types';
 import type { Battle, Role } from '../types';
 import { selectBattle, selectNewTypes } from './battleSelectors';

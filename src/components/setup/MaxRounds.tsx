@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { roundsOf } from '../../helpers/entry/rounds';
-import type { Rounds } from '../../helpers/entry/rounds';
+import { roundsOf } from '../../helpers/entry/options';
+import type { Rounds } from '../../helpers/entry/options';
 import { MAX_ROUNDS } from '../../helpers/rules/limits';
 import { hasGroundOptions } from '../../helpers/rules/options';
+import { OPTION_NAMES, roundsNameOf } from '../../helpers/wording/edits';
 import { inSentence } from '../../helpers/wording/format';
-import { OPTION_NAMES, roundsNameOf } from '../../helpers/wording/options';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
 import { maxRoundsChosen, selectBattleType, selectEntry } from '../../reducers/setups';

@@ -2,7 +2,7 @@
 // land comes from the attack that takes the territory most often.
 import type { Battle, Options } from '../../types';
 import { OPTION_IDS } from '../rules/options';
-import { asFought } from './asFought';
+import { asFought } from './battleOf';
 import { canCapture, hasCustomOrder } from './forces';
 
 const ALL_OUT_OPTIONS: Required<Options> = {

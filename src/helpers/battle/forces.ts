@@ -1,10 +1,10 @@
 import type { Battle, Role, Sides, Unit, UnitCounts, UnitKind } from '../../types';
 import { countGroundUnits, countsOf, countUnits, typesPresent } from '../rules/counts';
-import { kindOf } from '../rules/kinds';
+import { strengthOf } from '../rules/dice';
 import { isDefaultOrder } from '../rules/lossOrder';
 import { opponentOf } from '../rules/roles';
 import { aaGunOf } from '../rules/roster';
-import { strengthOf } from '../rules/strength';
+import { kindOf } from '../rules/unitTypes';
 import { bombardmentIn } from './landing';
 
 export function unitTotalOf({ rosters, setup }: Battle, role: Role): number {

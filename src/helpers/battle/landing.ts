@@ -10,3 +10,12 @@ export function bombardmentIn({ edition, rosters, setup }: Battle): UnitCounts {
 export function isLanding(battle: Battle): boolean {
   return Object.keys(bombardmentIn(battle)).length > 0;
 }
+
+/** Whether the attacker has chosen a retreat. */
+export function mayRetreat({ setup }: Battle): boolean {
+  return setup.maxRounds !== null || setup.aircraftRetreat;
+}
+
+export function mayAircraftLeave(battle: Battle): boolean {
+  return !isLanding(battle) || battle.edition.rules.aircraftMayLeaveLanding;
+}

@@ -1,9 +1,11 @@
 // A ranking is a saved loss order. Unlike the order in force, it may hold types that are absent.
-import type { Battle, Role, Unit, UnitId } from '../../types';
-import { inLossOrder, isAlwaysLast } from '../rules/lossOrder';
-import { strengthOf } from '../rules/strength';
+import type { Battle, Entry, Role, Unit, UnitId } from '../../types';
+import { rankingOf } from '../entry/entry';
+import { strengthOf } from '../rules/dice';
+import { inLossOrder, isAlwaysLast, lossOrderOf } from '../rules/lossOrder';
+import { byRole } from '../rules/roles';
 import { idsOf } from '../rules/unitTypes';
-import { isPresent } from './forces';
+import { hasCustomOrder, isPresent } from './forces';
 
 /** Every type that the side could have in this battle type, and whose place may be chosen. */
 function rankableTypesOf({ rosters }: Battle, role: Role, ranking: UnitId[]): Unit[] {
@@ -34,4 +36,23 @@ export function transportsLast(battle: Battle, role: Role, ranking: UnitId[]): U
     ...types.filter(({ canAttack }) => canAttack),
     ...types.filter(({ canAttack }) => !canAttack),
   ]);
+}
+
+export function moveItem<T>(items: T[], from: number, to: number): T[] {
+  const moved = [...items];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return moved;
+}
+
+/** A type that a saved loss order doesn't hold joins at its end, which can cost many points. */
+export type NewTypes = Record<Role, Unit[]>;
+
+/** None where the order in force is the default one, which is what a player expects. */
+export function newTypesOf(battle: Battle, entry: Entry): NewTypes {
+  return byRole(role => {
+    const ranking = rankingOf(entry, role);
+    return hasCustomOrder(battle, role)
+      ? lossOrderOf(battle, role).filter(unit => !ranking.includes(unit.id) && !isAlwaysLast(unit))
+      : [];
+  });
 }

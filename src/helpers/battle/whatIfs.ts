@@ -1,13 +1,13 @@
 import { ROLES } from '../../types';
 import type { Battle, Edition, Entry, Role, UnitId } from '../../types';
 import { rankingOf, withRanking } from '../entry/entry';
-import { rivalIn, withOptionOn } from '../entry/rivalOptions';
+import { rivalIn, withOptionOn } from '../entry/options';
 import type { GroundOption } from '../rules/options';
-import { OPTION_NAMES } from '../wording/options';
+import { OPTION_NAMES } from '../wording/edits';
 import { battleOf } from './battleOf';
 import { canCapture, isUnderFire } from './forces';
+import { mayAircraftLeave } from './landing';
 import { transportsLast, weakestFirst } from './rankings';
-import { mayAircraftLeave } from './retreat';
 
 export const WEAKEST_FIRST = 'Weakest first';
 

@@ -2,7 +2,7 @@
 import type { Battle, Decimals, Ending, Result } from '../../types';
 import { kindsOf } from '../battle/forces';
 import { goalOf, headlineChance } from '../battle/goal';
-import { isSurfaceShip } from '../rules/kinds';
+import { isSurfaceShip } from '../rules/unitTypes';
 import { chanceFormatter } from './odds';
 
 /** From the attacker's end of the bar to the defender's. */

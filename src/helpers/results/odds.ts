@@ -2,7 +2,7 @@ import { VERDICTS } from '../../types';
 import type { Battle, Decimals, Result, Verdict } from '../../types';
 import { hasTransports } from '../battle/forces';
 import { headlineChance } from '../battle/goal';
-import { mayRetreat } from '../battle/retreat';
+import { mayRetreat } from '../battle/landing';
 import { ACCURACY } from '../rules/limits';
 import { namedEndingsOf } from '../wording/endings';
 import type { NamedEnding } from '../wording/endings';

@@ -26,3 +26,9 @@ export function rollOf(unit: Unit, role: Role, hasSupport: boolean = false): Rol
   );
   return { dice: role === 'attacker' ? unit.attackDice : 1, value, chance: chanceToHit(value) };
 }
+
+/** The hits that a unit scores in an average round, without artillery support. */
+export function strengthOf(unit: Unit, role: Role): number {
+  const { dice, chance } = rollOf(unit, role);
+  return dice * chance;
+}

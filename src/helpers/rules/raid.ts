@@ -1,5 +1,5 @@
 import type { UnitKind } from '../../types';
-import { isOnly, isSurfaceShip } from './kinds';
+import { isOnly, isSurfaceShip } from './unitTypes';
 
 /**
  * Whether aircraft alone, or submarines alone, attack a side that has a surface ship. A raid has

@@ -1,4 +1,4 @@
-import type { BattleType, Role, UnitId, UnitType } from '../../types';
+import type { BattleType, Role, UnitId, UnitKind, UnitType } from '../../types';
 
 export function idsOf(types: UnitType[]): UnitId[] {
   return types.map(({ id }) => id);
@@ -24,4 +24,22 @@ export function isSubmarine(unit: UnitType): boolean {
 
 export function isAaTarget(unit: UnitType): boolean {
   return unit.domain === 'air' && !unit.special.includes('aaImmune');
+}
+
+export function kindOf(unit: UnitType): UnitKind {
+  if (unit.domain !== 'sea') {
+    return unit.domain === 'air' ? 'aircraft' : 'ground';
+  }
+  if (isSubmarine(unit)) {
+    return 'submarines';
+  }
+  return unit.canAttack ? 'warships' : 'transports';
+}
+
+export function isSurfaceShip(kind: UnitKind): boolean {
+  return kind === 'warships' || kind === 'transports';
+}
+
+export function isOnly(kind: UnitKind, kinds: UnitKind[]): boolean {
+  return kinds.length === 1 && kinds[0] === kind;
 }

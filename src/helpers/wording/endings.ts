@@ -1,9 +1,9 @@
 import { END_REASONS } from '../../types';
 import type { Battle, Ending, EndReason, Result, Verdict } from '../../types';
 import { canCapture, kindsOf, unitTotalOf } from '../battle/forces';
-import { mayRetreat } from '../battle/retreat';
-import { isOnly } from '../rules/kinds';
+import { mayRetreat } from '../battle/landing';
 import { ACCURACY } from '../rules/limits';
+import { isOnly } from '../rules/unitTypes';
 import { formatList, inSentence } from './format';
 
 interface Name {

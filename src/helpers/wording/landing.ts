@@ -1,6 +1,5 @@
 import type { Battle } from '../../types';
-import { bombardmentIn, isLanding } from '../battle/landing';
-import { mayAircraftLeave, mayRetreat } from '../battle/retreat';
+import { bombardmentIn, isLanding, mayAircraftLeave, mayRetreat } from '../battle/landing';
 import { countUnits } from '../rules/counts';
 
 const LANDING_LIMIT = 'ship fires for each unit landed from transports.';

@@ -6,8 +6,8 @@ import { countsOf, countUnits } from '../rules/counts';
 import { LARGE_FORCE } from '../rules/limits';
 import { lossOrderOf } from '../rules/lossOrder';
 import { isSubmarine } from '../rules/unitTypes';
+import { OPTION_NAMES } from './edits';
 import { formatForce, formatQuantity, inSentence } from './format';
-import { OPTION_NAMES } from './options';
 
 /** About two lines of a small phone. A longer line counts ships and technologies instead. */
 const LONGEST_NAMING = 76;

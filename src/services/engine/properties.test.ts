@@ -1,6 +1,6 @@
 import { inputOf } from '../../../test/battleCase';
 import { randomBattles } from '../../../test/randomBattles';
-import { unitsLeft } from '../../helpers/results/outcomes';
+import { unitsLeft } from '../../helpers/results/survivors';
 import { runSlice } from '../runInSlices';
 import { battleSteps, solveBattle } from '.';
 

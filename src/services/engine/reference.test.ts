@@ -1,12 +1,12 @@
 import { inputOf } from '../../../test/battleCase';
 import { differences } from '../../../test/differences';
 import { withDrawChances } from '../../../test/drawChances';
-import cases from '../../../test/fixtures/cases.json';
 import { randomBattles } from '../../../test/randomBattles';
 import { solveByTheBook } from '../../../test/referenceSolver';
-import { unitsLeft } from '../../helpers/results/outcomes';
+import { unitsLeft } from '../../helpers/results/survivors';
 import { EDITIONS } from '../editions';
 import { solveBattle } from '.';
+import cases from '../../../test/fixtures/cases.json';
 
 function expectAgreement(battles) {
   battles.forEach(battle => {

@@ -1,14 +1,14 @@
 import { inputOf } from '../../../test/battleCase';
 import { differences } from '../../../test/differences';
-import stored from '../../../test/fixtures/stored-format-1.json';
-import format2 from '../../../test/fixtures/stored-format-2.json';
-import format3 from '../../../test/fixtures/stored-format-3.json';
 import { randomBattles } from '../../../test/randomBattles';
 import { battleOf } from '../../helpers/battle/battleOf';
 import { byRole } from '../../helpers/rules/roles';
 import { EDITIONS } from '../editions';
 import { solveBattle } from '../engine';
 import { decode, encode } from './formats';
+import stored from '../../../test/fixtures/stored-format-1.json';
+import format2 from '../../../test/fixtures/stored-format-2.json';
+import format3 from '../../../test/fixtures/stored-format-3.json';
 
 const migrated = setup => decode(`setup:${setup.editionId}`, JSON.stringify(setup)).value;
 

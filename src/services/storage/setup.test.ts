@@ -1,5 +1,5 @@
-import { firstCountriesOf } from '../../helpers/rules/countries';
 import { NO_OPTIONS, OPTION_IDS } from '../../helpers/rules/options';
+import { firstCountriesOf } from '../../helpers/rules/roles';
 import { EDITION_IDS, EDITIONS } from '../editions';
 import { decode, encode } from './formats';
 import { defaultEntry } from './setup';

@@ -1,8 +1,7 @@
 import { emptySide } from '../../helpers/entry/entry';
-import { firstCountriesOf } from '../../helpers/rules/countries';
 import { isCount, isRoundLimit } from '../../helpers/rules/limits';
 import { NO_OPTIONS, OPTION_IDS, optionsIn } from '../../helpers/rules/options';
-import { byRole } from '../../helpers/rules/roles';
+import { byRole, firstCountriesOf } from '../../helpers/rules/roles';
 import { setupProblem } from '../../helpers/rules/validity';
 import { BATTLE_TYPES } from '../../types';
 import type {

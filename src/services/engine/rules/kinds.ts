@@ -1,4 +1,4 @@
-import { isSurfaceShip } from '../../../helpers/rules/kinds';
+import { isSurfaceShip } from '../../../helpers/rules/unitTypes';
 import { UNIT_KINDS } from '../../../types';
 import type { UnitKind } from '../../../types';
 

@@ -1,6 +1,6 @@
 import { NO_ROLL, rollOf } from '../../../helpers/rules/dice';
 import type { Roll } from '../../../helpers/rules/dice';
-import { kindOf } from '../../../helpers/rules/kinds';
+import { kindOf } from '../../../helpers/rules/unitTypes';
 import type { Role, Unit, UnitCounts } from '../../../types';
 import { KINDS } from './kinds';
 import type { Kinds } from './kinds';

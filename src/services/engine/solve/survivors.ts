@@ -1,4 +1,4 @@
-import { likeliestIndex } from '../../../helpers/results/outcomes';
+import { likeliestIndex } from '../../../helpers/results/survivors';
 import type { Outcome, UnitCounts } from '../../../types';
 import { OUTCOME_BYTES, reserve } from '../budget/memory';
 import type { IsDue, Steps } from '../budget/pacing';
