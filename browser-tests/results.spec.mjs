@@ -71,7 +71,7 @@ test('the headline and net IPC are in view at 360x640, with many endings', async
   await player.reorder('Defender', 'Fighter up');
   await player.calculate();
   for (const id of ['headline', 'with-transports', 'defender-figure', 'ipc']) {
-    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId(id).last()).toBeInViewport({ ratio: 1 });
   }
 });
 

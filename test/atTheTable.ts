@@ -1,7 +1,8 @@
-import { headlineChance } from '../src/helpers/battle/goal';
 import { listedTypesOf } from '../src/helpers/battle/rankings';
 import { rankingOf } from '../src/helpers/entry/entry';
 import { idsOf } from '../src/helpers/rules/unitTypes';
+import { describeOdds } from '../src/helpers/wording/odds';
+import { TACTIC_WORDS } from '../src/helpers/wording/whatIfs';
 import { selectBattle, selectWhatIfs } from '../src/reducers/battleSelectors';
 import { selectOffer } from '../src/reducers/offers';
 import { editionChosen, selectEditionId } from '../src/reducers/settings';
@@ -52,14 +53,14 @@ export async function atTheTable(storage) {
       edit(tacticApplied, {
         tactic: select(selectWhatIfs)
           .map(({ tactic }) => tactic)
-          .find(tactic => tactic.label === label && tactic.role === role),
+          .find(tactic => TACTIC_WORDS[tactic.id].label === label && tactic.role === role),
       }),
     accept: () => store.dispatch(offer().accept.action()),
     dismiss: () => store.dispatch(offer().dismiss),
     undo: () => edit(editUndone),
     result: () => solveBattle(battle().setup, battle().research),
     headline() {
-      return (100 * headlineChance(battle(), this.result())).toFixed(1);
+      return describeOdds(battle(), [this.result()], 1).lead.percent.replace('%', '');
     },
   };
 }

@@ -9,6 +9,7 @@ import type {
   CountryId,
   CountryTech,
   EditionId,
+  Entry,
   Options,
   Result,
   Side,
@@ -65,12 +66,17 @@ export function inputOf(battle: BattleCase): [BattleSetup, CountryTech[]] {
   ];
 }
 
-/** The case as the screens see it. */
-export function battleFrom(battle: BattleCase): Battle {
-  const [setup, research] = inputOf(battle);
+/** The case as a player would have entered it. */
+export function entryFrom(battle: BattleCase): Entry {
+  const [setup] = inputOf(battle);
   const sides = byRole(role => {
     const { countryId, units, lossOrder } = setup[role];
     return { countryId, units, bombarding: units, lossOrders: { land: lossOrder, sea: lossOrder } };
   });
-  return battleOf(EDITIONS[battle.edition], { ...setup, ...sides, ...optionsIn(setup) }, research);
+  return { ...setup, ...sides, ...optionsIn(setup) };
+}
+
+/** The case as the screens see it. */
+export function battleFrom(battle: BattleCase): Battle {
+  return battleOf(EDITIONS[battle.edition], entryFrom(battle), inputOf(battle)[1]);
 }

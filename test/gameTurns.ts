@@ -6,6 +6,7 @@ import {
   mustTakeSwitched,
   setupCleared,
   sidesSwapped,
+  tacticApplied,
 } from '../src/reducers/setups';
 import { ROLES } from '../src/types';
 
@@ -59,7 +60,7 @@ const move = fc.oneof(
     const whatIfs = player.select(selectWhatIfs);
     const { tactic } = whatIfs[pick % whatIfs.length] ?? {};
     if (tactic) {
-      player.apply(tactic.label, tactic.role);
+      player.edit(tacticApplied, { tactic });
       return { [`${tactic.role} ${player.entry().battleType}`]: tactic.ranking };
     }
   }),

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, TOUCH_TARGET } from '../helpers/theme';
+import { NOTICE, NOTICE_REACH, SPACE } from '../helpers/theme';
 import { describeBriefly } from '../helpers/wording/summary';
 import { relevantTechsOf } from '../reducers/battleSelectors';
 import { useAppSelector } from '../reducers/hooks';
@@ -11,8 +11,6 @@ import { Label, useTightRoom } from './Label';
 import { useTheme } from './themed';
 import { Touchable } from './Touchable';
 
-const TWO_LINES = 30;
-
 interface Props {
   battle: Battle;
   onShowOptions?: () => void;
@@ -21,13 +19,13 @@ interface Props {
 /** The line under the live odds that names the options in force. */
 export function Conditions({ battle, onShowOptions }: Props): ReactElement {
   const { muted } = useTheme();
-  const minHeight = useTightRoom(onShowOptions ? TOUCH_TARGET : TWO_LINES);
+  const minHeight = useTightRoom(NOTICE.height);
   const techs = Object.values(relevantTechsOf(battle)).flat();
   const conditions = describeBriefly(battle, techs, useAppSelector(selectAreTechsUnread));
   const text = conditions || (onShowOptions ? 'Options' : '');
   const line = (
     <View testID="conditions" style={[styles.conditions, { minHeight }]}>
-      <Label tight variant="brief" style={styles.conditionsText}>
+      <Label tight variant="fine" style={styles.conditionsText}>
         {text}
       </Label>
       {onShowOptions && <Icon name="down" color={muted} />}
@@ -37,6 +35,7 @@ export function Conditions({ battle, onShowOptions }: Props): ReactElement {
     <Touchable
       label={conditions ? `${conditions}. Show the options` : text}
       onPress={onShowOptions}
+      style={NOTICE_REACH}
     >
       {line}
     </Touchable>
@@ -47,5 +46,5 @@ export function Conditions({ battle, onShowOptions }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   conditions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  conditionsText: { flex: 1, lineHeight: 15 },
+  conditionsText: { flex: 1, lineHeight: NOTICE.lineHeight },
 });

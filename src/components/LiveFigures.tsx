@@ -1,135 +1,88 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TextStyle } from 'react-native';
-import { describeOdds } from '../helpers/results/odds';
-import { SPACE } from '../helpers/theme';
-import { inSentence, PENDING } from '../helpers/wording/format';
-import {
-  BRIEF_TRANSPORTS_LABEL,
-  defenderLabelOf,
-  headlineLabelOf,
-  SURFACE_SHIP_LABEL,
-} from '../helpers/wording/headline';
-import { selectResult } from '../reducers/calc';
+import { barOf } from '../helpers/results/chances';
+import { formatLimit, inSentence } from '../helpers/wording/format';
+import { allOutWordsOf, NET_IPC_LABEL } from '../helpers/wording/odds';
+import type { OddsLine } from '../helpers/wording/odds';
+import { shortenToFit } from '../helpers/wording/shorten';
+import { selectIsStopped } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
-import { selectDecimals } from '../reducers/settings';
 import type { Battle } from '../types';
-import { AllOutFigures } from './AllOutFigures';
 import { Announcement } from './Announcement';
-import { Label, useTightRoom } from './Label';
+import { BriefLine } from './BriefLine';
+import { Label, useLettersAcross } from './Label';
 import { OddsBar } from './OddsBar';
-import { useTheme } from './themed';
-import { useDefenderFigures } from './useDefenderFigures';
+import { useInk } from './themed';
+import { useOdds } from './useOdds';
 
-const LINE_HEIGHT = 14;
-const BAR_HEIGHT = 3;
-/** The headline is two lines high, and two more lie under the bar. */
-export const FIGURES_HEIGHT = 4 * LINE_HEIGHT + BAR_HEIGHT;
+/** The letters that the widest figure under each label is as wide as. */
+const FIGURE_LETTERS = [15, 11, 12];
+const GAP = 6;
 
-interface MinorProps {
-  testID: string;
-  label: string;
-  percent: string | null;
-  color: string;
-  style?: TextStyle;
+interface CellProps extends OddsLine {
+  name: 'lead' | 'second' | 'net';
 }
 
-function MinorFigure({ testID, label, percent, color, style }: MinorProps): ReactElement {
+function Cell({ name, label, percent, role }: CellProps): ReactElement {
+  const text = { tight: true, color: useInk(role) };
+  const isLarge = name !== 'second';
   return (
-    <Label tight testID={testID} variant="brief" color={color} style={[styles.text, style]}>
-      {label}
-      {percent && (
-        <Label tight variant="briefLabel" color={color}>
-          {' '}
-          {percent}
-        </Label>
-      )}
-    </Label>
+    <View style={styles.cell}>
+      <Label
+        {...text}
+        testID={`live-${name}-label`}
+        variant={isLarge ? 'caption' : 'fine'}
+        style={[styles.label, styles[name]]}
+      >
+        {label}
+      </Label>
+      <Label
+        {...text}
+        testID={`live-${name}`}
+        variant={isLarge ? 'briefFigure' : 'strong'}
+        style={[styles.figure, styles[name]]}
+      >
+        {percent}
+      </Label>
+    </View>
   );
 }
 
 interface Props {
   battle: Battle;
-  /** What to tell the player to do when the figures take too long to follow the edits. */
   howToAsk: string;
+  /** How many lines there is room for under the bar. */
+  lines: number;
 }
 
-export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
-  const { attacker, defender, ink } = useTheme();
-  const decimals = useAppSelector(selectDecimals);
-  const result = useAppSelector(state => selectResult(state, battle));
-  const { allOut, status, figures, bar } = useDefenderFigures(battle);
-  const minHeight = useTightRoom(2 * LINE_HEIGHT);
-  const odds = result && describeOdds(battle, result, decimals);
-  const label = headlineLabelOf(battle);
-  const partOfAFigure = odds?.withTransports ? (
-    <MinorFigure
-      testID="live-transports"
-      label={BRIEF_TRANSPORTS_LABEL}
-      percent={odds.withTransports}
-      color={attacker.ink}
-    />
-  ) : (
-    figures?.withSurfaceShip && (
-      <MinorFigure
-        testID="live-surface"
-        label={inSentence(SURFACE_SHIP_LABEL)}
-        percent={figures.withSurfaceShip}
-        color={defender.ink}
-        style={styles.right}
-      />
-    )
+export function LiveFigures({ battle, howToAsk, lines }: Props): ReactElement {
+  const { goals, lead, second, defender, transports, netIpc, results, excuse } = useOdds(battle);
+  const isStopped = useAppSelector(state => selectIsStopped(state, battle));
+  // A second chance that is hidden keeps its room, so that no label changes as it comes and goes.
+  const other = second ?? goals.find(goal => goal !== lead);
+  const labels = shortenToFit(
+    [lead.label, other?.label.replace(formatLimit(battle, 'in'), '') ?? '', NET_IPC_LABEL],
+    useLettersAcross('caption', 2 * GAP),
+    FIGURE_LETTERS,
   );
+  const whyNot = results[0] && excuse && inSentence(isStopped ? howToAsk : excuse);
+  const [held, kept] = whyNot
+    ? [{ label: `${allOutWordsOf(battle).name}: ${whyNot}`, percent: '' }]
+    : defender;
+  const netRole = netIpc.startsWith('-') ? 'defender' : undefined;
   return (
     <View accessible>
-      {odds && <Announcement isQueued text={`${label} ${odds.headline.percent}`} />}
-      <View style={styles.line}>
-        <Label
-          tight
-          testID="live-label"
-          variant="briefLabel"
-          color={attacker.ink}
-          style={[styles.text, styles.name]}
-        >
-          {label}
-        </Label>
-        <Label
-          tight
-          testID="live-percent"
-          variant="figure"
-          color={attacker.ink}
-          style={styles.figure}
-        >
-          {odds?.headline.percent ?? PENDING}
-        </Label>
+      {results[0] && <Announcement isQueued text={`${lead.label} ${lead.percent}`} />}
+      <View style={styles.cells}>
+        <Cell name="lead" {...lead} label={labels[0]} />
+        {second && <Cell name="second" {...second} label={labels[1]} />}
+        <Cell name="net" label={labels[2]} percent={netIpc} role={netRole} />
       </View>
-      <OddsBar bar={bar} height={BAR_HEIGHT} />
-      <View style={{ minHeight }}>
-        <View style={styles.line}>
-          {odds && (
-            <Label tight testID="live-net" variant="briefLabel" style={styles.text}>
-              {odds.netIpc} IPC
-            </Label>
-          )}
-          <MinorFigure
-            testID="live-defender"
-            label={allOut ? `${allOut.lead}:` : defenderLabelOf(battle, true)}
-            percent={allOut ? null : figures?.kept ?? PENDING}
-            color={allOut ? ink : defender.ink}
-            style={styles.restOfLine}
-          />
-        </View>
-        {allOut ? (
-          <Label tight testID="live-all-out" variant="brief" style={[styles.text, styles.right]}>
-            {status === 'stopped' ? (
-              inSentence(howToAsk)
-            ) : (
-              <AllOutFigures words="brief" percents="briefLabel" {...{ status, figures }} />
-            )}
-          </Label>
-        ) : (
-          partOfAFigure
-        )}
+      <OddsBar bar={barOf(battle, results)} height={3} />
+      <View testID="live-lines" style={styles.lines}>
+        {[held, transports.attacker ?? kept]
+          .slice(0, lines)
+          .map((line, index) => line && <BriefLine key={index} {...line} />)}
       </View>
     </View>
   );
@@ -137,10 +90,15 @@ export function LiveFigures({ battle, howToAsk }: Props): ReactElement {
 
 // Line heights are set, so that the footer is as high with every platform's font.
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.s },
-  text: { lineHeight: LINE_HEIGHT },
-  name: { flex: 1 },
-  figure: { lineHeight: 2 * LINE_HEIGHT },
-  right: { textAlign: 'right' },
-  restOfLine: { flex: 1, textAlign: 'right' },
+  cells: { flexDirection: 'row', justifyContent: 'space-between', columnGap: GAP, paddingTop: 2 },
+  cell: { flexShrink: 1, justifyContent: 'flex-end' },
+  label: { lineHeight: 13 },
+  figure: { lineHeight: 22 },
+  lead: { textAlign: 'left' },
+  second: { textAlign: 'center' },
+  net: { textAlign: 'right' },
+  lines: { alignItems: 'flex-end', paddingTop: 3 },
 });
+
+/** The height of all that lies above the lines. */
+export const FIGURES_HEIGHT = 2 + 13 + 22 + 3 + 3;

@@ -1,19 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_PARTS } from '../helpers/results/defenderFigures';
-import type { Bar } from '../helpers/results/defenderFigures';
+import { BAR_PARTS } from '../helpers/results/chances';
+import type { Bar } from '../helpers/results/chances';
 import { useTheme } from './themed';
 
 /** A part whose figure isn't known yet is left empty. */
-export function OddsBar({ bar, height }: { bar: Partial<Bar>; height: number }): ReactElement {
-  const { attacker, nobody, defender, panel } = useTheme();
-  const colors = {
-    attacker: attacker.band,
-    allOut: attacker.pale,
-    nobody,
-    withoutShips: defender.pale,
-    defender: defender.band,
-  };
+export function OddsBar({ bar, height }: { bar: Bar; height: number }): ReactElement {
+  const { attacker, allOut, nobody, defender, panel } = useTheme();
+  const colors = { attacker: attacker.band, allOut, nobody, defender: defender.band };
   return (
     <View style={[styles.bar, { height, backgroundColor: panel }]}>
       {BAR_PARTS.map(part => (

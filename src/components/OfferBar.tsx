@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, TOUCH_TARGET } from '../helpers/theme';
+import { NOTICE, NOTICE_REACH, SPACE } from '../helpers/theme';
 import { MARKS } from '../helpers/wording/marks';
 import { useAppDispatch } from '../reducers/hooks';
 import type { Offer } from '../reducers/offers';
@@ -23,7 +23,7 @@ export function OfferBar({ offer, onReorder }: Props): ReactElement {
   const { text, tone, mark, accept, reorder, dismiss } = offer;
   const theme = useTheme();
   const dispatch = useAppDispatch();
-  const minHeight = useTightRoom(TOUCH_TARGET);
+  const minHeight = useTightRoom(NOTICE.height);
   const [backgroundColor, color] = {
     fault: [theme.signal, theme.onSignal],
     offer: [theme.ink, theme.ground],
@@ -56,7 +56,7 @@ export function OfferBar({ offer, onReorder }: Props): ReactElement {
           {MARKS[mark].sign}
         </Label>
       )}
-      <Label tight role="alert" variant="briefLabel" color={color} style={styles.text}>
+      <Label tight role="alert" variant="caption" color={color} style={styles.text}>
         {text}
       </Label>
       {button && (
@@ -72,6 +72,7 @@ export function OfferBar({ offer, onReorder }: Props): ReactElement {
           label="Dismiss notice"
           color={color}
           onPress={() => dispatch(dismiss)}
+          style={NOTICE_REACH}
         />
       )}
     </View>
@@ -81,7 +82,7 @@ export function OfferBar({ offer, onReorder }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.m },
   sign: { paddingHorizontal: SPACE.xs, marginRight: SPACE.xs },
-  text: { flex: 1, lineHeight: 14 },
-  action: { paddingHorizontal: SPACE.s },
+  text: { flex: 1, lineHeight: NOTICE.lineHeight },
+  action: { ...NOTICE_REACH, paddingHorizontal: SPACE.s },
   actionText: { textDecorationLine: 'underline' },
 });

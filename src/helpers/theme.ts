@@ -6,15 +6,14 @@ export interface SideColors {
   /** Text and marks on the ground or the tint. */
   ink: string;
   tint: string;
-  /** The side's lesser part of the odds bar. */
-  pale: string;
 }
 
 export interface Theme extends Record<Role, SideColors> {
   ground: string;
   panel: string;
   line: string;
-  /** The part of the odds bar that is neither side's. */
+  /** The parts of the odds bar that an attack all out adds, and that are neither side's. */
+  allOut: string;
   nobody: string;
   ink: string;
   muted: string;
@@ -28,6 +27,7 @@ export interface Theme extends Record<Role, SideColors> {
 
 const NAVY = '#0B1F3F';
 const IN_BOTH = {
+  allOut: '#EE7385',
   onBand: '#FFFFFF',
   signal: '#FFCC00',
   onSignal: NAVY,
@@ -45,8 +45,8 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
     muted: '#4A5B75',
     header: NAVY,
     signalTint: '#FFEE99',
-    attacker: { band: '#C8102E', ink: '#B80E2A', tint: '#FCE9EC', pale: '#EE7385' },
-    defender: { band: '#1450B4', ink: '#1450B4', tint: '#E5EEFC', pale: '#8FBBFF' },
+    attacker: { band: '#C8102E', ink: '#B80E2A', tint: '#FCE9EC' },
+    defender: { band: '#1450B4', ink: '#1450B4', tint: '#E5EEFC' },
   },
   dark: {
     ...IN_BOTH,
@@ -58,8 +58,8 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
     muted: '#A9B8CF',
     header: '#152A4A',
     signalTint: '#463D12',
-    attacker: { band: '#C8102E', ink: '#FF929C', tint: '#3A1628', pale: '#EE7385' },
-    defender: { band: '#1F5FCC', ink: '#8FBBFF', tint: '#122C58', pale: '#8FBBFF' },
+    attacker: { band: '#C8102E', ink: '#FF929C', tint: '#3A1628' },
+    defender: { band: '#1F5FCC', ink: '#8FBBFF', tint: '#122C58' },
   },
 };
 
@@ -68,10 +68,18 @@ export const TOUCH_TARGET = 44;
 /** How far the system's text size may enlarge text that has to share a fixed room. */
 export const TIGHT_FONT_SCALE = 1.3;
 export const MAX_CONTENT_WIDTH = 640;
+/** The footer's place for options and notices holds three lines of small type. */
+export const NOTICE = { lineHeight: 13, height: 39 } as const;
+/** A control there is still a thumb's size: it reaches up over the figures, which take no taps. */
+export const NOTICE_REACH = {
+  marginTop: NOTICE.height - TOUCH_TARGET,
+  paddingTop: TOUCH_TARGET - NOTICE.height,
+};
 
 export const TYPE = {
   headline: { fontSize: 52, fontWeight: '900' },
   figure: { fontSize: 24, fontWeight: '900' },
+  briefFigure: { fontSize: 22, fontWeight: '900' },
   title: { fontSize: 20, fontWeight: '800' },
   strong: { fontSize: 16, fontWeight: '700' },
   body: { fontSize: 16, fontWeight: '400' },
@@ -80,4 +88,5 @@ export const TYPE = {
   briefLabel: { fontSize: 13, fontWeight: '700' },
   brief: { fontSize: 13, fontWeight: '400' },
   caption: { fontSize: 12, fontWeight: '700' },
+  fine: { fontSize: 12, fontWeight: '400' },
 } as const;

@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { allOutOf } from '../helpers/battle/allOut';
+import { attacksOf } from '../helpers/battle/allOut';
 import { battleOf } from '../helpers/battle/battleOf';
 import { newTypesOf } from '../helpers/battle/rankings';
 import { whatIfsOf } from '../helpers/battle/whatIfs';
@@ -25,7 +25,7 @@ const selectUnit = (_: RootState, _role: Role, unit: Unit): Unit => unit;
 /** The one place where what is stored becomes the battle that is fought. */
 export const selectBattle = createSelector([selectEdition, selectEntry, selectResearch], battleOf);
 
-export const allOutBattleOf = weakMapMemoize(allOutOf);
+export const attacksIn = weakMapMemoize(attacksOf);
 
 export const selectWhatIfs = createSelector([selectBattle, selectEntry], whatIfsOf);
 

@@ -3,6 +3,7 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 import { answerFor, withinBounds } from '../helpers/results/answers';
 import type { Answer } from '../helpers/results/answers';
 import { missingForces } from '../helpers/rules/validity';
+import { excuseOf } from '../helpers/wording/whatIfs';
 import type { Battle, Result } from '../types';
 import { appBackgrounded, appForegrounded, appStarted } from './appEvents';
 import type { RootState } from './store';
@@ -129,6 +130,10 @@ export function selectResult(state: RootState, battle: Battle): Result | null {
 /** Whether this battle has to wait until it is asked for, after Cancel or the allowance's end. */
 export function selectIsStopped({ calc }: RootState, { key }: Battle): boolean {
   return calc.isCancelled || (calc.unaskedMs >= UNASKED_ALLOWANCE_MS && !isAskedFor(calc, key));
+}
+
+export function selectExcuse(state: RootState, battle: Battle): string | null {
+  return excuseOf(selectAnswer(state, battle), selectIsStopped(state, battle));
 }
 
 export type Status = 'idle' | 'running' | 'stopped' | 'done' | 'failed';

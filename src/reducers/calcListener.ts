@@ -1,9 +1,10 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
+import { hasTransports } from '../helpers/battle/forces';
 import type { Answer } from '../helpers/results/answers';
 import { BattleTooLargeError, battleSteps } from '../services/engine';
 import { runInSlices } from '../services/runInSlices';
 import type { Battle } from '../types';
-import { allOutBattleOf, selectBattle, selectWhatIfs } from './battleSelectors';
+import { attacksIn, selectBattle, selectWhatIfs } from './battleSelectors';
 import {
   battleAnswered,
   battleChanged,
@@ -27,17 +28,15 @@ function selectBattleInView(state: RootState): Battle {
   return state.calc.preview ?? selectBattle(state);
 }
 
-/** The battle in view, and then its attack all out. */
-function selectMainBattles(state: RootState): Battle[] {
-  const inView = selectBattleInView(state);
-  const allOut = allOutBattleOf(inView);
-  return allOut ? [inView, allOut] : [inView];
-}
-
 /** Every battle whose figures the screen has a place for, in the order that they are worked out. */
 function selectWantedBattles(state: RootState): Battle[] {
   const whatIfs = state.calc.isResultsOpen ? selectWhatIfs(state) : [];
-  return [...selectMainBattles(state), ...whatIfs.map(({ battle }) => battle)];
+  // A defender's row gives its transports' figure, which needs that battle's attack all out.
+  const forTransports = whatIfs
+    .filter(({ tactic: { role }, battle }) => role === 'defender' && hasTransports(battle, role))
+    .flatMap(({ battle }) => attacksIn(battle));
+  const rows = whatIfs.map(({ battle }) => battle);
+  return [...attacksIn(selectBattleInView(state)), ...rows, ...forTransports];
 }
 
 function keysOf(battles: Battle[]): string[] {
@@ -89,7 +88,7 @@ export function listenForCalculations(startListening: StartListening): void {
     predicate: (_, state) =>
       state.storage.isOpen && selectBattleInView(state).key !== state.calc.keys[0],
     effect: (_, { dispatch, getState }) => {
-      dispatch(battleChanged(keysOf(selectMainBattles(getState()))));
+      dispatch(battleChanged(keysOf(attacksIn(selectBattleInView(getState())))));
     },
   });
 

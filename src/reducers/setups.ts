@@ -12,6 +12,7 @@ import { isCount } from '../helpers/rules/limits';
 import { opponentOf } from '../helpers/rules/roles';
 import { describeClearing, describeRivalry, roundsNameOf } from '../helpers/wording/edits';
 import { countryNameIn, inSentence, ROLE_ADJECTIVES } from '../helpers/wording/format';
+import { TACTIC_WORDS } from '../helpers/wording/whatIfs';
 import { EDITION_IDS, EDITIONS } from '../services/editions';
 import { defaultEntry } from '../services/storage';
 import { ROLES } from '../types';
@@ -121,7 +122,7 @@ export const setupsSlice = createSlice({
     }),
     tacticApplied: edit<{ tactic: Tactic }>((form, { tactic }) => {
       form.entry = withTactic(EDITIONS[form.entry.editionId], current(form.entry), tactic);
-      return { name: `the ${tactic.role}’s “${tactic.label}”` };
+      return { name: `the ${tactic.role}’s “${TACTIC_WORDS[tactic.id].label}”` };
     }),
     carriedAircraftRemoved: edit(form => {
       ROLES.forEach(role => form.carried[role].forEach(id => delete form.entry[role].units[id]));

@@ -3,24 +3,26 @@ import { startPhoneClock } from '../../test/phoneClock';
 import { slowEngine } from '../../test/slowEngine';
 import { wait } from '../../test/startedStore';
 import { MOST_OUTCOMES } from '../helpers/results/answers';
-import { describeOdds } from '../helpers/results/odds';
+import { describeOdds } from '../helpers/wording/odds';
+import { TACTIC_WORDS } from '../helpers/wording/whatIfs';
 import * as engine from '../services/engine';
 import { appBackgrounded } from './appEvents';
-import { allOutBattleOf, selectWhatIfs } from './battleSelectors';
+import { attacksIn, selectWhatIfs } from './battleSelectors';
 import { resultsClosed, resultsOpened, selectResult, selectStatus } from './calc';
 import { maxRoundsChosen, mustTakeSwitched, selectWhatIfToUndo } from './setups';
 
 let player;
 const resultOf = battle => player.select(selectResult, battle);
-const tactics = () => player.select(selectWhatIfs).map(({ tactic }) => tactic.label);
+const labelOf = ({ id }) => TACTIC_WORDS[id].label;
+const tactics = () => player.select(selectWhatIfs).map(({ tactic }) => labelOf(tactic));
 const openResults = () => player.store.dispatch(resultsOpened());
 
 async function rows() {
   openResults();
   await wait(1000);
   return player.select(selectWhatIfs).map(({ tactic, battle }) => {
-    const { headline, withTransports, netIpc } = describeOdds(battle, resultOf(battle), 1);
-    return [tactic.role, tactic.label, headline.percent, withTransports, netIpc]
+    const { lead, transports, netIpc } = describeOdds(battle, attacksIn(battle).map(resultOf), 1);
+    return [tactic.role, labelOf(tactic), lead.percent, transports[tactic.role]?.percent, netIpc]
       .filter(Boolean)
       .join(' ');
   });
@@ -62,7 +64,7 @@ describe('the what-ifs', () => {
     player.save('attacker', ['tank', 'infantry', 'fighter']);
     expect(tactics()).toEqual([]);
     player.reset('attacker');
-    expect(allOutBattleOf(player.battle())).toBeNull();
+    expect(attacksIn(player.battle())).toHaveLength(1);
   });
 
   test('are all kept while Results is open, however many outcomes they have', async () => {
@@ -96,7 +98,10 @@ describe('the what-ifs', () => {
     );
     expect((await rows())[0]).toBe('attacker Transports last 72.5% 72.4% +7.0');
     player.apply('Transports last');
-    expect(await rows()).toEqual(['attacker Weakest first 99.3% 20.3% +21.3']);
+    expect(await rows()).toEqual([
+      'attacker Weakest first 99.3% 20.3% +21.3',
+      expect.stringMatching(/^defender Transports last/),
+    ]);
   });
 
   test('leave out what would be the same battle, or replace a round limit', () => {
@@ -120,7 +125,12 @@ describe('the what-ifs', () => {
 
   test('say what they would take away', () => {
     const caveats = () =>
-      player.select(selectWhatIfs).map(({ tactic, caveat }) => `${tactic.label}: ${caveat}`);
+      player
+        .select(selectWhatIfs)
+        .map(
+          ({ tactic }) =>
+            `${labelOf(tactic)}: ${TACTIC_WORDS[tactic.id].caveat(player.entry(), tactic.role)}`,
+        );
     player.enter({ infantry: 2, tank: 1, fighter: 1 }, { infantry: 2, bomber: 1 });
     player.save('attacker', ['tank', 'infantry', 'fighter']);
     player.apply('Must take');
@@ -148,8 +158,7 @@ describe('the what-ifs', () => {
 });
 
 describe('the work for one battle', () => {
-  const statuses = () =>
-    [player.battle(), allOutBattleOf(player.battle())].map(it => player.select(selectStatus, it));
+  const statuses = () => attacksIn(player.battle()).map(it => player.select(selectStatus, it));
   const secondsOf = runs => runs.map(({ workedMs }) => Math.round(workedMs / 500) / 2);
 
   function enter(ms) {

@@ -13,12 +13,12 @@ import { SideBand } from '../components/SideBand';
 import { battleOf } from '../helpers/battle/battleOf';
 import { canCapture } from '../helpers/battle/forces';
 import { listedTypesOf, moveItem, weakestFirst } from '../helpers/battle/rankings';
-import { WEAKEST_FIRST } from '../helpers/battle/whatIfs';
 import { isSameEntry, rankingOf, withRanking } from '../helpers/entry/entry';
 import { isAlwaysLast, isDefaultOrder, lossOrderOf } from '../helpers/rules/lossOrder';
 import { idsOf } from '../helpers/rules/unitTypes';
 import { SPACE } from '../helpers/theme';
 import { countryNameOf } from '../helpers/wording/format';
+import { TACTIC_WORDS } from '../helpers/wording/whatIfs';
 import { selectBattle } from '../reducers/battleSelectors';
 import { battlePreviewed } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
@@ -70,7 +70,10 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
           <Conditions battle={battle} />
           <ButtonRow>
             <Button label="Reset" onPress={() => setRanking([])} />
-            <Button label={WEAKEST_FIRST} onPress={() => setRanking(weakestFirst(saved, role))} />
+            <Button
+              label={TACTIC_WORDS.weakestFirst.label}
+              onPress={() => setRanking(weakestFirst(saved, role))}
+            />
             <Button label="Save" variant="primary" onPress={save} />
           </ButtonRow>
         </>

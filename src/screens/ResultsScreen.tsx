@@ -56,7 +56,8 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
 
   return (
     <Screen footer={hasUndo && <WhatIfUndo step={stepToUndo?.name ?? null} />}>
-      <SteadyScroll isSteady={hasResult}>
+      {/* Each battle has a new page, which starts at its top. */}
+      <SteadyScroll key={battle.key}>
         <BattleSummary battle={battle} />
         {isBusy && <Busy onCancel={cancel} />}
         {answer?.failure && (

@@ -6,7 +6,7 @@ import { slowEngine } from '../../test/slowEngine';
 import * as inputs from '../components/setup/CountInput';
 import { selectEntry } from '../reducers/setups';
 
-const livePercent = () => screen.getByTestId('live-percent');
+const livePercent = () => screen.getByTestId('live-lead');
 
 beforeEach(() => startPhoneClock());
 

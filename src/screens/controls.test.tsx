@@ -119,7 +119,7 @@ describe('Battle Setup', () => {
     await choose('Aircraft leave');
     await pass(100);
     expect(conditions()).toHaveTextContent('Aircraft leave');
-    expect(screen.getByTestId('live-net')).toHaveTextContent('+1.6 IPC');
+    expect(screen.getByTestId('live-net')).toHaveTextContent('+1.6');
     await choose('Sea');
     await press('Max rounds: All');
     expect(screen.queryByText(/Aircraft leave/)).toBeNull();

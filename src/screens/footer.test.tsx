@@ -34,7 +34,7 @@ test('infantry that die last are marked while the notice is about aircraft', asy
     await fireEvent.press(screen.getByRole('radio', { name }));
   }
   await enter({ Infantry: 6 }, { Infantry: 8 });
-  expect(screen.getByTestId('live-percent')).toHaveTextContent('59.1%');
+  expect(screen.getByTestId('live-lead')).toHaveTextContent('59.1%');
   expect(notice()).toHaveTextContent('2 attacking aircraft came along.');
   expect(pieces('attacker')).toEqual(['2* fighter', '2 tank', '6! infantry']);
   expect(heard('attacker')).toBe(
@@ -50,7 +50,7 @@ test('one line names the new types of both sides, and leads to each order in tur
   await reorder('Attacker', 'Fighter up');
   await reorder('Defender', 'Bomber up');
   await enter({ Bomber: 1 }, { Infantry: 6, Tank: 0, Bomber: 0 });
-  expect(screen.getByTestId('live-percent')).toHaveTextContent('94.7%');
+  expect(screen.getByTestId('live-lead')).toHaveTextContent('94.7%');
   expect(notice()).toHaveTextContent(
     'New at the end of both orders: attacking bombers and defending infantry.',
   );
@@ -59,7 +59,7 @@ test('one line names the new types of both sides, and leads to each order in tur
     await press(name);
   }
   await pass(100);
-  expect(screen.getByTestId('live-percent')).toHaveTextContent('87.0%');
+  expect(screen.getByTestId('live-lead')).toHaveTextContent('87.0%');
   expect(button(/Show the options/)).toBeOnTheScreen();
 });
 

@@ -32,7 +32,7 @@ export interface Ending {
   /** The kinds of unit that each side has left. */
   attacker: UnitKind[];
   defender: UnitKind[];
-  /** At sea, the attacker has a unit left, and the defender none or, in a raid, no surface ship. */
+  /** At sea, the attacker has a unit left, and the defender none. */
   isCleared: boolean;
   /** The attacker brought transports, and has lost none. */
   hasEveryTransport: boolean;

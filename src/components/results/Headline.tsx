@@ -1,105 +1,76 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Odds } from '../../helpers/results/odds';
+import type { LayoutChangeEvent } from 'react-native';
+import { barOf } from '../../helpers/results/chances';
 import { SPACE } from '../../helpers/theme';
-import { PENDING } from '../../helpers/wording/format';
-import {
-  defenderLabelOf,
-  SURFACE_SHIP_LABEL,
-  TRANSPORTS_LABEL,
-} from '../../helpers/wording/headline';
+import type { OddsLine } from '../../helpers/wording/odds';
 import type { Battle } from '../../types';
 import { Announcement } from '../Announcement';
 import { Label, useWordRoom } from '../Label';
 import { OddsBar } from '../OddsBar';
-import { useTheme } from '../themed';
-import { useDefenderFigures } from '../useDefenderFigures';
+import { useInk } from '../themed';
+import { useOdds } from '../useOdds';
 import { AllOutLine } from './AllOutLine';
 
 /** Fits "territory" in the title's type. */
 const WORD_WIDTH = 100;
+const SIZES = {
+  lead: ['title', 'headline'],
+  major: ['strong', 'figure'],
+  minor: ['body', 'title'],
+} as const;
 
-interface LineProps {
+interface LineProps extends OddsLine {
   testID: string;
-  label: string;
-  percent: string;
-  color: string;
-  /** It counts a part of the line above. */
-  isPart?: boolean;
+  size: keyof typeof SIZES;
 }
 
-function Line({ testID, label, percent, color, isPart = false }: LineProps): ReactElement {
+function Line({ testID, label, percent, role, size }: LineProps): ReactElement {
+  const color = useInk(role);
+  const [words, figure] = SIZES[size];
   return (
     <View accessible testID={testID} style={styles.line}>
-      <Label variant={isPart ? 'body' : 'strong'} color={color} style={useWordRoom(WORD_WIDTH)}>
+      <Label variant={words} color={color} style={useWordRoom(WORD_WIDTH)}>
         {label}
       </Label>
-      <Label variant={isPart ? 'title' : 'figure'} color={color}>
+      <Label variant={figure} color={color} maxFontSizeMultiplier={size === 'lead' ? 1.5 : 0}>
         {percent}
       </Label>
     </View>
   );
 }
 
-function BarAndDefender({ battle }: { battle: Battle }): ReactElement {
-  const { defender } = useTheme();
-  const { allOut, status, figures, bar } = useDefenderFigures(battle);
+/** Each side's own chances, with the bar between them. */
+export function Headline({ battle }: { battle: Battle }): ReactElement {
+  const { lead, second, transports, defender, results, excuse } = useOdds(battle);
+  // Figures that come late may take less room than the wait did, which mustn't move what is below.
+  const [minHeight, setMinHeight] = useState(0);
+  const keepRoom = ({ nativeEvent }: LayoutChangeEvent): void =>
+    setMinHeight(nativeEvent.layout.height);
   return (
-    <>
-      <OddsBar bar={bar} height={20} />
-      {allOut ? (
-        <AllOutLine {...{ allOut, status, figures }} />
-      ) : (
-        <Line
-          testID="defender-figure"
-          label={defenderLabelOf(battle)}
-          percent={figures?.kept ?? PENDING}
-          color={defender.ink}
-        />
+    <View style={styles.lines}>
+      <Announcement isQueued text={`${lead.label} ${lead.percent}`} />
+      <Line testID="headline" size="lead" {...lead} />
+      {second && <Line testID="second-chance" size="minor" {...second} />}
+      {transports.attacker && (
+        <Line testID="with-transports" size="minor" {...transports.attacker} />
       )}
-      {figures?.withSurfaceShip && (
-        <Line
-          isPart
-          testID="with-surface-ship"
-          label={SURFACE_SHIP_LABEL}
-          percent={figures.withSurfaceShip}
-          color={defender.ink}
-        />
-      )}
-    </>
-  );
-}
-
-/** Each side's own chance, with the bar between them. */
-export function Headline({ battle, odds }: { battle: Battle; odds: Odds }): ReactElement {
-  const { attacker } = useTheme();
-  const { headline, withTransports } = odds;
-  return (
-    <View style={styles.headline}>
-      <Announcement isQueued text={`${headline.label} ${headline.percent}`} />
-      <View accessible testID="headline" style={styles.line}>
-        <Label variant="title" color={attacker.ink} style={useWordRoom(WORD_WIDTH)}>
-          {headline.label}
-        </Label>
-        <Label variant="headline" color={attacker.ink} maxFontSizeMultiplier={1.5}>
-          {headline.percent}
-        </Label>
+      <OddsBar bar={barOf(battle, results)} height={20} />
+      <View
+        style={[styles.lines, { minHeight }]}
+        onLayout={results.includes(null) ? keepRoom : undefined}
+      >
+        {defender.map((line, index) => (
+          <Line key={index} testID="defender-figure" size={index ? 'minor' : 'major'} {...line} />
+        ))}
+        {results.length > 1 && <AllOutLine battle={battle} excuse={excuse} />}
       </View>
-      {withTransports !== null && (
-        <Line
-          isPart
-          testID="with-transports"
-          label={TRANSPORTS_LABEL}
-          percent={withTransports}
-          color={attacker.ink}
-        />
-      )}
-      <BarAndDefender battle={battle} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: SPACE.xs },
+  lines: { gap: SPACE.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
 });

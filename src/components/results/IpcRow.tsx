@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNetIpc } from '../../helpers/results/odds';
 import { SPACE } from '../../helpers/theme';
+import { formatNetIpc } from '../../helpers/wording/odds';
 import type { Result } from '../../types';
 import { Label } from '../Label';
 import { useTheme } from '../themed';

@@ -2,12 +2,12 @@ import { memo, useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasAaGun } from '../../helpers/battle/forces';
-import { describeOdds } from '../../helpers/results/odds';
 import { ACCURACY } from '../../helpers/rules/limits';
 import { SPACE } from '../../helpers/theme';
+import { describeVerdicts } from '../../helpers/wording/endings';
 import { formatAmount, formatQuantity } from '../../helpers/wording/format';
 import { retreatBanOf } from '../../helpers/wording/landing';
-import { formatLeast } from '../../helpers/wording/percent';
+import { formatLeast, formatPercent } from '../../helpers/wording/percent';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';
 import { ROLES } from '../../types';
@@ -28,17 +28,16 @@ interface Props {
 
 export const ResultDetails = memo(function Details({ battle, result }: Props): ReactElement {
   const decimals = useAppSelector(selectDecimals);
-  const odds = describeOdds(battle, result, decimals);
   const retreatBan = retreatBanOf(battle);
   // The survivors lie below the answer and take longest to draw, so they come a frame after it.
   const showsSides = useDeferredValue(true, false);
   return (
     <>
-      <Headline battle={battle} odds={odds} />
+      <Headline battle={battle} />
       {retreatBan !== null && <Note>{retreatBan}</Note>}
       <IpcRow result={result} />
-      <Verdicts battle={battle} odds={odds} />
-      <WhatIfs battle={battle} odds={odds} />
+      <Verdicts battle={battle} verdicts={describeVerdicts(battle, result, decimals)} />
+      <WhatIfs battle={battle} />
       <View testID="other-figures" style={styles.figures}>
         <Figure label="Expected length" value={formatQuantity(result.expectedRounds, 'round')} />
         {hasAaGun(battle) && (
@@ -56,12 +55,12 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
       {showsSides &&
         ROLES.map(role => (
           <SideResult
-            key={`${role} ${battle.key}`}
+            key={role}
             role={role}
             battle={battle}
             result={result}
             format={chance =>
-              chance > ACCURACY ? odds.formatChance(chance, role) : formatLeast(decimals)
+              chance > ACCURACY ? formatPercent(chance, decimals) : formatLeast(decimals)
             }
           />
         ))}

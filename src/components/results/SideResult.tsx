@@ -5,7 +5,12 @@ import { unitTotalOf } from '../../helpers/battle/forces';
 import { openingSizeOf } from '../../helpers/results/plotScale';
 import { columnsOf, likeliestIndex, likeliestSizeOf } from '../../helpers/results/survivors';
 import { SPACE } from '../../helpers/theme';
-import { countryNameOf, formatForce, formatQuantity } from '../../helpers/wording/format';
+import {
+  countryNameOf,
+  formatForce,
+  formatLimit,
+  formatQuantity,
+} from '../../helpers/wording/format';
 import type { Outcome, Result } from '../../types';
 import { Label } from '../Label';
 import { SideBand } from '../SideBand';
@@ -23,6 +28,7 @@ export function SideResult({ result, ...side }: SideProps & { result: Result }):
   const size = likeliestSizeOf(columns);
   const ofThatSize = columns[size].outcomes;
   const typical = ofThatSize[likeliestIndex(ofThatSize)];
+  const heading = `What ${countryNameOf(battle, role)} has left${formatLimit(battle, 'after')}`;
 
   function force(title: string, { units, p }: Outcome): ReactElement {
     return (
@@ -37,7 +43,7 @@ export function SideResult({ result, ...side }: SideProps & { result: Result }):
 
   return (
     <View testID={`${role}-result`} style={styles.side}>
-      <SideBand role={role} detail={`What ${countryNameOf(battle, role)} has left`} />
+      <SideBand role={role} detail={heading} />
       <OutcomePlot {...side} columns={columns} />
       {force('Most likely survivors', mostLikely)}
       {/* Where the plot opens on this size, its readout lists the same force. */}

@@ -4,17 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { NativeScrollEvent } from 'react-native';
 import { ScrollBody } from '../Screen';
 
-interface Props {
-  /** Off where the content has been replaced, and should be seen from its top. */
-  isSteady: boolean;
-  children: ReactNode;
-}
-
 /**
  * A page near its end slides when a list in it gets shorter, and takes the controls from under the
  * finger. So each touch keeps the page as long as the part down to the screen's edge, and no longer.
  */
-export function SteadyScroll({ isSteady, children }: Props): ReactElement {
+export function SteadyScroll({ children }: { children: ReactNode }): ReactElement {
   const bottomEdge = useRef(0);
   const [minHeight, setMinHeight] = useState(0);
 
@@ -34,7 +28,7 @@ export function SteadyScroll({ isSteady, children }: Props): ReactElement {
         testID="results"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => noteEdge(nativeEvent)}
-        contentContainerStyle={isSteady && { minHeight }}
+        contentContainerStyle={{ minHeight }}
       >
         {children}
       </ScrollBody>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Odds, VerdictOdds } from '../../helpers/results/odds';
 import { SPACE } from '../../helpers/theme';
-import { allOutWordsOf } from '../../helpers/wording/allOut';
-import { allOutBattleOf } from '../../reducers/battleSelectors';
+import type { VerdictOdds } from '../../helpers/wording/endings';
+import { allOutWordsOf } from '../../helpers/wording/odds';
+import { attacksIn } from '../../reducers/battleSelectors';
 import type { Battle } from '../../types';
 import { Heading, Label, useWordRoom } from '../Label';
 import { Flag } from '../SideBand';
@@ -36,13 +36,18 @@ function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactEleme
   );
 }
 
-export function Verdicts({ battle, odds }: { battle: Battle; odds: Odds }): ReactElement {
+interface Props {
+  battle: Battle;
+  verdicts: VerdictOdds[];
+}
+
+export function Verdicts({ battle, verdicts }: Props): ReactElement {
   return (
     <View style={styles.panel}>
       <Heading>
-        How the fighting ends{allOutBattleOf(battle) && ` ${allOutWordsOf(battle).otherwise}`}
+        How the fighting ends{attacksIn(battle).length > 1 && ` ${allOutWordsOf(battle).otherwise}`}
       </Heading>
-      {odds.verdicts.map(verdict => (
+      {verdicts.map(verdict => (
         <VerdictRow key={verdict.verdict} {...verdict} />
       ))}
     </View>

@@ -14,7 +14,7 @@ import { ForcesInBrief } from './ForcesInBrief';
 import { OfferPlace } from './OfferPlace';
 
 interface Props {
-  /** Leaves out the options line and the forces. */
+  /** Leaves out the transports' line, the options line and the forces. */
   isCramped: boolean;
   onShowOptions: () => void;
   onReorder: (role: Role) => void;
@@ -31,7 +31,7 @@ function BattleInBrief({
   const battle = useAppSelector(selectBattle);
   return (
     <>
-      <LiveOdds battle={battle} howToAsk="Tap Calculate" />
+      <LiveOdds battle={battle} howToAsk="Tap Calculate" isCramped={isCramped} />
       <OfferPlace onReorder={onReorder}>
         {!isCramped && <Conditions battle={battle} onShowOptions={onShowOptions} />}
       </OfferPlace>

@@ -1,9 +1,9 @@
-// A round limit, a loss order and must-take are the attacker's choices, so the defender's figure on
-// land comes from the attack that takes the territory most often.
+// A round limit, a loss order and must-take are the attacker's choices, so the defender's figures
+// allow for an attack that holds nothing back.
 import type { Battle, Options } from '../../types';
 import { OPTION_IDS } from '../rules/options';
 import { asFought } from './battleOf';
-import { canCapture, hasCustomOrder } from './forces';
+import { hasCustomOrder } from './forces';
 
 const ALL_OUT_OPTIONS: Required<Options> = {
   maxRounds: null,
@@ -11,15 +11,12 @@ const ALL_OUT_OPTIONS: Required<Options> = {
   mustTake: true,
 };
 
-/** To the end, in default order, with must-take. Null if that is no other battle, or takes nothing. */
-export function allOutOf(battle: Battle): Battle | null {
-  if (!canCapture(battle)) {
-    return null;
-  }
+/** The battle as entered and then, if that is another, to the end in default order with must-take. */
+export function attacksOf(battle: Battle): Battle[] {
   const attacker = { ...battle.setup.attacker, lossOrder: [] };
   const setup = { ...battle.setup, ...ALL_OUT_OPTIONS, attacker };
   const allOut = asFought({ ...battle, setup }, battle.research);
-  return allOut.key === battle.key ? null : allOut;
+  return allOut.key === battle.key ? [battle] : [battle, allOut];
 }
 
 /** Whether must-take is all that the attack as entered lacks of the one all out. */

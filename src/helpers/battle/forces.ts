@@ -4,7 +4,7 @@ import { strengthOf } from '../rules/dice';
 import { isDefaultOrder } from '../rules/lossOrder';
 import { opponentOf } from '../rules/roles';
 import { aaGunOf } from '../rules/roster';
-import { kindOf } from '../rules/unitTypes';
+import { isSurfaceShip, kindOf } from '../rules/unitTypes';
 import { bombardmentIn } from './landing';
 
 export function unitTotalOf({ rosters, setup }: Battle, role: Role): number {
@@ -24,8 +24,12 @@ export function kindsOf(battle: Battle, role: Role): UnitKind[] {
   return [...new Set(typesOf(battle, role).map(kindOf))];
 }
 
-export function hasTransports(battle: Battle): boolean {
-  return kindsOf(battle, 'attacker').includes('transports');
+export function hasTransports(battle: Battle, role: Role): boolean {
+  return kindsOf(battle, role).includes('transports');
+}
+
+export function hasSurfaceShip(battle: Battle, role: Role): boolean {
+  return kindsOf(battle, role).some(isSurfaceShip);
 }
 
 export function hasAaGun({ rosters, setup }: Battle): boolean {
@@ -55,4 +59,10 @@ export function oneShotUnitsOf(battle: Battle, role: Role): UnitCounts {
 
 export function isPresent({ setup }: Battle, role: Role, { id }: Unit): boolean {
   return setup[role].lossOrder.includes(id);
+}
+
+/** Aircraft alone that are to leave do so after round 1. */
+export function roundLimitOf(battle: Battle): number | null {
+  const { maxRounds, aircraftRetreat } = battle.setup;
+  return aircraftRetreat && !canCapture(battle) ? 1 : maxRounds;
 }

@@ -1,18 +1,17 @@
-import type { Battle, Result } from '../../types';
-import { isRaid } from '../rules/raid';
-import { canCapture, kindsOf } from './forces';
+import type { Battle } from '../../types';
+import { canCapture, hasSurfaceShip } from './forces';
 
-/** What the attacker is after. */
-export type Goal = 'capture' | 'win' | 'clear' | 'raid';
+/** What the attacker may be after. */
+export type Goal = 'capture' | 'win' | 'sink' | 'clear';
 
-export function goalOf(battle: Battle): Goal {
+export function goalsOf(battle: Battle): Goal[] {
   if (battle.setup.battleType === 'land') {
-    return canCapture(battle) ? 'capture' : 'win';
+    return [canCapture(battle) ? 'capture' : 'win'];
   }
-  return isRaid(kindsOf(battle, 'attacker'), kindsOf(battle, 'defender')) ? 'raid' : 'clear';
+  return hasSurfaceShip(battle, 'defender') ? ['sink', 'clear'] : ['clear'];
 }
 
-export function headlineChance(battle: Battle, result: Result): number {
-  const { pCapture, pAttacker, pCleared } = result;
-  return { capture: pCapture, win: pAttacker, clear: pCleared, raid: pCleared }[goalOf(battle)];
+/** A fleet that sinks the surface ships may yet be lost to what is left, so it has to clear. */
+export function leadingGoalOf(battle: Battle): Goal {
+  return hasSurfaceShip(battle, 'attacker') ? 'clear' : goalsOf(battle)[0];
 }

@@ -1,10 +1,12 @@
-import { END_REASONS } from '../../types';
-import type { Battle, Ending, EndReason, Result, Verdict } from '../../types';
-import { canCapture, kindsOf, unitTotalOf } from '../battle/forces';
+import { END_REASONS, VERDICTS } from '../../types';
+import type { Battle, Decimals, Ending, EndReason, Result, Verdict } from '../../types';
+import { canCapture, hasSurfaceShip, kindsOf, unitTotalOf } from '../battle/forces';
 import { mayRetreat } from '../battle/landing';
 import { ACCURACY } from '../rules/limits';
-import { isOnly } from '../rules/unitTypes';
+import { isOnly, isSurfaceShip } from '../rules/unitTypes';
 import { formatList, inSentence } from './format';
+import type { OddsLine } from './odds';
+import { formatDraw, formatPercent } from './percent';
 
 interface Name {
   label: string;
@@ -39,8 +41,8 @@ const NAMINGS: Record<EndReason, (battle: Battle, ending: Ending) => Name> = {
     isOnly('transports', defender) && !canDefenderFire
       ? { label: 'Attacker destroyed, the defender has only transports' }
       : { label: 'Attacker destroyed', isPlain: !mayRetreat(battle) },
-  roundLimit: (battle, { isCleared }) =>
-    isCleared
+  roundLimit: (battle, { defender }) =>
+    hasSurfaceShip(battle, 'defender') && !defender.some(isSurfaceShip)
       ? { label: `Defender’s surface ships sunk, ${inSentence(retreatOf(battle))}` }
       : { label: retreatOf(battle), isPlain: true },
   aircraftLeave: battle => ({
@@ -81,4 +83,32 @@ export function namedEndingsOf(battle: Battle, { endings }: Result): NamedEnding
     }
   });
   return named.filter(({ chance }) => chance > ACCURACY).sort((a, b) => b.chance - a.chance);
+}
+
+/** One of the three results, with its endings where its name doesn't say it all. */
+export interface VerdictOdds extends OddsLine {
+  verdict: Verdict;
+  parts: OddsLine[];
+}
+
+export function describeVerdicts(
+  battle: Battle,
+  result: Result,
+  decimals: Decimals,
+): VerdictOdds[] {
+  const endings = namedEndingsOf(battle, result);
+  const holds = mayRetreat(battle) ? 'holds (attacker retreats)' : 'wins';
+  const labels = { attacker: 'Attacker wins', defender: `Defender ${holds}`, draw: 'Draw' };
+  const wins = { attacker: result.pAttacker, defender: result.pDefender };
+  return VERDICTS.map(verdict => {
+    const format = (part?: number): string =>
+      verdict === 'draw'
+        ? formatDraw(result, decimals, part)
+        : formatPercent(part ?? wins[verdict], decimals);
+    const named = endings.filter(ending => ending.verdict === verdict);
+    const parts = named
+      .filter(({ isPlain }) => named.length > 1 || !isPlain)
+      .map(({ label, chance }) => ({ label, percent: format(chance) }));
+    return { verdict, label: labels[verdict], percent: format(), parts };
+  });
 }

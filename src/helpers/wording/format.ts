@@ -1,4 +1,5 @@
 import type { Battle, CountryId, Edition, Role, UnitCounts } from '../../types';
+import { roundLimitOf } from '../battle/forces';
 import { typesPresent } from '../rules/counts';
 
 export const ROLE_NAMES: Record<Role, string> = { attacker: 'Attacker', defender: 'Defender' };
@@ -23,6 +24,12 @@ export function formatAmount(amount: number): string {
 export function formatQuantity(amount: number, noun: string): string {
   const number = formatAmount(amount);
   return `${number} ${noun}${number === '1' ? '' : 's'}`;
+}
+
+/** " in 2 rounds", or nothing. A limit that is left from the last battle changes figures a lot. */
+export function formatLimit(battle: Battle, preposition: 'in' | 'after'): string {
+  const limit = roundLimitOf(battle);
+  return limit === null ? '' : ` ${preposition} ${formatQuantity(limit, 'round')}`;
 }
 
 /** Lowers a name's first letter, unless it starts with an abbreviation. */

@@ -1,11 +1,18 @@
 import fc from 'fast-check';
-import { formatPercent, formatShares } from './percent';
+import { formatDraw, formatPercent } from './percent';
+
+const formatShares = ([pAttacker, pDefender, pDraw], decimals) => [
+  formatPercent(pAttacker, decimals),
+  formatPercent(pDefender, decimals),
+  formatDraw({ pAttacker, pDefender, pDraw }, decimals),
+];
 
 test.each([
   [[0.5, 0.25, 0.25], 1, ['50.0%', '25.0%', '25.0%']],
-  [[1 / 3, 1 / 3, 1 / 3], 0, ['34%', '33%', '33%']],
+  [[1 / 3, 1 / 3, 1 / 3], 0, ['33%', '33%', '34%']],
   [[1 / 3, 1 / 3, 1 / 3], 1, ['33.3%', '33.3%', '33.3%']],
-  [[1 / 3 - 1e-13, 1 / 3 + 1e-13, 1 / 3], 0, ['34%', '33%', '33%']],
+  [[1 / 3 - 1e-13, 1 / 3 + 1e-13, 1 / 3], 0, ['33%', '33%', '34%']],
+  [[0.625 + 1e-13, 0.375 - 1e-13, 0], 0, ['62%', '38%', '0%']],
   [[0.9997, 0.0002, 0.0001], 1, ['>99.9%', '<0.1%', '<0.1%']],
   [[0.9997, 0.0002, 0.0001], 2, ['99.97%', '0.02%', '0.01%']],
   [[0.996, 0.004, 0], 0, ['>99%', '<1%', '0%']],

@@ -1,4 +1,4 @@
-import type { Decimals } from '../../types';
+import type { Chances, Decimals } from '../../types';
 import { ACCURACY } from '../rules/limits';
 
 /** Sums that should be equal may differ by this much, which must not decide a rounding. */
@@ -19,8 +19,10 @@ function formatSteps(steps: number, chance: number, decimals: Decimals): string 
   return steps === whole && chance < 1 - ACCURACY ? `>${text(whole - 1)}` : text(steps);
 }
 
+/** In whole percents a half goes to the even one, or 87.5% and 12.5% would add up to 101. */
 function stepsOf(chance: number, decimals: Decimals): number {
-  return Math.round((chance + NOISE) * stepsInWhole(decimals));
+  const [down, up] = [-NOISE, NOISE].map(by => Math.round((chance + by) * stepsInWhole(decimals)));
+  return decimals === 0 && down % 2 === 0 ? down : up;
 }
 
 export function formatPercent(chance: number, decimals: Decimals): string {
@@ -32,33 +34,16 @@ export function formatLeast(decimals: Decimals): string {
   return formatSteps(0, 1, decimals);
 }
 
-/** Rounding each by itself could miss 100 by a full point, so they go by largest remainder. */
-function wholePercentsOf(chances: number[]): number[] {
-  const shares = chances.map((chance, index) => {
-    const percent = (chance + NOISE) * 100;
-    return { index, steps: Math.floor(percent), remainder: percent % 1 };
-  });
-  const missing = 100 - shares.reduce((total, { steps }) => total + steps, 0);
-  [...shares]
-    .sort((a, b) => Math.round((b.remainder - a.remainder) / (100 * NOISE)) || a.index - b.index)
-    .slice(0, missing)
-    .forEach(share => share.steps++);
-  return shares.map(({ steps }) => steps);
-}
-
-function roundShares(chances: number[], decimals: Decimals): number[] {
-  return decimals > 0 ? chances.map(chance => stepsOf(chance, decimals)) : wholePercentsOf(chances);
-}
-
-/** Formats chances that make up a whole. */
-export function formatShares(chances: number[], decimals: Decimals): string[] {
-  return roundShares(chances, decimals).map((steps, index) =>
-    formatSteps(steps, chances[index], decimals),
-  );
-}
-
-/** 100% less the first chance as `formatShares` shows it, so that the two add up. */
-export function formatRestOfFirst(chances: number[], decimals: Decimals): string {
-  const steps = stepsInWhole(decimals) - roundShares(chances, decimals)[0];
-  return formatSteps(steps, 1 - chances[0], decimals);
+/**
+ * The draw, or a part of it. Three whole percents could miss 100 by a point, so there the draw is
+ * what the other two results leave, and no part of it reads higher.
+ */
+export function formatDraw(result: Chances, decimals: Decimals, part?: number): string {
+  const { pAttacker, pDefender, pDraw } = result;
+  if (decimals > 0) {
+    return formatPercent(part ?? pDraw, decimals);
+  }
+  const rest = 100 - stepsOf(pAttacker, 0) - stepsOf(pDefender, 0);
+  const steps = part === undefined ? rest : Math.min(rest, stepsOf(part, 0));
+  return formatSteps(steps, part ?? pDraw, 0);
 }

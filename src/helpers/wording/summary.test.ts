@@ -31,12 +31,12 @@ test('a side’s summary says what was calculated', () => {
 
 test('the footer names what is in force', () => {
   expect(describeBriefly(battle)).toBe(
-    '1 bombarding · AA gun · Max 2 rounds · Must take · Custom order · 3 techs',
+    '1 bombarding · AA gun · Max 2 rounds · Must take · Attacker’s order is custom · 3 techs',
   );
 });
 
 test.each([
-  [{ cruiser: 1 }, 'Submarines are taken to stay and fight'],
+  [{ cruiser: 1 }, 'Submarines don’t submerge'],
   [{ cruiser: 1, destroyer: 1 }, ''],
 ])('against %j, the defender’s summary says %j', (attackers, conditions) => {
   const atSea = fought('anniv50', 'sea', attackers, { submarine: 1 }).battle;
@@ -56,4 +56,18 @@ test.each([
   const chosen = fought('revised', type, attackers, { fighter: 1 }, options).battle;
   expect(describeSide(chosen, 'attacker').conditions).toBe(named);
   expect(describeBriefly(chosen)).toBe(named);
+});
+
+const CONVOY = { transport: 2, destroyer: 1 };
+const ESCORT_FIRST = { units: CONVOY, lossOrder: ['destroyer'] };
+
+test.each([
+  ['revised', { fighter: 1 }, CONVOY, 'Defender loses transports first'],
+  ['revised', CONVOY, { transport: 3 }, 'Attacker loses transports first'],
+  ['revised', CONVOY, CONVOY, 'Both sides lose transports first'],
+  ['revised', CONVOY, ESCORT_FIRST, 'Defender’s order is custom · Attacker loses transports first'],
+  ['revised', ESCORT_FIRST, ESCORT_FIRST, 'Both orders are custom'],
+  ['anniv50', CONVOY, CONVOY, ''],
+])('in %s, the footer says of %j v %j: %j', (edition, attacker, defender, line) => {
+  expect(describeBriefly(fought(edition, 'sea', attacker, defender).battle)).toBe(line);
 });

@@ -5,9 +5,9 @@ import { bombardmentIn } from '../battle/landing';
 import { countsOf, countUnits } from '../rules/counts';
 import { LARGE_FORCE } from '../rules/limits';
 import { lossOrderOf } from '../rules/lossOrder';
-import { isSubmarine } from '../rules/unitTypes';
+import { isSubmarine, kindOf } from '../rules/unitTypes';
 import { OPTION_NAMES } from './edits';
-import { formatForce, formatQuantity, inSentence } from './format';
+import { formatForce, formatQuantity, inSentence, ROLE_NAMES } from './format';
 
 /** About two lines of a small phone. A longer line counts ships and technologies instead. */
 const LONGEST_NAMING = 76;
@@ -57,9 +57,25 @@ export function describeSide(
       isAttacker && describeOptions(battle),
       hasCustomOrder(battle, role) && `Custom order: ${order.join(', ')}`,
       ...techs.map(({ name }) => name),
-      !isAttacker && maySubmerge(battle) && 'Submarines are taken to stay and fight',
+      !isAttacker && maySubmerge(battle) && 'Submarines don’t submerge',
     ]),
   };
+}
+
+/** Transports that are lost first are why more escorts may seem not to help. */
+function describeOrders(battle: Battle): string[] {
+  const say = (test: (role: Role) => boolean, ofOne: string, ofBoth: string): string => {
+    const [first, second] = ROLES.filter(test);
+    return second ? ofBoth : first ? ROLE_NAMES[first] + ofOne : '';
+  };
+  const losesTransportsFirst = (role: Role): boolean => {
+    const [first, second] = lossOrderOf(battle, role);
+    return second !== undefined && kindOf(first) === 'transports';
+  };
+  return [
+    say(role => hasCustomOrder(battle, role), '’s order is custom', 'Both orders are custom'),
+    say(losesTransportsFirst, ' loses transports first', 'Both sides lose transports first'),
+  ];
 }
 
 /** All that counts in the battle besides its forces, for the footer. It may be empty. */
@@ -71,14 +87,13 @@ export function describeBriefly(
   const { edition, rosters } = battle;
   const ships = bombardmentIn(battle);
   const shipCount = countUnits(rosters.attacker.oneShot, ships);
-  const customs = ROLES.filter(role => hasCustomOrder(battle, role)).length;
   const isLarge = ROLES.some(role => unitTotalOf(battle, role) > LARGE_FORCE);
   const conditions = (shipNames: string, techNames: string[], warning: string): string =>
     joined([
       shipCount > 0 && shipNames,
       hasAaGun(battle) && 'AA gun',
       describeOptions(battle),
-      customs > 0 && (customs > 1 ? 'Custom orders' : 'Custom order'),
+      ...describeOrders(battle),
       ...techNames,
       areTechsUnread && 'Technologies not read',
       isLarge && warning,

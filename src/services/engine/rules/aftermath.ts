@@ -33,12 +33,11 @@ export function describeEnding(
   attacker: Force,
   defender: Force,
 ): Ending {
-  const { battleType, inTheWay } = engagement;
   return {
     reason,
     attacker: listKinds(attacker.kinds),
     defender: listKinds(defender.kinds),
-    isCleared: battleType === 'sea' && attacker.size > 0 && !(defender.kinds & inTheWay),
+    isCleared: engagement.battleType === 'sea' && attacker.size > 0 && defender.size === 0,
     hasEveryTransport: hasEveryTransport(engagement.attacker, attacker),
     canDefenderFire: defender.canHit !== NOTHING,
     p: 0,

@@ -1,6 +1,5 @@
 import { lossOrderOf } from '../../../helpers/rules/lossOrder';
 import { hasGroundOptions, optionsIn } from '../../../helpers/rules/options';
-import { isRaid } from '../../../helpers/rules/raid';
 import { byRole } from '../../../helpers/rules/roles';
 import { rostersOf } from '../../../helpers/rules/roster';
 import { missingForces, setupProblem } from '../../../helpers/rules/validity';
@@ -12,13 +11,10 @@ import type {
   EditionRules,
   Options,
   Role,
-  UnitKind,
 } from '../../../types';
 import { EDITION_IDS, EDITIONS } from '../../editions';
 import { InvalidSetupError } from '../errors';
 import { checkLine, checkUnit } from './assumptions';
-import { ALL_KINDS, listKinds, SURFACE_SHIPS } from './kinds';
-import type { Kinds } from './kinds';
 import { holdingBackGroundUnit, lineUp } from './line';
 import type { Line } from './line';
 import { aaFireOf, bombardmentOf } from './openingFire';
@@ -28,14 +24,8 @@ import type { AaFire, Bombardment } from './openingFire';
 export interface Engagement extends Required<Options>, Record<Role, Line> {
   rules: EditionRules;
   battleType: BattleType;
-  /** The defending kinds that keep a sea zone from being cleared. */
-  inTheWay: Kinds;
   aaFire: AaFire[];
   bombardment: Bombardment;
-}
-
-function kindsIn(line: Line): UnitKind[] {
-  return listKinds(line.reduce((kinds, { kind }) => kinds | kind, 0));
 }
 
 function refuseIf(problem: string | null): void {
@@ -75,7 +65,6 @@ export function engagementOf(setup: BattleSetup, research: CountryTech[]): Engag
     mustTake,
     attacker,
     defender: lines.defender,
-    inTheWay: isRaid(kindsIn(attacker), kindsIn(lines.defender)) ? SURFACE_SHIPS : ALL_KINDS,
     aaFire: aaFireOf(edition, rosters.defender, setup.defender.units, attacker),
     bombardment: bombardmentOf(edition, rosters.attacker, setup.attacker.units),
   };

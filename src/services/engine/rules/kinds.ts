@@ -1,4 +1,3 @@
-import { isSurfaceShip } from '../../../helpers/rules/unitTypes';
 import { UNIT_KINDS } from '../../../types';
 import type { UnitKind } from '../../../types';
 
@@ -10,11 +9,6 @@ export const KINDS = Object.fromEntries(
 ) as Record<UnitKind, Kinds>;
 
 export const KIND_SETS = 1 << UNIT_KINDS.length;
-export const ALL_KINDS: Kinds = KIND_SETS - 1;
-export const SURFACE_SHIPS: Kinds = UNIT_KINDS.filter(isSurfaceShip).reduce(
-  (kinds, kind) => kinds | KINDS[kind],
-  0,
-);
 
 const LISTS = Array.from({ length: KIND_SETS }, (_, kinds) =>
   UNIT_KINDS.filter(kind => kinds & KINDS[kind]),

@@ -2,13 +2,18 @@ import { battleFrom } from '../../../test/battleCase';
 import { fought, README_FORCES } from '../../../test/examples';
 import { randomBattles } from '../../../test/randomBattles';
 import { solveBattle } from '../../services/engine';
-import { namedEndingsOf } from '../wording/endings';
-import { defenderFiguresOf } from './defenderFigures';
+import { describeVerdicts, namedEndingsOf } from './endings';
 import { describeOdds } from './odds';
 
 function oddsOf(...args) {
-  const { battle, result } = fought(...args);
-  return describeOdds(battle, result, 1);
+  return described(fought(...args), 1);
+}
+
+function described({ battle, result }, decimals) {
+  return {
+    ...describeOdds(battle, [result], decimals),
+    verdicts: describeVerdicts(battle, result, decimals),
+  };
 }
 
 const read = ({ label, percent }) => `${label} ${percent}`;
@@ -19,12 +24,12 @@ test.each([
   [{ infantry: 2, fighter: 2 }, { mustTake: true }, 'Takes the territory 78.3%', '-4.2'],
 ])('on land, %j with %j: %s', (attackers, options, headline, net) => {
   const odds = oddsOf('revised', 'land', attackers, { infantry: 3 }, options);
-  expect([read(odds.headline), odds.netIpc]).toEqual([headline, net]);
+  expect([read(odds.lead), odds.netIpc]).toEqual([headline, net]);
 });
 
 test('aircraft alone win, and are said to take nothing', () => {
   const odds = oddsOf('revised', 'land', { fighter: 1 }, { infantry: 1 });
-  expect(read(odds.headline)).toBe('Attacker wins 50.0%');
+  expect(read(odds.lead)).toBe('Attacker wins 50.0%');
   expect(partsOf(odds)).toEqual(['Only aircraft left: territory not taken 50.0%']);
 });
 
@@ -41,7 +46,7 @@ test.each([
     expect.stringMatching(/^Attacker has only aircraft and transports, defender only submarines, which are out/)],
   ['anniv50', { destroyer: 1, transport: 1 }, { submarine: 1 }, 'Clears the sea zone 75.0%', '25.0%',
     'Defender destroyed, the attacker has only transports 12.5%'],
-  ['anniv50', { fighter: 2, bomber: 1 }, { cruiser: 1, submarine: 1, transport: 1 }, 'Sinks the surface ships 99.8%', '100.0%',
+  ['anniv50', { fighter: 2, bomber: 1 }, { cruiser: 1, submarine: 1, transport: 1 }, 'Sinks the surface ships 99.8%', '0.2%',
     'Attacker has only aircraft, defender only submarines, which are out of reach 99.8%'],
   ['anniv50', { destroyer: 1, transport: 1 }, { battleship: 1 }, 'Clears the sea zone 6.1%', '93.9%',
     'Escort lost, the defender keeps the zone 93.9%'],
@@ -56,19 +61,18 @@ test.each([
   ['revised', { submarine: 1 }, { fighter: 1 }, 'Clears the sea zone 0.0%', '100.0%',
     'Attacker has only submarines, defender only aircraft, which are out of reach 100.0%'],
 ])('in %s, %j v %j: %s', (edition, attackers, defenders, headline, kept, part) => {
-  const { battle, result } = fought(edition, 'sea', attackers, defenders);
-  const odds = describeOdds(battle, result, 1);
-  expect(read(odds.headline)).toBe(headline);
-  expect(defenderFiguresOf(battle, result, result, 1).kept).toEqual(kept);
+  const odds = oddsOf(edition, 'sea', attackers, defenders);
+  expect(read(odds.lead)).toBe(headline);
+  expect(odds.defender[0].percent).toEqual(kept);
   expect(partsOf(odds)).toContainEqual(part);
 });
 
-test('surface ships that are sunk before a retreat count in the headline of a raid alone', () => {
+test('surface ships that are sunk before a retreat are said to be so, and clear nothing', () => {
   const [raid, fleet] = [{ bomber: 2 }, { battleship: 2 }].map(attackers =>
     oddsOf('revised', 'sea', attackers, { transport: 1, submarine: 3 }, { maxRounds: 1 }),
   );
-  expect(read(raid.headline)).toBe('Sinks the surface ships in 1 round 88.9%');
-  expect(read(fleet.headline)).toBe('Clears the sea zone in 1 round 0.0%');
+  expect(read(raid.lead)).toBe('Sinks the surface ships in 1 round 88.9%');
+  expect(read(fleet.lead)).toBe('Clears the sea zone in 1 round 0.0%');
   expect(
     partsOf(
       oddsOf('revised', 'sea', { fighter: 2 }, { transport: 1, fighter: 2 }, { maxRounds: 1 }),
@@ -80,15 +84,18 @@ test('surface ships that are sunk before a retreat count in the headline of a ra
 
 test('transports have a figure of their own', () => {
   expect(oddsOf('revised', 'sea', FLEET, RAIDERS)).toMatchObject({
-    headline: { percent: '99.3%' },
-    withTransports: '20.3%',
+    lead: { percent: '99.3%' },
+    transports: { attacker: { percent: '20.3%' } },
   });
-  expect(oddsOf('revised', 'sea', { destroyer: 1 }, RAIDERS).withTransports).toBeNull();
+  expect(oddsOf('revised', 'sea', { destroyer: 1 }, RAIDERS).transports.attacker).toBeUndefined();
 });
 
-test('and none where it would read the same as the headline', () => {
+test('also where it reads the same as the headline', () => {
   const odds = oddsOf('anniv50', 'sea', { cruiser: 1, transport: 1 }, { cruiser: 1, transport: 1 });
-  expect(odds).toMatchObject({ headline: { percent: '33.3%' }, withTransports: null });
+  expect(odds).toMatchObject({
+    lead: { percent: '33.3%' },
+    transports: { attacker: { percent: '33.3%' } },
+  });
 });
 
 test('a lone AA gun is not said to be destroyed', () => {
@@ -122,7 +129,7 @@ test.each([
     const both = [false, true].map(aircraftRetreat =>
       oddsOf('revised', 'land', attackers, defenders, { aircraftRetreat }),
     );
-    expect(both).toMatchObject(nets.map(netIpc => ({ headline: { percent }, netIpc })));
+    expect(both).toMatchObject(nets.map(netIpc => ({ lead: { percent }, netIpc })));
     expect(both[1].verdicts[1].label).toBe('Defender holds (attacker retreats)');
     expect(partsOf(both[1])).toContainEqual(
       expect.stringMatching(/^Ground units lost, the aircraft leave/),
@@ -150,16 +157,45 @@ test('the net is what is destroyed less what is lost, and zero has no sign', () 
   expect(oddsOf('revised', 'land', { tank: 3 }, { tank: 3 }).netIpc).toBe('0.0');
 });
 
-test('one event shows one number, also in whole percents', () => {
-  const { battle, result } = fought('revised', 'land', { tank: 1 }, { tank: 1 });
-  const { headline, verdicts, formatChance } = describeOdds(battle, result, 0);
-  expect(verdicts.map(({ percent }) => percent)).toEqual(['34%', '33%', '33%']);
-  expect(defenderFiguresOf(battle, result, result, 0).kept).toBe('66%');
-  expect([
-    headline.percent,
-    formatChance(result.attackerOutcomes[1].p, 'attacker'),
-    formatChance(result.defenderOutcomes[1].p, 'defender'),
-  ]).toEqual(['34%', '34%', '33%']);
+describe('in whole percents', () => {
+  const whole = (...args) => described(fought('revised', ...args), 0);
+  const resultsOf = ({ verdicts }) => verdicts.map(({ percent }) => percent);
+
+  test('each figure is rounded by itself, and the draw takes up the difference', () => {
+    const even = whole('land', { tank: 1 }, { tank: 1 });
+    expect(resultsOf(even)).toEqual(['33%', '33%', '34%']);
+    expect([even.lead, ...even.defender].map(({ percent }) => percent)).toEqual(['33%', '67%']);
+    const forces = [{ infantry: 2, tank: 1, fighter: 2, bomber: 1 }, { infantry: 10 }];
+    const { battle, result } = fought('revised', 'land', ...forces);
+    const allOut = fought('revised', 'land', ...forces, { mustTake: true }).result;
+    expect(
+      [0, 2].map(decimals => read(describeOdds(battle, [result, allOut], decimals).defender[0])),
+    ).toEqual(['94%', '94.46%'].map(percent => `With must take, defender keeps it ${percent}`));
+  });
+
+  test('two halves leave no draw of less than nothing', () => {
+    const strafe = whole('land', { tank: 3 }, { infantry: 1 }, { maxRounds: 1 });
+    expect(resultsOf(strafe)).toEqual(['88%', '12%', '0%']);
+  });
+
+  test('the results add up to 100, and no part reads higher than its whole', () => {
+    const numberIn = ({ percent }) => ({ '<1%': 0, '>99%': 100 }[percent] ?? parseFloat(percent));
+    randomBattles(11, 600, 'sea', 1, 5).forEach(random => {
+      const battle = battleFrom(random);
+      const result = solveBattle(battle.setup, battle.research);
+      const { verdicts, goals, transports, defender } = described({ battle, result }, 0);
+      expect(verdicts.reduce((sum, verdict) => sum + numberIn(verdict), 0)).toBe(100);
+      const wholesAndParts = [
+        ...verdicts.map(verdict => [verdict, verdict.parts]),
+        [goals[0], goals],
+        [goals.at(-1), [transports.attacker].filter(Boolean)],
+        [defender[0], defender],
+      ];
+      wholesAndParts.forEach(([all, parts]) =>
+        expect(parts.filter(part => numberIn(part) > numberIn(all))).toEqual([]),
+      );
+    });
+  });
 });
 
 const NAMED_UNITS = {
