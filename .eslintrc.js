@@ -9,7 +9,8 @@ const BARRED_PACKAGES = {
 };
 const TESTS = ['*.test.ts', '*.test.tsx'];
 
-/** And so may each folder of the engine. */
+/** And so may each folder of the helpers, and of the engine. */
+const HELPER_LAYERS = ['rules', 'entry', 'battle', 'results', 'wording'];
 const ENGINE_LAYERS = ['rules', 'chance', 'budget', 'state', 'solve'];
 /** `chance` is arithmetic alone. */
 const THE_GAME = ['**/rules', '**/editions', '**/helpers', '**/types'];
@@ -38,6 +39,9 @@ const barredFrom = layer => [...after(LAYERS, layer), ...(BARRED_PACKAGES[layer]
 
 const layerRules = [
   ...LAYERS.slice(0, -1).map(layer => barring(layer, barredFrom(layer))),
+  ...HELPER_LAYERS.map(layer =>
+    barring(`helpers/${layer}`, [...barredFrom('helpers'), ...after(HELPER_LAYERS, layer)]),
+  ),
   ...ENGINE_LAYERS.map(layer =>
     barring(`services/engine/${layer}`, [
       ...barredFrom('services'),

@@ -1,6 +1,6 @@
 // Drags on a list that scrolls: an Anniversary fleet, on a phone's screen less its notch and home bar.
 import fc from 'fast-check';
-import { expect, test } from './player.mjs';
+import { centreOf, expect, test } from './player.mjs';
 
 const ROW_HEIGHT = 54;
 const BY_DEFAULT = [
@@ -87,6 +87,24 @@ test('a quick drag moves the top row, and so does the next', async ({ player, pa
   await expectOrder(page, once);
   await drag(page, 'destroyer', ROW_HEIGHT, 'quick');
   await expectOrder(page, moved(once, 0, 1));
+});
+
+test('and so do flicks that are over within 50 ms', async ({ player, page }) => {
+  await openList(player, 734, BY_DEFAULT);
+  const session = await page.context().newCDPSession(page);
+  let order = BY_DEFAULT;
+  for (const rows of [2, 1, 3]) {
+    const { x, y } = await centreOf(page.getByTestId(`grip-${order[0]}`));
+    const at = share => [{ x, y: y + share * rows * ROW_HEIGHT }];
+    const touches = { touchStart: at(0), touchMove: at(1), touchEnd: [] };
+    await Promise.all(
+      Object.entries(touches).map(([type, touchPoints]) =>
+        session.send('Input.dispatchTouchEvent', { type, touchPoints }),
+      ),
+    );
+    order = moved(order, 0, rows);
+    await expectOrder(page, order);
+  }
 });
 
 test('Reset straight after a drop leaves the default order', async ({ player, page }) => {

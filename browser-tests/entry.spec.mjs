@@ -65,6 +65,19 @@ test('with the keypad up on the smallest phone, the count and its refusal both s
   await expect(player.button('Calculate')).toBeInViewport({ ratio: 1 });
 });
 
+test('fighters that came along, and were typed again, are not removed', async ({ player }) => {
+  await player.choose('Sea');
+  await player.enter({ Fighter: 2, Bomber: 1 });
+  await player.choose('Land');
+  const fighters = player.count('Attacker', 'Fighter');
+  await player.tap(fighters);
+  await fighters.fill('2');
+  await fighters.press('Enter');
+  await player.tap('Remove');
+  await expect(player.count('Attacker', 'Bomber')).toHaveValue('0');
+  await expect(fighters).toHaveValue('2');
+});
+
 test('a key after + replaces the count', async ({ player, page }) => {
   const field = await type(player, '4');
   await player.tap('More: Attacker Tank');

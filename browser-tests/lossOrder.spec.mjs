@@ -40,7 +40,8 @@ test('where the list scrolls, a swipe scrolls it and a held row is dragged', asy
   await page.setViewportSize({ width: 320, height: 480 });
   await expect(page.getByText('Hold a row')).toBeVisible();
   const start = await centreOf(page.getByTestId('drag-destroyer'));
-  await player.touchDrag(start, [0, -ROW_HEIGHT], 0);
+  // Its first move is long enough to be no hold, however slowly the next ones come.
+  await player.touchDrag(start, [0, -2.5 * ROW_HEIGHT], 0);
   await expect(rows(page)).toHaveText([/Submarine/, /Destroyer/, /Bomber/, /Transport/]);
   const scrolled = await centreOf(page.getByTestId('drag-destroyer'));
   expect(scrolled.y).toBeLessThan(start.y);

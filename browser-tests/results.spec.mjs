@@ -138,6 +138,24 @@ test('a long list of forces leaves no blank page behind it, and the arrows stay 
   await expect(page.getByTestId('defender-left-infantry')).toBeInViewport({ ratio: 1 });
 });
 
+test('Undo from the end of a long page shows the restored result', async ({ player, page }) => {
+  await player.enter(
+    { Infantry: 65, Fighter: 25, Bomber: 20 },
+    { Infantry: 55, Bomber: 25, 'AA gun': 1 },
+  );
+  await player.calculate();
+  const headline = await page.getByTestId('headline').textContent();
+  await player.tap(/^Apply Weakest first, defender/);
+  for (let taps = 0; taps < 2; taps++) {
+    await player.tap('Show 25 more forces');
+  }
+  await page.getByTestId('results').evaluate(results => (results.scrollTop = 10_000));
+  await player.tap(page.getByTestId('defender-left-infantry'));
+  await player.tap(/^Undo the/);
+  await expect(page.getByTestId('headline')).toHaveText(headline);
+  await expect(page.getByTestId('headline')).toBeInViewport({ ratio: 1 });
+});
+
 test('Undo stays under the finger, and counts each quick tap', async ({ player, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await player.enter({ Infantry: 4, Fighter: 2 }, { Infantry: 3, Bomber: 1 });

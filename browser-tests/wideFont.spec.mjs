@@ -39,19 +39,27 @@ test('the longest notices and a full, marked fleet fit at 320 wide, in a wide fo
   await player.choose('Sea');
   const ships = { Transport: 1, Submarine: 1, Destroyer: 1, Carrier: 1 };
   await player.enter(ships, ships);
-  await player.reorder('Attacker', 'Submarine up');
-  await player.reorder('Defender', 'Submarine up');
-  await player.enter({ Battleship: 1 }, { Battleship: 1 });
-  for (const text of [/came along, 10 hidden/, /both orders/]) {
-    await expect(page.getByRole('alert')).toHaveText(text);
+  await player.reorder('Attacker', 'Destroyer up', 'Destroyer up');
+  await player.reorder('Defender', 'Destroyer up', 'Destroyer up');
+  await player.pick('Max rounds', '2');
+  async function expectToFit(id, text) {
+    await expect(page.getByTestId(id)).toContainText(text);
     await expect(page.getByTestId('live-net')).toHaveText(/\d/);
-    await page.screenshot({ path: info.outputPath(`${text.source.slice(0, 4)}.png`) });
+    await page.screenshot({ path: info.outputPath(`${text}.png`) });
     expect(await footerHeight()).toBe(whileEmpty);
     for (const piece of await page.getByTestId(/^brief-/).all()) {
       await expect(piece).toBeInViewport({ ratio: 0.99 });
     }
-    await player.tap(page.getByTestId('notice').getByRole('button').last());
   }
+  await expectToFit('notice', '20 attacking and 10 defending');
+  await player.tap('Dismiss notice');
+  await player.enter({ Battleship: 1 }, { Battleship: 1 });
+  await expectToFit('notice', 'both orders');
+  await player.enter({ Battleship: 0 }, {});
+  await expectToFit('notice', 'battleships, lost after carriers');
+  await player.tap('Dismiss notice');
+  await player.enter({ Destroyer: 0 }, { Transport: 60 });
+  await expectToFit('conditions', 'Both sides lose transports first');
 });
 
 const CONVOY = { Transport: 2, Destroyer: 1 };

@@ -211,9 +211,11 @@ function bombardmentDice(
   const landing = attacker.filter(isGround).length;
   const ships = types
     .filter(unit => type === 'land' && landing > 0 && has(unit, 'bombard'))
-    .flatMap(unit => times(units[unit.id], dieOf(unit.attack, 'any')))
-    .sort((a, b) => b.chance - a.chance);
-  return rules.bombardmentLimitedByLanding ? ships.slice(0, landing) : ships;
+    .flatMap(unit => times(units[unit.id], unit))
+    .sort((a, b) => b.attack * b.attackDice - a.attack * a.attackDice);
+  return (rules.bombardmentLimitedByLanding ? ships.slice(0, landing) : ships).flatMap(unit =>
+    times(unit.attackDice, dieOf(unit.attack, 'any')),
+  );
 }
 
 /** The pairs of forces that one round may leave. */

@@ -12,10 +12,7 @@ jest.mock('react-native/Libraries/AppState/NativeAppState', () => ({
   addListener: jest.fn(),
   removeListeners: jest.fn(),
 }));
-const reanimated = require('react-native-reanimated');
-reanimated.setUpTests();
-// The drag list passes dependency lists, which Reanimated warns about on every render.
-reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
+require('react-native-reanimated').setUpTests();
 
 // The preset's TextInput lacks this method.
 require('react-native').TextInput.prototype.setSelection = jest.fn();
@@ -25,12 +22,12 @@ let errors;
 beforeEach(() => {
   errors = [];
   global.cleanups = [];
-  console.error = (...args) => errors.push(format(...args));
+  console.error = console.warn = (...args) => errors.push(format(...args));
 });
 
 afterEach(() => {
   global.cleanups.forEach(cleanUp => cleanUp());
   if (errors.length > 0) {
-    throw new Error(`The test logged errors:\n${errors.join('\n')}`);
+    throw new Error(`The test logged errors or warnings:\n${errors.join('\n')}`);
   }
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
+import { MARKS } from '../helpers/wording/marks';
 import { valueNameOf } from '../helpers/wording/unitValue';
-import { selectUnitValue } from '../reducers/battleSelectors';
+import { selectMarked, selectUnitValue } from '../reducers/battleSelectors';
 import { useAppSelector } from '../reducers/hooks';
 import { selectCount } from '../reducers/setups';
 import type { Role, Unit } from '../types';
@@ -13,6 +14,7 @@ import { useTheme } from './themed';
 import { Silhouette } from './UnitName';
 
 const HOLD_MS = 200;
+const NEW = `\u00a0${MARKS.newToOrder.sign}\u00a0new\u00a0`;
 
 interface Moves {
   isDragged: boolean;
@@ -39,6 +41,7 @@ function formatCost({ cost, printedCost }: Unit): string {
 function Description({ role, unit, moves, count }: Props & { count: number }): ReactElement {
   const theme = useTheme();
   const value = useAppSelector(state => selectUnitValue(state, role, unit));
+  const isNew = useAppSelector(state => selectMarked(state)[role].newToOrder.includes(unit.id));
   const isAbsent = count === 0;
   const detail = moves
     ? `${valueNameOf(unit, role)} ${value} · ${formatCost(unit)}`
@@ -56,6 +59,18 @@ function Description({ role, unit, moves, count }: Props & { count: number }): R
         <Label variant={isAbsent ? 'body' : 'strong'} muted={isAbsent}>
           {unit.name}
           {!isAbsent && <Label> ×{count}</Label>}
+          {isNew && (
+            <>
+              {' '}
+              <Label
+                variant="label"
+                color={theme.onSignal}
+                style={{ backgroundColor: theme.signal }}
+              >
+                {NEW}
+              </Label>
+            </>
+          )}
         </Label>
         <Label variant="small" muted>
           {isAbsent ? 'not in this battle' : detail}
@@ -65,8 +80,11 @@ function Description({ role, unit, moves, count }: Props & { count: number }): R
   );
 }
 
-/** Screen readers and keyboards move a row with its two buttons. */
-const TOUCH_ONLY = { accessible: false, tabIndex: -1 } as const;
+/**
+ * Screen readers and keyboards move a row with its two buttons. A phone reports a press at once,
+ * but a browser would wait 50 ms, and miss a flick that is over by then.
+ */
+const TOUCH_ONLY = { accessible: false, tabIndex: -1, delayPressIn: 0 } as const;
 
 export function LossOrderRow(props: Props): ReactElement {
   const { role, unit, moves } = props;

@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function OfferBar({ offer, onReorder }: Props): ReactElement {
-  const { text, tone, mark, accept, reorder, dismiss } = offer;
+  const { text, tone, mark, accept, reorder, dismiss, shown } = offer;
   const theme = useTheme();
   const dispatch = useAppDispatch();
   const minHeight = useTightRoom(NOTICE.height);
@@ -40,6 +40,12 @@ export function OfferBar({ offer, onReorder }: Props): ReactElement {
       return () => clearTimeout(timer);
     }
   }, [tone, dismiss, dispatch]);
+
+  useEffect(() => {
+    if (shown) {
+      dispatch(shown);
+    }
+  }, [shown, dispatch]);
 
   return (
     // The key gives each offer new buttons, so the tap guard drops the second half of a double tap.

@@ -5,3 +5,4 @@ export const appStarted = createAction('app/started');
 export const appBackgrounded = createAction('app/backgrounded');
 export const appForegrounded = createAction('app/foregrounded');
 export const storageRead = createAction<Partial<StoredValues>>('app/storageRead');
+export const newerDataWarnedOf = createAction('app/newerDataWarnedOf');

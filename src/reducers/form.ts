@@ -8,15 +8,18 @@ import type { Typing } from './typing';
 /** A change that Undo can take back. */
 export interface Step {
   actionType: string;
-  /** Follows "Undone:". */
-  name: string;
-  before: Pick<Form, 'entry' | 'carried'> & Partial<Pick<Form, 'setAside'>>;
+  /** Follows "Undone:". A change to the options alone needs none, since Undo names those. */
+  name?: string;
+  /** Only what the change touched, so that Undo brings back no notice that has ended since. */
+  before: Pick<Form, 'entry'> & Partial<Pick<Form, 'carried' | 'setAside'>>;
 }
 
 /** One edition's battle. Only its entry is stored. */
 export interface Form {
   entry: Entry;
   carried: Carried;
+  /** The `newTypeKeysOf` whose notice has been dismissed. */
+  knownNewTypes: string[];
   history: Step[];
   /** A stored battle that was read only after the player had begun another. */
   setAside: Entry | null;
@@ -30,7 +33,14 @@ export interface Form {
 export const NOTHING_PENDING = { typing: null, openCount: null, note: null };
 
 export function formOf(entry: Entry): Form {
-  return { entry, carried: NONE_CARRIED, history: [], setAside: null, ...NOTHING_PENDING };
+  return {
+    entry,
+    carried: NONE_CARRIED,
+    knownNewTypes: [],
+    history: [],
+    setAside: null,
+    ...NOTHING_PENDING,
+  };
 }
 
 /**
@@ -51,4 +61,10 @@ export function withStored(form: Form, stored: Entry): Form {
 /** A form without units never takes the place of a battle that the player hasn't seen. */
 export function entryToStore({ entry, setAside }: Form): Entry {
   return setAside && !hasUnits(entry) ? setAside : entry;
+}
+
+/** The last step, if this type of action made it. */
+export function lastStepIf({ history }: Form, actionType: string): Step | null {
+  const [last] = history.slice(-1);
+  return last?.actionType === actionType ? last : null;
 }

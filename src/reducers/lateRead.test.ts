@@ -193,6 +193,7 @@ describe('a stored battle that is read late', () => {
     await wait(5000);
     expect([storage.items.get(KEY), tanks()]).toEqual([NEWER, 3]);
     expect(player.offer().text).toMatch(/^A newer app saved/);
+    player.store.dispatch(player.offer().shown);
     player.edit(setupCleared);
     player.switchTo('sea');
     await wait(300);

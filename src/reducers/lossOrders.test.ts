@@ -3,6 +3,7 @@ import { startPhoneClock } from '../../test/phoneClock';
 import { hasCustomOrder } from '../helpers/battle/forces';
 import { moveItem } from '../helpers/battle/rankings';
 import { rankingOf } from '../helpers/entry/entry';
+import { selectMarked } from './battleSelectors';
 import { setupCleared, sidesSwapped } from './setups';
 
 let player;
@@ -24,6 +25,7 @@ test('a new type behind a ranked one is named until the order is saved', () => {
     tone: 'offer',
     mark: 'newToOrder',
     reorder: 'attacker',
+    dismiss: expect.anything(),
   });
   expect(player.list('attacker')).toEqual(['destroyer', 'battleship', 'transport', 'submarine']);
   player.save('attacker', ['submarine', 'destroyer', 'battleship', 'transport']);
@@ -99,11 +101,30 @@ describe('with fighters saved before tanks, and neither present', () => {
       player.set('attacker', units);
       return player.offer()?.text.replace('New to the attacker’s order: ', '');
     };
-    expect(after({ tank: 1 })).toBe('infantry and artillery, lost after tanks.');
+    expect(after({ tank: 1 })).toBe('2 types, lost after tanks.');
     expect(after({ bomber: 1, fighter: 1 })).toBe('3 types, lost after tanks.');
     expect(after({ infantry: 0, artillery: 0 })).toBe('bombers, lost after tanks.');
     // Fighters and then bombers is the default order.
     expect(after({ tank: 0 })).toBeUndefined();
+  });
+
+  test('the line can be dismissed until another type is new, and the marks stay', () => {
+    player.set('attacker', { tank: 1 });
+    player.dismiss();
+    player.set('attacker', { infantry: 9, artillery: 0 });
+    expect([player.offer(), player.select(selectMarked).attacker.newToOrder]).toEqual([
+      null,
+      ['infantry'],
+    ]);
+    player.set('attacker', { bomber: 1 });
+    expect(player.offer().text).toBe('New to the attacker’s order: 2 types, lost after tanks.');
+  });
+
+  test('a type that was dismissed is new again in another order', () => {
+    player.set('attacker', { tank: 1 });
+    player.dismiss();
+    player.save('attacker', ['bomber', 'tank']);
+    expect(player.offer().reorder).toBe('attacker');
   });
 
   test('the line yields to the aircraft that came along', () => {

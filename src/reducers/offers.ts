@@ -1,18 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { newTypeKeysOf } from '../helpers/battle/rankings';
 import type { NewTypes } from '../helpers/battle/rankings';
+import { carriedThatAre } from '../helpers/entry/carriedAircraft';
 import { hasUnits } from '../helpers/entry/entry';
-import { describeRefusal } from '../helpers/entry/parseCount';
+import { describeRefusal } from '../helpers/wording/edits';
 import { describeCarried, describeNewTypes } from '../helpers/wording/marks';
 import type { Mark } from '../helpers/wording/marks';
 import { ROLES } from '../types';
 import type { Battle, Role } from '../types';
+import { newerDataWarnedOf } from './appEvents';
 import { selectBattle, selectNewTypes } from './battleSelectors';
 import type { Form } from './form';
 import { selectEditionId } from './settings';
 import {
   carriedAircraftKept,
   carriedAircraftRemoved,
+  newTypesDismissed,
   noteDismissed,
   refusalDismissed,
   selectForm,
@@ -36,18 +40,21 @@ export interface Offer {
   reorder?: Role;
   /** Never changes the battle. */
   dismiss?: UnknownAction;
+  /** Dispatched once it is on screen. */
+  shown?: UnknownAction;
 }
 
 export const selectStorageOffer = createSelector([selectStorageNotice], (notice): Offer | null => {
   if (!notice) {
     return null;
   }
-  const { kind, text, mayRetry } = notice;
+  const { kind, text, mayRetry, warnsOfNewer } = notice;
   return {
     text,
     tone: 'fault',
     accept: mayRetry ? { label: 'Retry', action: () => storageRetried() } : undefined,
     dismiss: faultsDismissed(kind),
+    shown: warnsOfNewer ? newerDataWarnedOf() : undefined,
   };
 });
 
@@ -61,7 +68,7 @@ const selectNoteOffer = createSelector(
 function refusalOffer({ entry: { editionId }, typing }: Form): Offer | null {
   return isRefused(typing)
     ? {
-        text: describeRefusal(typing.text, typing.before.count),
+        text: describeRefusal(typing.text, typing.before),
         tone: 'offer',
         dismiss: refusalDismissed({ editionId }),
       }
@@ -81,9 +88,9 @@ function restoreOffer({ entry, setAside }: Form): Offer | null {
   );
 }
 
-function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | null {
-  const { editionId } = entry;
-  const text = describeCarried(edition, entry, carried);
+function aircraftOffer({ edition }: Battle, form: Form): Offer | null {
+  const { editionId } = form.entry;
+  const text = describeCarried(form.entry, carriedThatAre('inView', edition, form));
   return text === null
     ? null
     : {
@@ -96,13 +103,20 @@ function aircraftOffer({ edition }: Battle, { entry, carried }: Form): Offer | n
 }
 
 /** With new types on both sides, the button leads to the defender's once the attacker's is saved. */
-function reorderOffer(battle: Battle, newTypes: NewTypes): Offer | null {
-  const reorder = ROLES.find(role => newTypes[role].length > 0);
-  if (!reorder) {
+function reorderOffer(
+  battle: Battle,
+  { entry, knownNewTypes }: Form,
+  newTypes: NewTypes,
+): Offer | null {
+  const keysOf = (role: Role): string[] =>
+    newTypeKeysOf(entry, newTypes, role).filter(key => !knownNewTypes.includes(key));
+  const roles = ROLES.filter(role => keysOf(role).length > 0);
+  if (roles.length === 0) {
     return null;
   }
-  const text = describeNewTypes(battle, newTypes, reorder);
-  return { text, tone: 'offer', mark: 'newToOrder', reorder };
+  const text = describeNewTypes(battle, newTypes, roles);
+  const dismiss = newTypesDismissed({ editionId: entry.editionId, keys: roles.flatMap(keysOf) });
+  return { text, tone: 'offer', mark: 'newToOrder', reorder: roles[0], dismiss };
 }
 
 /** What the one place in Battle Setup's footer shows: the most urgent of these. */
@@ -114,5 +128,5 @@ export const selectOffer = createSelector(
     storageOffer ??
     restoreOffer(form) ??
     aircraftOffer(battle, form) ??
-    reorderOffer(battle, newTypes),
+    reorderOffer(battle, form, newTypes),
 );

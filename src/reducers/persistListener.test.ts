@@ -9,6 +9,7 @@ import { EDITION_IDS, EDITIONS } from '../services/editions';
 import { solveBattle } from '../services/engine';
 import { DEFAULT_SETTINGS, defaultEntry } from '../services/storage';
 import { appBackgrounded } from './appEvents';
+import { selectStorageOffer } from './offers';
 import { storedValues } from './persistListener';
 import { decimalsChosen, editionChosen } from './settings';
 import { faultsDismissed, selectIsOpen, selectStorageNotice, storageRetried } from './storage';
@@ -54,6 +55,13 @@ describe('opening', () => {
     expect(valuesIn(store)).toMatchObject(values);
     expect(noticeIn(store)).toBeNull();
     expect(writtenKeys(storage)).toEqual([]);
+  });
+
+  test.each(Object.keys(DEFAULT_SETTINGS))('settings that lack %s keep the rest', async field => {
+    const all = { activeEdition: 'classic', decimals: 2, errorReporting: true, onboarded: true };
+    const { store } = await start({ settings: JSON.stringify({ ...all, [field]: undefined }) });
+    expect(valuesIn(store).settings).toEqual({ ...all, [field]: DEFAULT_SETTINGS[field] });
+    expect(noticeIn(store)).toBeNull();
   });
 
   test('a read that never answers holds up the start for 2 s, and is taken if it comes', async () => {
@@ -167,6 +175,7 @@ describe('a corrupt value', () => {
     ['settings', JSON.stringify({ ...parsed.settings, decimals: 3 }), DEFAULT_SETTINGS],
     ['settings', JSON.stringify({ ...parsed.settings, errorReporting: 1 }), DEFAULT_SETTINGS],
     ['settings', JSON.stringify({ ...parsed.settings, onboarded: 'no' }), DEFAULT_SETTINGS],
+    ['settings', '[]', DEFAULT_SETTINGS],
     ['techs:classic', 'null', []],
     ['techs:classic', stored['techs:revised'], []],
     ...[
@@ -245,6 +254,7 @@ describe('a value from a newer release', () => {
       await wait(5000);
       expect(storage.items.get(key)).toBe(newer);
       expect(noticeIn(store)).toBe(`A newer app saved the ${name}. An edit may replace that.`);
+      store.dispatch(selectStorageOffer(store.getState()).shown);
       edit(store);
       await wait(300);
       expect(noticeIn(store)).toBeNull();

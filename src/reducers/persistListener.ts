@@ -3,7 +3,13 @@ import type { Store } from '@reduxjs/toolkit';
 import { EDITION_IDS } from '../services/editions';
 import { createKeeper } from '../services/storage';
 import type { KeyValueStorage, StoredValues } from '../services/storage';
-import { appBackgrounded, appForegrounded, appStarted, storageRead } from './appEvents';
+import {
+  appBackgrounded,
+  appForegrounded,
+  appStarted,
+  newerDataWarnedOf,
+  storageRead,
+} from './appEvents';
 import { entryToStore } from './form';
 import { faultFound, faultMended, retryEnded, storageOpened, storageRetried } from './storage';
 import type { RootState, StartListening } from './store';
@@ -55,6 +61,8 @@ export function listenForPersistence(
     matcher: isAnyOf(appBackgrounded, appForegrounded),
     effect: keeper.sync,
   });
+
+  startListening({ actionCreator: newerDataWarnedOf, effect: keeper.noteWarning });
 
   startListening({
     actionCreator: storageRetried,

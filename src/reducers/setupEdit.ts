@@ -1,6 +1,7 @@
 import { current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { isSameEntry, isSameField } from '../helpers/entry/entry';
+import { describeUndoing } from '../helpers/wording/edits';
 import type { CountField, EditionId } from '../types';
 import { NOTHING_PENDING } from './form';
 import type { Form, Step } from './form';
@@ -60,8 +61,11 @@ export function edit<T = object>(apply: (form: Form, payload: T) => Change): Edi
         form.entry = entry;
         return;
       }
-      // Only Restore uses up what was set aside. Undoing any other step must leave that alone.
-      const before = { entry, carried, ...(setAside && !form.setAside && { setAside }) };
+      const before = {
+        entry,
+        ...(current(form).carried !== carried && { carried }),
+        ...(setAside && !form.setAside && { setAside }),
+      };
       const joined = joinsLastStep(earlier, field, meta.time) ? form.history.pop() : undefined;
       const step = joined ?? { actionType: type, name, before };
       const isBackAtStart = isSameEntry(step.before.entry, form.entry);
@@ -80,6 +84,6 @@ export function edit<T = object>(apply: (form: Form, payload: T) => Change): Edi
 /** Refused text has changed nothing, so the refusal is all that Undo then takes back. */
 export function undo(form: Form): void {
   const step = isRefused(form.typing) ? undefined : form.history.pop();
-  Object.assign(form, NOTHING_PENDING, step?.before);
-  form.note = step ? { text: `Undone: ${step.name}.` } : null;
+  const note = step ? { text: describeUndoing(step.name, form.entry, step.before.entry) } : null;
+  Object.assign(form, NOTHING_PENDING, step?.before, { note });
 }

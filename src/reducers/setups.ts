@@ -2,15 +2,15 @@ import { createSlice, current, isAnyOf } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { withTactic } from '../helpers/battle/whatIfs';
 import type { Tactic } from '../helpers/battle/whatIfs';
-import { aircraftIn, NONE_CARRIED } from '../helpers/entry/carriedAircraft';
+import { aircraftIn, carriedThatAre, NONE_CARRIED } from '../helpers/entry/carriedAircraft';
 import { cleared } from '../helpers/entry/clearing';
 import { countIn, isSameField, withRanking } from '../helpers/entry/entry';
-import { roundsOf, withOptionOn, withRounds } from '../helpers/entry/options';
+import { withOptionOn, withRounds } from '../helpers/entry/options';
 import type { Rounds } from '../helpers/entry/options';
 import { parseCount } from '../helpers/entry/parseCount';
 import { isCount } from '../helpers/rules/limits';
 import { opponentOf } from '../helpers/rules/roles';
-import { describeClearing, describeRivalry, roundsNameOf } from '../helpers/wording/edits';
+import { describeClearing, describeRivalry } from '../helpers/wording/edits';
 import { countryNameIn, inSentence, ROLE_ADJECTIVES } from '../helpers/wording/format';
 import { TACTIC_WORDS } from '../helpers/wording/whatIfs';
 import { EDITION_IDS, EDITIONS } from '../services/editions';
@@ -19,7 +19,7 @@ import { ROLES } from '../types';
 import type { BattleType, CountField, CountryId, EditionId, Entry, Role, UnitId } from '../types';
 import { storageRead } from './appEvents';
 import { resultsOpened } from './calc';
-import { formOf, NOTHING_PENDING, withStored } from './form';
+import { formOf, lastStepIf, NOTHING_PENDING, withStored } from './form';
 import type { Form, Step } from './form';
 import { editionChosen, selectEditionId } from './settings';
 import { edit, undo } from './setupEdit';
@@ -33,8 +33,15 @@ const initialState: SetupsState = Object.fromEntries(
   EDITION_IDS.map(id => [id, formOf(defaultEntry(id))]),
 );
 
-/** Setting a count of aircraft also takes that type out of the offer to remove them. */
-function setCount({ entry, carried }: Form, field: CountField, count: number): Change {
+/** Aircraft whose count the player has opened or set are the player's own. */
+function claim({ carried }: Form, { role, unitId }: CountField): void {
+  if (carried[role].includes(unitId)) {
+    carried[role] = carried[role].filter(id => id !== unitId);
+  }
+}
+
+function setCount(form: Form, field: CountField, count: number): Change {
+  const { entry } = form;
   const { role, group, unitId } = field;
   const unit = EDITIONS[entry.editionId].unitTypes.find(({ id }) => id === unitId);
   const whose = group === 'bombarding' ? group : ROLE_ADJECTIVES[role];
@@ -43,7 +50,7 @@ function setCount({ entry, carried }: Form, field: CountField, count: number): C
   if (isCount(count)) {
     entry[role][group][unitId] = count;
   }
-  carried[role] = carried[role].filter(id => id !== unitId);
+  claim(form, field);
   return { name, field };
 }
 
@@ -51,11 +58,13 @@ export const setupsSlice = createSlice({
   name: 'setups',
   initialState,
   reducers: {
-    battleTypeChosen: edit<{ battleType: BattleType }>((form, { battleType }) => {
+    battleTypeChosen: edit<{ battleType: BattleType }>((form, { battleType }): Change => {
       const { entry } = form;
       if (entry.battleType !== battleType) {
         entry.battleType = battleType;
-        form.carried = aircraftIn(EDITIONS[entry.editionId], entry);
+        // Switching straight back leaves the marks as they were.
+        const before = lastStepIf(current(form), battleTypeChosen.type)?.before;
+        form.carried = before?.carried ?? aircraftIn(EDITIONS[entry.editionId], entry);
       }
       return { name: `the switch to ${battleType}` };
     }),
@@ -85,16 +94,15 @@ export const setupsSlice = createSlice({
     ),
     /** Valid text counts as it is typed, so Calculate never misses it. */
     countTyped: edit<{ field: CountField; text: string }>((form, { field, text }) => {
-      const { entry, carried, typing } = current(form);
+      const { entry, typing } = form;
       const isContinued = typing && !typing.isFinished && isSameField(typing.field, field);
-      const before = isContinued ? typing.before : { count: countIn(entry, field), carried };
-      const count = parseCount(text);
-      const change = setCount(form, field, count ?? before.count);
-      if (count === null) {
-        form.carried = before.carried;
-      }
+      const before = isContinued ? typing.before : countIn(entry, field);
+      const change = setCount(form, field, parseCount(text) ?? before);
       return { ...change, typing: { field, text, before, isFinished: false } };
     }),
+    countOpened(forms, { payload }: InEdition<{ field: CountField }>) {
+      claim(forms[payload.editionId], payload.field);
+    },
     /** A count has lost the focus, by Done or by a tap elsewhere. */
     countLeft(forms, { payload }: InEdition) {
       const form = forms[payload.editionId];
@@ -112,26 +120,28 @@ export const setupsSlice = createSlice({
       form.entry = withRounds(entry, rounds);
       const note =
         rounds === 'aircraftRetreat' ? describeRivalry(entry, 'aircraftRetreat') : undefined;
-      return { name: `Max rounds, back to ${roundsNameOf(roundsOf(entry))}`, note };
+      return { note };
     }),
     mustTakeSwitched: edit<{ isOn: boolean }>((form, { isOn }) => {
       const entry = current(form.entry);
       form.entry = isOn ? withOptionOn(entry, 'mustTake') : { ...entry, mustTake: false };
-      const note = isOn ? describeRivalry(entry, 'mustTake') : undefined;
-      return { name: `Must take, back to ${isOn ? 'off' : 'on'}`, note };
+      return { note: isOn ? describeRivalry(entry, 'mustTake') : undefined };
     }),
     tacticApplied: edit<{ tactic: Tactic }>((form, { tactic }) => {
       form.entry = withTactic(EDITIONS[form.entry.editionId], current(form.entry), tactic);
       return { name: `the ${tactic.role}’s “${TACTIC_WORDS[tactic.id].label}”` };
     }),
     carriedAircraftRemoved: edit(form => {
-      ROLES.forEach(role => form.carried[role].forEach(id => delete form.entry[role].units[id]));
-      form.carried = NONE_CARRIED;
+      const edition = EDITIONS[form.entry.editionId];
+      const inView = carriedThatAre('inView', edition, form);
+      ROLES.forEach(role => inView[role].forEach(id => delete form.entry[role].units[id]));
+      form.carried = carriedThatAre('hidden', edition, form);
       return { name: 'the removal of aircraft', note: 'Aircraft removed.' };
     }),
     setupCleared: edit(form => {
       const entry = current(form.entry);
       form.entry = cleared(entry);
+      form.knownNewTypes = [];
       form.carried = NONE_CARRIED;
       const note = describeClearing(EDITIONS[entry.editionId], entry);
       return { name: 'Clear', note };
@@ -149,8 +159,11 @@ export const setupsSlice = createSlice({
     noteDismissed(forms, { payload }: InEdition) {
       forms[payload.editionId].note = null;
     },
-    carriedAircraftKept(forms, { payload }: InEdition) {
-      forms[payload.editionId].carried = NONE_CARRIED;
+    carriedAircraftKept(forms, { payload: { editionId } }: InEdition) {
+      forms[editionId].carried = carriedThatAre('hidden', EDITIONS[editionId], forms[editionId]);
+    },
+    newTypesDismissed(forms, { payload }: InEdition<{ keys: string[] }>) {
+      forms[payload.editionId].knownNewTypes.push(...payload.keys);
     },
     storedBattleDismissed(forms, { payload }: InEdition) {
       forms[payload.editionId].setAside = null;
@@ -177,6 +190,7 @@ export const {
   sidesSwapped,
   unitCountChanged,
   countTyped,
+  countOpened,
   countLeft,
   lossOrderSaved,
   maxRoundsChosen,
@@ -189,6 +203,7 @@ export const {
   refusalDismissed,
   noteDismissed,
   carriedAircraftKept,
+  newTypesDismissed,
   storedBattleDismissed,
 } = setupsSlice.actions;
 
@@ -207,6 +222,5 @@ export function selectCanUndo(state: RootState): boolean {
 
 /** The last step, if it applied a what-if. Undo on Results reaches back no further. */
 export function selectWhatIfToUndo(state: RootState): Step | null {
-  const [last] = selectForm(state).history.slice(-1);
-  return last?.actionType === tacticApplied.type ? last : null;
+  return lastStepIf(selectForm(state), tacticApplied.type);
 }

@@ -68,6 +68,7 @@ interface StorageNotice {
   kind: FaultKind;
   text: string;
   mayRetry: boolean;
+  warnsOfNewer?: boolean;
 }
 
 /** The most urgent kind of fault, and the data that it affects. Every Retry changes the text. */
@@ -83,6 +84,6 @@ export const selectStorageNotice = createSelector(
     }
     const retries = failedRetries > 0 ? ` Retry ${failedRetries} failed.` : '';
     const text = describeFaults(kind, faults[kind]) + retries;
-    return { kind, text, mayRetry: RETRIED_KINDS.includes(kind) };
+    return { kind, text, mayRetry: RETRIED_KINDS.includes(kind), warnsOfNewer: kind === 'newer' };
   },
 );

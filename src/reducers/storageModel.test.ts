@@ -151,6 +151,10 @@ describe('a stored battle that the player hasn’t seen', () => {
   const storageStep = fc.constantFrom(
     mend,
     ({ storage }) => storage.failingWrites.add(KEY),
+    ({ storage, store }) => {
+      storage.failingWrites.add('settings');
+      store.dispatch(decimalsChosen((store.getState().settings.decimals + 1) % 3));
+    },
     () => wait(300),
     () => wait(2500),
   );
@@ -184,6 +188,11 @@ describe('a stored battle that the player hasn’t seen', () => {
         });
         for (const run of [...runs, mend, tap(storageRetried), () => wait(5000)]) {
           await run({ store, storage });
+          // As the footer does, once it has drawn a notice.
+          const shown = selectOffer(store.getState())?.shown;
+          if (shown) {
+            store.dispatch(shown);
+          }
         }
         store.dispatch(appBackgrounded());
         writes.forEach(write => check(...write));
@@ -222,7 +231,7 @@ describe('a stored battle that the player hasn’t seen', () => {
     await withEachWrite(NEWER, (written, before, states) => {
       if (before === NEWER) {
         replaced++;
-        const noticed = states.findIndex(({ storage }) => storage.faults.newer.includes(KEY));
+        const noticed = states.findIndex(state => /^A newer app/.test(selectOffer(state)?.text));
         const entriesSince = new Set(states.slice(noticed).map(selectEntry));
         expect([noticed >= 0, entriesSince.size > 1, unitsOf(written).length > 0]).toEqual([
           true,

@@ -1,4 +1,3 @@
-import type { Carried } from '../helpers/entry/carriedAircraft';
 import { parseCount } from '../helpers/entry/parseCount';
 import type { CountField } from '../types';
 
@@ -7,7 +6,7 @@ export interface Typing {
   field: CountField;
   text: string;
   /** What to go back to if the text isn't a count. */
-  before: { count: number; carried: Carried };
+  before: number;
   isFinished: boolean;
 }
 

@@ -152,6 +152,19 @@ test('the note for Must take says when it is back on', () => {
   expect(player.offer().text).toBe('Undone: Must take, back to on.');
 });
 
+test.each([
+  ['Clear; Must take, back to on', () => player.edit(setupCleared)],
+  [
+    'the attacker’s “Aircraft leave”; Max rounds, back to All; Must take, back to on',
+    () => player.apply('Aircraft leave'),
+  ],
+])('the note names the options that come back: %s', (name, change) => {
+  player.edit(mustTakeSwitched, { isOn: true });
+  change();
+  player.undo();
+  expect(player.offer().text).toBe(`Undone: ${name}.`);
+});
+
 test('the last 200 steps are kept', () => {
   for (let step = 1; step <= 250; step++) {
     player.set(step % 2 ? 'attacker' : 'defender', { tank: step % 99 });

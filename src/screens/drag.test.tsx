@@ -142,7 +142,10 @@ test('a drag that is over before the JavaScript thread hears of its press still 
 });
 
 test('with Reduce Motion, no rows overlap after a drag that comes back to its start', async () => {
+  // The stand-in for the phone's setting warns that it is one.
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
   await render(<ReducedMotionConfig mode={ReduceMotion.Always} />);
+  warn.mockRestore();
   await openLossOrder(500);
   await lift('infantry');
   await dragThrough(40, 10);

@@ -26,6 +26,8 @@ describe('during a slow calculation', () => {
     const { 'aria-valuenow': percent } = screen.getByLabelText('Progress').props;
     expect(percent).toBeCloseTo(50, -1);
     expect(button('Cancel')).toBeOnTheScreen();
+    const [spinner] = screen.container.queryAll(({ type }) => type === 'ActivityIndicator');
+    expect(spinner).toHaveProp('accessibilityLabel', 'Calculating');
   });
 
   test('the footer pauses after 3 s', async () => {
@@ -94,6 +96,30 @@ test('Retry writes what had failed', async () => {
   await press('Retry');
   expect(savedCruisers()).toBe(1);
   expect(screen.queryByText(/^Couldn’t/)).toBeNull();
+});
+
+test('a newer release’s battle is kept while "Couldn’t save" stands in front of its notice', async () => {
+  const NEWER = '{"version":99}';
+  storage.items.set('setup:anniv50', NEWER);
+  storage.items.set('techs:classic', 'damaged');
+  storage.failingWrites.add('techs:classic');
+  storage.held.add('setup:anniv50');
+  await openApp(storage);
+  await pass(2000);
+  storage.release();
+  await pass(10);
+  await press('More: Attacker Tank');
+  await pass(5000);
+  expect(notice()).toHaveTextContent(/^Couldn’t save/);
+  expect(storage.items.get('setup:anniv50')).toBe(NEWER);
+  await press('Dismiss notice');
+  expect(notice()).toHaveTextContent(/^A newer app saved/);
+  await moveApp('background');
+  expect(storage.items.get('setup:anniv50')).toBe(NEWER);
+  await moveApp('active');
+  await press('More: Attacker Tank');
+  await pass(400);
+  expect(storage.json('setup:anniv50').attacker.units).toEqual({ tank: 2 });
 });
 
 test('"Reset all" while technologies are unread also resets the stored ones', async () => {

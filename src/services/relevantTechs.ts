@@ -5,7 +5,7 @@ import { inLossOrder, lossOrderOf } from '../helpers/rules/lossOrder';
 import { rosterOf } from '../helpers/rules/roster';
 import { effectsOf, techsOf } from '../helpers/rules/techs';
 import { isAaTarget } from '../helpers/rules/unitTypes';
-import type { Battle, Role, Tech, TechEffect, Unit } from '../types';
+import type { Battle, Role, Roster, Tech, TechEffect, Unit } from '../types';
 import { rollsAlike } from './engine';
 
 type Test = (battle: Battle, role: Role, unit: Unit, tech: Tech) => boolean;
@@ -15,10 +15,13 @@ const changesDice: Test = (battle, role, _, tech) => {
   const { edition, research, setup } = battle;
   const { countryId, units, lossOrder } = setup[role];
   const others = techsOf(edition, research, countryId).filter(other => other !== tech);
-  const without = rosterOf(edition, others, setup.battleType, role).combatants;
+  const without = rosterOf(edition, others, setup.battleType, role);
+  const ships = role === 'attacker' ? bombardmentIn(battle) : {};
+  const bombarding = ({ oneShot }: Roster): Unit[] => typesPresent(oneShot, ships);
+  const line = inLossOrder(typesPresent(without.combatants, units), lossOrder);
   return !rollsAlike(
-    lossOrderOf(battle, role),
-    inLossOrder(typesPresent(without, units), lossOrder),
+    [...lossOrderOf(battle, role), ...bombarding(battle.rosters[role])],
+    [...line, ...bombarding(without)],
     units,
     role,
   );

@@ -15,7 +15,13 @@ export function Busy({ onCancel }: { onCancel: () => void }): ReactElement {
     <>
       <Announcement text={BUSY} />
       <Heading variant="title">{BUSY}</Heading>
-      <ActivityIndicator aria-label="Calculating" size="large" color={theme.ink} />
+      {/* Unlike a view, it passes no `aria-` prop on to a phone. */}
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Calculating"
+        size="large"
+        color={theme.ink}
+      />
       <ProgressBar />
       <Button label="Cancel" onPress={onCancel} />
       <OverdueOffer />

@@ -5,7 +5,7 @@ import type { GestureResponderEvent, TextInputInstance } from 'react-native';
 import { TOUCH_TARGET, TYPE } from '../../helpers/theme';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEditionId } from '../../reducers/settings';
-import { countLeft, countTyped } from '../../reducers/setups';
+import { countLeft, countOpened, countTyped } from '../../reducers/setups';
 import { selectIsRefused, selectTypedText } from '../../reducers/typingSelectors';
 import type { CountField } from '../../types';
 import { useTapGuard } from '../tapGuard';
@@ -68,6 +68,7 @@ export function CountInput({ field, label, count }: Props): ReactElement {
       input.current?.blur();
     } else {
       setFocus(true);
+      dispatch(countOpened({ editionId, field }));
     }
   }
 

@@ -56,3 +56,10 @@ export function newTypesOf(battle: Battle, entry: Entry): NewTypes {
       : [];
   });
 }
+
+/** A type that joins another saved order, or this one after a change, is new again. */
+export function newTypeKeysOf(entry: Entry, newTypes: NewTypes, role: Role): string[] {
+  return newTypes[role].map(({ id }) =>
+    [id, role, entry.battleType, rankingOf(entry, role)].join(),
+  );
+}

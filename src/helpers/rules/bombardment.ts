@@ -1,5 +1,6 @@
 import type { Edition, Roster, UnitCounts } from '../../types';
 import { countGroundUnits } from './counts';
+import { strengthOf } from './dice';
 
 /**
  * The ships that get to bombard. None do without a ground unit. Where the edition allows one for
@@ -14,7 +15,7 @@ export function bombardingShips(
   let places = landing === 0 || edition.rules.bombardmentLimitedByLanding ? landing : Infinity;
   const ships: UnitCounts = {};
   [...attacker.oneShot]
-    .sort((a, b) => b.attack - a.attack)
+    .sort((a, b) => strengthOf(b, 'attacker') - strengthOf(a, 'attacker'))
     .forEach(({ id }) => {
       const firing = Math.min(counts[id] ?? 0, places);
       if (firing > 0) {

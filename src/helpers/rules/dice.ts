@@ -18,7 +18,7 @@ export function chanceToHit(value: number): number {
   return value < SIDES ? value / SIDES : 1;
 }
 
-/** The engine, the form and "Weakest first" all go by this. */
+/** The engine, bombardment, the form and "Weakest first" all go by this. */
 export function rollOf(unit: Unit, role: Role, hasSupport: boolean = false): Roll {
   const value = Math.min(
     (role === 'attacker' ? unit.attack : unit.defense) + (hasSupport ? SUPPORT_BONUS : 0),

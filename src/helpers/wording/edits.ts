@@ -1,8 +1,11 @@
 import { ROLES } from '../../types';
-import type { Edition, Entry } from '../../types';
+import type { Edition, Entry, OptionId } from '../../types';
 import { hasOtherBattle } from '../entry/clearing';
-import { rivalIn } from '../entry/options';
+import { rivalIn, roundsOf } from '../entry/options';
 import type { Rounds } from '../entry/options';
+import { DIGITS } from '../entry/parseCount';
+import { MAX_COUNT } from '../rules/limits';
+import { OPTION_IDS } from '../rules/options';
 import type { GroundOption } from '../rules/options';
 
 /** Names what Clear takes from this entry that isn't in view. */
@@ -27,4 +30,28 @@ export function roundsNameOf(rounds: Rounds): string {
   return typeof rounds === 'number'
     ? String(rounds)
     : { all: 'All', aircraftRetreat: OPTION_NAMES.aircraftRetreat }[rounds];
+}
+
+/** An edit may have changed options besides what its name says. */
+export function describeUndoing(name: string | undefined, from: Entry, to: Entry): string {
+  const rounds = `Max rounds, back to ${roundsNameOf(roundsOf(to))}`;
+  const back: Record<OptionId, string> = {
+    maxRounds: rounds,
+    aircraftRetreat: rounds,
+    mustTake: `Must take, back to ${to.mustTake ? 'on' : 'off'}`,
+  };
+  const options = OPTION_IDS.filter(id => from[id] !== to[id]).map(id => back[id]);
+  return `Undone: ${[name, ...new Set(options)].filter(Boolean).join('; ')}.`;
+}
+
+const LONGEST_QUOTE = 8;
+
+/** Says why `parseCount` refused the text, and what stands in its place. */
+export function describeRefusal(text: string, kept: number): string {
+  const typed = text.trim();
+  const quote = typed.length > LONGEST_QUOTE ? `${typed.slice(0, LONGEST_QUOTE)}…` : typed;
+  const cause = DIGITS.test(typed)
+    ? `${quote} is over ${MAX_COUNT}`
+    : `“${quote}” isn’t a whole number from 0 to ${MAX_COUNT}`;
+  return `${cause}. Kept ${kept}.`;
 }

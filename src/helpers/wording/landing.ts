@@ -2,9 +2,10 @@ import type { Battle } from '../../types';
 import { bombardmentIn, isLanding, mayAircraftLeave, mayRetreat } from '../battle/landing';
 import { countUnits } from '../rules/counts';
 
+const AFTER_SEA_BATTLE = 'A ship that has fought at sea this turn can’t bombard.';
 const LANDING_LIMIT = 'ship fires for each unit landed from transports.';
 
-/** Why ships that were entered don't fire, or may not. Null if they all do. */
+/** Why ships that were entered don't fire, or may not. Null if there are none. */
 export function bombardmentCaveat(battle: Battle): string | null {
   const { edition, rosters, setup } = battle;
   const { oneShot } = rosters.attacker;
@@ -17,10 +18,12 @@ export function bombardmentCaveat(battle: Battle): string | null {
     return 'No ship fires: no ground unit lands.';
   }
   if (firing < entered) {
-    return `Only ${firing} of ${entered} can fire: one ${LANDING_LIMIT}`;
+    return `${AFTER_SEA_BATTLE} Only ${firing} of ${entered} can fire: one ${LANDING_LIMIT}`;
   }
   // The app can't tell which ground units came by sea.
-  return edition.rules.bombardmentLimitedByLanding ? `One ${LANDING_LIMIT}` : null;
+  return (
+    AFTER_SEA_BATTLE + (edition.rules.bombardmentLimitedByLanding ? ` One ${LANDING_LIMIT}` : '')
+  );
 }
 
 /** Who may not make the retreat that the player has chosen. Null if everyone may. */

@@ -1,10 +1,12 @@
 // The kinds of rule change that a newcomer tries. Each must be right, or stop with its cause.
 import { battleFrom, inputOf } from '../../../test/battleCase';
+import { solveByTheBook } from '../../../test/referenceSolver';
 import { weakestFirst } from '../../helpers/battle/rankings';
 import * as dice from '../../helpers/rules/dice';
 import * as roster from '../../helpers/rules/roster';
 import { formatUnitValue } from '../../helpers/wording/unitValue';
 import { EDITIONS } from '../editions';
+import { relevantTechs } from '../relevantTechs';
 import { solveBattle } from '.';
 import { afterLosing } from './rules/casualties';
 import * as endings from './rules/endings';
@@ -58,6 +60,31 @@ test('a technology’s dice count in "Weakest first"', () => {
   const [attacker, defender] = [{ units: { tank: 1 }, techs }, { units: { tank: 1 } }];
   const battle = battleFrom({ edition: 'revised', type: 'land', attacker, defender });
   expect(weakestFirst(battle, 'attacker').join(' ')).toBe('infantry tank fighter artillery bomber');
+});
+
+test.each([
+  // The infantry hits with 1/6, and each of the battleship's dice with its value.
+  [{ effect: 'diceRoll', value: 2 }, 1 - (5 / 6) * (2 / 6) ** 2],
+  [{ effect: 'attackBonus', value: 1 }, 1 - (5 / 6) * (1 / 6)],
+])('a battleship bombards with %j, and the technology is said to count', (effect, chance) => {
+  const landing = {
+    edition: 'revised',
+    type: 'land',
+    attacker: {
+      units: { infantry: 1, battleship: 1 },
+      techs: [invent({ ...effect, targets: ['battleship'] })],
+    },
+    defender: { units: { infantry: 1 } },
+    maxRounds: 1,
+  };
+  [solveBattle(...inputOf(landing)), solveByTheBook(landing)].forEach(({ defenderOutcomes }) =>
+    expect(defenderOutcomes[0]).toEqual({ units: {}, p: expect.closeTo(chance, 9) }),
+  );
+  expect(relevantTechs(battleFrom(landing), 'attacker')).toHaveLength(1);
+  const withoutLanding = { ...landing.attacker, units: { fighter: 1, battleship: 1 } };
+  expect(relevantTechs(battleFrom({ ...landing, attacker: withoutLanding }), 'attacker')).toEqual(
+    [],
+  );
 });
 
 test.each([

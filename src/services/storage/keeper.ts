@@ -16,6 +16,8 @@ export interface KeptApp {
 export interface Keeper {
   /** Reads what hasn't been read, and writes what has changed. Never rejects or hangs. */
   sync(): Promise<void>;
+  /** The player has been shown that an edit may replace what a newer release stored. */
+  noteWarning(): void;
 }
 
 /** Waits until the work ends, fails or is overdue. Overdue work carries on. */
@@ -31,9 +33,9 @@ function patiently(work: Promise<void>): Promise<void> {
 }
 
 /** Keeps one key in step with the app. It is never written before it has been read. */
-function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () => Promise<void> {
-  /** `newer` while storage holds what a later release wrote. */
-  let holds: 'unread' | 'newer' | 'ours' = 'unread';
+function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): Keeper {
+  /** What a later release wrote is `newer`, and `replaceable` once the player has been warned. */
+  let holds: 'unread' | 'newer' | 'replaceable' | 'ours' = 'unread';
   let wasReportedUnread = false;
   /** What storage holds, as this release would write it. Null if that is damaged or unknown. */
   let stored: string | null = null;
@@ -41,7 +43,8 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
   let writing: Promise<void> | null = null;
   const wanted = (): string => encode(key, app.values()[key]);
   const isRead = (): boolean => holds !== 'unread';
-  const mayWrite = (): boolean => holds === 'ours' || FORMATS[key].hasContent(app.values()[key]);
+  const mayWrite = (): boolean =>
+    holds === 'ours' || (holds === 'replaceable' && FORMATS[key].hasContent(app.values()[key]));
 
   async function read(): Promise<void> {
     const text = await storage.getItem(key);
@@ -58,8 +61,6 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
       app.onFault({ kind: 'repaired', key });
     }
     if (isNewer) {
-      // Edits so far were made without the notice, so they count as written.
-      stored = wanted();
       app.onFault({ kind: 'newer', key });
     }
     save();
@@ -96,7 +97,7 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
     }
   }
 
-  return async function sync(): Promise<void> {
+  async function sync(): Promise<void> {
     if (isRead()) {
       return save();
     }
@@ -113,15 +114,26 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): () =>
     } else {
       app.onFault({ kind: 'unsaved', key });
     }
-  };
+  }
+
+  function noteWarning(): void {
+    if (holds === 'newer') {
+      holds = 'replaceable';
+      // Edits so far were made without the warning, so they count as written.
+      stored = wanted();
+    }
+  }
+
+  return { sync, noteWarning };
 }
 
 /** A fault affects only its own key. */
 export function createKeeper(storage: KeyValueStorage, app: KeptApp): Keeper {
-  const syncs = STORAGE_KEYS.map(key => keepKey(storage, key, app));
+  const keepers = STORAGE_KEYS.map(key => keepKey(storage, key, app));
   return {
     async sync() {
-      await Promise.all(syncs.map(sync => sync()));
+      await Promise.all(keepers.map(({ sync }) => sync()));
     },
+    noteWarning: () => keepers.forEach(({ noteWarning }) => noteWarning()),
   };
 }

@@ -1,7 +1,7 @@
 import { DECIMALS } from '../../types';
 import type { Settings } from '../../types';
 import { EDITION_IDS } from '../editions';
-import { fieldsOf, isOneOf } from './stored';
+import { fieldsOf, isOneOf, isRecord, isSwitch } from './stored';
 import type { Validated } from './stored';
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -11,12 +11,18 @@ export const DEFAULT_SETTINGS: Settings = {
   onboarded: false,
 };
 
+const CHECKS: Record<keyof Settings, (stored: unknown) => boolean> = {
+  activeEdition: stored => isOneOf(EDITION_IDS, stored),
+  decimals: stored => isOneOf(DECIMALS, stored),
+  errorReporting: isSwitch,
+  onboarded: isSwitch,
+};
+
+/** A field that is missing is no damage: the setting is younger than what was stored. */
 export function validateSettings(stored: unknown): Validated<Settings> {
-  const { activeEdition, decimals, errorReporting, onboarded } = fieldsOf(stored);
-  return isOneOf(EDITION_IDS, activeEdition) &&
-    isOneOf(DECIMALS, decimals) &&
-    typeof errorReporting === 'boolean' &&
-    typeof onboarded === 'boolean'
-    ? { value: { activeEdition, decimals, errorReporting, onboarded }, isRepaired: false }
+  const value = { ...DEFAULT_SETTINGS, ...fieldsOf(stored) };
+  const fields = Object.keys(CHECKS) as (keyof Settings)[];
+  return isRecord(stored) && fields.every(field => CHECKS[field](value[field]))
+    ? { value, isRepaired: false }
     : { value: DEFAULT_SETTINGS, isRepaired: true };
 }

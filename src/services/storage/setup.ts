@@ -14,10 +14,8 @@ import type {
   UnitId,
 } from '../../types';
 import { EDITIONS } from '../editions';
-import { fieldsOf, isDistinct, isIdOf, isRecord } from './stored';
+import { fieldsOf, isDistinct, isIdOf, isRecord, isSwitch } from './stored';
 import type { Validated } from './stored';
-
-const isSwitch = (stored: unknown): boolean => typeof stored === 'boolean';
 
 /** A new option needs a new format. Setups from before that are read with the option off. */
 export const STORED_OPTIONS: Record<OptionId, { sinceFormat: number; isValid: typeof isSwitch }> = {

@@ -33,6 +33,10 @@ export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+export function isSwitch(value: unknown): boolean {
+  return typeof value === 'boolean';
+}
+
 export function isOneOf<T>(options: readonly T[], value: unknown): value is T {
   return options.includes(value as T);
 }

@@ -1,4 +1,6 @@
 import { bombardingShips } from '../../../helpers/rules/bombardment';
+import { chanceToHit, rollOf } from '../../../helpers/rules/dice';
+import type { Roll } from '../../../helpers/rules/dice';
 import { aaGunOf } from '../../../helpers/rules/roster';
 import { isAaTarget } from '../../../helpers/rules/unitTypes';
 import type { Edition, Roster, UnitCounts } from '../../../types';
@@ -6,11 +8,7 @@ import { sizeOf } from './line';
 import type { Line, Segment } from './line';
 import type { HitKind } from './targeting';
 
-/** `dice` dice that each hit on `value` or less. */
-export interface Shots {
-  value: number;
-  dice: number;
-}
+export type Shots = Pick<Roll, 'dice' | 'chance'>;
 
 /** AA dice whose hits take these aircraft, in line order. */
 export interface AaFire extends Shots {
@@ -32,7 +30,7 @@ export function aaFireOf(
   const groups = rules.aaVictims === 'lossOrder' ? [aircraft] : aircraft.map(segment => [segment]);
   return groups.map(targets => ({
     targets,
-    value: gun.antiAircraft,
+    chance: chanceToHit(gun.antiAircraft),
     dice: sizeOf(targets),
   }));
 }
@@ -48,7 +46,10 @@ export interface Bombardment {
 
 export function bombardmentOf(edition: Edition, attacker: Roster, counts: UnitCounts): Bombardment {
   const ships = bombardingShips(edition, attacker, counts);
-  const shots = attacker.oneShot.map(({ id, attack }) => ({ value: attack, dice: ships[id] ?? 0 }));
+  const shots = attacker.oneShot.map(unit => {
+    const { dice, chance } = rollOf(unit, 'attacker');
+    return { chance, dice: dice * (ships[unit.id] ?? 0) };
+  });
   return edition.rules.bombardmentVictimsFireBack
     ? { beforeRound1: [], earlyHitKind: 'plain', inRound1: shots }
     : { beforeRound1: shots, earlyHitKind: 'plain', inRound1: [] };

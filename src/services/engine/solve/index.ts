@@ -1,4 +1,3 @@
-import { chanceToHit } from '../../../helpers/rules/dice';
 import type { Result } from '../../../types';
 import { checkTotal } from '../budget/accuracy';
 import type { Steps } from '../budget/pacing';
@@ -30,7 +29,7 @@ export function* solve(solver: Solver): Steps<Result> {
     mostLikely: { attacker: attacker.mostLikely, defender: defender.mostLikely },
     expectedRounds: tally.expectedRounds,
     expectedAaLosses: solver.engagement.aaFire.reduce(
-      (sum, { value, dice }) => sum + dice * chanceToHit(value),
+      (sum, { chance, dice }) => sum + dice * chance,
       0,
     ),
     ipcLossAttacker: attacker.ipcLoss,

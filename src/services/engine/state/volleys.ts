@@ -1,4 +1,3 @@
-import { chanceToHit } from '../../../helpers/rules/dice';
 import { arrayBytes } from '../budget/memory';
 import type { Dice } from '../chance/spread';
 import { NO_VOLLEY, withDice } from '../chance/volley';
@@ -10,7 +9,7 @@ import { charge, firstLostOf, nextOf } from './army';
 import type { Army, Node } from './army';
 
 export function diceOf(shots: Shots[]): Dice {
-  return shots.flatMap(({ value, dice }) => new Array<number>(dice).fill(chanceToHit(value)));
+  return shots.flatMap(({ chance, dice }) => new Array<number>(dice).fill(chance));
 }
 
 function diceLostTo({ line, chances }: Army, node: Node, next: Node): Dice {
