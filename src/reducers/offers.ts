@@ -103,11 +103,8 @@ function aircraftOffer({ edition }: Battle, form: Form): Offer | null {
 }
 
 /** With new types on both sides, the button leads to the defender's once the attacker's is saved. */
-function reorderOffer(
-  battle: Battle,
-  { entry, knownNewTypes }: Form,
-  newTypes: NewTypes,
-): Offer | null {
+function reorderOffer(battle: Battle, form: Form, newTypes: NewTypes): Offer | null {
+  const { entry, knownNewTypes } = form;
   const keysOf = (role: Role): string[] =>
     newTypeKeysOf(entry, newTypes, role).filter(key => !knownNewTypes.includes(key));
   const roles = ROLES.filter(role => keysOf(role).length > 0);

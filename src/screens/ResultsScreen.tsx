@@ -56,8 +56,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
 
   return (
     <Screen footer={hasUndo && <WhatIfUndo step={stepToUndo?.name ?? null} />}>
-      {/* Each battle has a new page, which starts at its top. */}
-      <SteadyScroll key={battle.key}>
+      <SteadyScroll page={battle.key}>
         <BattleSummary battle={battle} />
         {isBusy && <Busy onCancel={cancel} />}
         {answer?.failure && (

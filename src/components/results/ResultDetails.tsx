@@ -33,7 +33,7 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
   const showsSides = useDeferredValue(true, false);
   return (
     <>
-      <Headline battle={battle} />
+      <Headline key={battle.key} battle={battle} />
       {retreatBan !== null && <Note>{retreatBan}</Note>}
       <IpcRow result={result} />
       <Verdicts battle={battle} verdicts={describeVerdicts(battle, result, decimals)} />
@@ -55,7 +55,7 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
       {showsSides &&
         ROLES.map(role => (
           <SideResult
-            key={role}
+            key={`${role} ${battle.key}`}
             role={role}
             battle={battle}
             result={result}
