@@ -18,6 +18,9 @@ import { useOdds } from './useOdds';
 /** The letters that the widest figure under each label is as wide as. */
 const FIGURE_LETTERS = [15, 11, 12];
 const GAP = 6;
+/** All that lies above the lines, from the top. */
+const HEIGHTS = { top: 2, label: 13, figure: 22, bar: 3, air: 3 };
+export const FIGURES_HEIGHT = Object.values(HEIGHTS).reduce((sum, height) => sum + height);
 
 interface CellProps extends OddsLine {
   name: 'lead' | 'second' | 'net';
@@ -78,7 +81,7 @@ export function LiveFigures({ battle, howToAsk, lines }: Props): ReactElement {
         {second && <Cell name="second" {...second} label={labels[1]} />}
         <Cell name="net" label={labels[2]} percent={netIpc} role={netRole} />
       </View>
-      <OddsBar bar={barOf(battle, results)} height={3} />
+      <OddsBar bar={barOf(battle, results)} height={HEIGHTS.bar} />
       <View testID="live-lines" style={styles.lines}>
         {[held, transports.attacker ?? kept]
           .slice(0, lines)
@@ -90,15 +93,12 @@ export function LiveFigures({ battle, howToAsk, lines }: Props): ReactElement {
 
 // Line heights are set, so that the footer is as high with every platform's font.
 const styles = StyleSheet.create({
-  cells: { flexDirection: 'row', justifyContent: 'space-between', columnGap: GAP, paddingTop: 2 },
-  cell: { flexShrink: 1, justifyContent: 'flex-end' },
-  label: { lineHeight: 13 },
-  figure: { lineHeight: 22 },
+  cells: { flexDirection: 'row', justifyContent: 'space-between', columnGap: GAP },
+  cell: { flexShrink: 1, paddingTop: HEIGHTS.top, justifyContent: 'flex-end' },
+  label: { lineHeight: HEIGHTS.label },
+  figure: { lineHeight: HEIGHTS.figure },
   lead: { textAlign: 'left' },
   second: { textAlign: 'center' },
   net: { textAlign: 'right' },
-  lines: { alignItems: 'flex-end', paddingTop: 3 },
+  lines: { alignItems: 'flex-end', paddingTop: HEIGHTS.air },
 });
-
-/** The height of all that lies above the lines. */
-export const FIGURES_HEIGHT = 2 + 13 + 22 + 3 + 3;

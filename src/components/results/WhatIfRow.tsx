@@ -21,7 +21,7 @@ export function WhatIfRow({ tactic, battle }: WhatIf): ReactElement {
   const odds = useOdds(battle);
   const hasFailed = useAppSelector(state => Boolean(selectAnswer(state, battle)?.failure));
   const excuse = odds.results[0] ? null : odds.excuse;
-  const caveat = useAppSelector(state => TACTIC_WORDS[id].caveat(selectEntry(state), role));
+  const caveat = TACTIC_WORDS[id].caveat(useAppSelector(selectEntry), role);
   const transports = odds.transports[role];
   const inWords = ({ label, percent }: OddsLine): string => `${label} ${percent}`;
   const figures = [...odds.goals, transports ?? []].flat().map(inWords).join(', ');

@@ -19,7 +19,7 @@ function sumOf<T extends { p: number }>(cases: T[], test: (item: T) => boolean):
   return cases.reduce((sum, item) => (test(item) ? sum + item.p : sum), 0);
 }
 
-export const CHANCES: Record<Attack | Defense, (result: Result, battle: Battle) => number> = {
+const CHANCES: Record<Attack | Defense, (result: Result, battle: Battle) => number> = {
   capture: ({ pCapture }) => pCapture,
   win: ({ pAttacker }) => pAttacker,
   sink: ({ endings }) => sumOf(endings, ({ defender }) => !defender.some(isSurfaceShip)),

@@ -38,7 +38,7 @@ export function describeUndoing(name: string | undefined, from: Entry, to: Entry
   const back: Record<OptionId, string> = {
     maxRounds: rounds,
     aircraftRetreat: rounds,
-    mustTake: `Must take, back to ${to.mustTake ? 'on' : 'off'}`,
+    mustTake: `${OPTION_NAMES.mustTake}, back to ${to.mustTake ? 'on' : 'off'}`,
   };
   const options = OPTION_IDS.filter(id => from[id] !== to[id]).map(id => back[id]);
   return `Undone: ${[name, ...new Set(options)].filter(Boolean).join('; ')}.`;
