@@ -70,7 +70,7 @@ async function drag(page, id, dy, gesture) {
 }
 
 test('drops land in their place straight after "Weakest first"', async ({ player, page }) => {
-  await openList(player, 763, ['submarine', 'destroyer', 'cruiser', 'bomber']);
+  await openList(player, 818, ['submarine', 'destroyer', 'cruiser', 'bomber']);
   await player.tap('Weakest first');
   await expect(page.getByText('Hold a row')).toBeVisible();
   await drag(page, 'carrier', ROW_HEIGHT, 'slow');

@@ -292,7 +292,7 @@ test('a full fleet fits the footer at 320 wide, in figures of 13 points', async 
     await expect(piece).toBeInViewport({ ratio: 0.99 });
     expect((await piece.locator('img').boundingBox()).width).toBeGreaterThan(12);
   }
-  expect((await footer.boundingBox()).height).toBeLessThanOrEqual(200);
+  expect((await footer.boundingBox()).height).toBeLessThanOrEqual(255);
   const sizes = await footer
     .getByTestId(/^(live-odds|forces)$/)
     .getByText(/\d/)

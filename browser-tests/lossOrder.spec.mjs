@@ -37,7 +37,7 @@ test('where the list scrolls, a swipe scrolls it and a held row is dragged', asy
   player,
   page,
 }) => {
-  await page.setViewportSize({ width: 320, height: 480 });
+  await page.setViewportSize({ width: 320, height: 535 });
   await expect(page.getByText('Hold a row')).toBeVisible();
   const start = await centreOf(page.getByTestId('drag-destroyer'));
   // Its first move is long enough to be no hold, however slowly the next ones come.

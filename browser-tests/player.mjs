@@ -3,6 +3,9 @@ import { test as base, expect } from '@playwright/test';
 /** The app drops a tap on a new control in the same place within 400 ms. */
 const DOUBLE_TAP_MS = 420;
 
+/** A letter of Roboto is about 0.5 em wide, so this makes text a fifth wider, as an iPhone's may be. */
+export const WIDE_FONT = { content: '[dir=auto], span { letter-spacing: 0.1em }' };
+
 /** Drives the app by what is on screen, as a player would. */
 export class Player {
   constructor(page) {

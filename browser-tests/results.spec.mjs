@@ -70,7 +70,7 @@ test('the headline and net IPC are in view at 360x640, with many endings', async
   await player.reorder('Attacker', 'Fighter up');
   await player.reorder('Defender', 'Fighter up');
   await player.calculate();
-  for (const id of ['headline', 'with-transports', 'defender-figure', 'ipc']) {
+  for (const id of ['headline', 'entered-attack', 'ipc']) {
     await expect(page.getByTestId(id).last()).toBeInViewport({ ratio: 1 });
   }
 });

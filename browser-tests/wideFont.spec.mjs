@@ -1,4 +1,4 @@
-import { expect, test } from './player.mjs';
+import { expect, test, WIDE_FONT } from './player.mjs';
 
 /** Runs in the page. Lists the texts with a word that is broken, or that sticks out of its box. */
 function brokenWords() {
@@ -25,8 +25,7 @@ test.beforeEach(async ({ player, page }) => {
   await player.tap('Settings');
   await player.choose('2');
   await player.back();
-  // A letter of Roboto is about 0.5 em wide, so this makes text a fifth wider, as an iPhone's may be.
-  await page.addStyleTag({ content: '[dir=auto], span { letter-spacing: 0.1em }' });
+  await page.addStyleTag(WIDE_FONT);
 });
 
 test('the longest notices and a full, marked fleet fit at 320 wide, in a wide font', async ({
@@ -34,7 +33,9 @@ test('the longest notices and a full, marked fleet fit at 320 wide, in a wide fo
   page,
 }, info) => {
   const footerHeight = async () => (await page.getByTestId('footer').boundingBox()).height;
+  await player.choose('Sea');
   const whileEmpty = await footerHeight();
+  await player.choose('Land');
   await player.enter({ Fighter: 10, Bomber: 10 }, { Fighter: 10, Bomber: 10 });
   await player.choose('Sea');
   const ships = { Transport: 1, Submarine: 1, Destroyer: 1, Carrier: 1 };
@@ -74,9 +75,10 @@ for (const [name, battleType, attackers, defenders] of [
 ]) {
   test(`the figures of ${name} fit at 320 wide, in a wide font`, async ({ player, page }, info) => {
     const footerHeight = async () => (await page.getByTestId('footer').boundingBox()).height;
+    await player.choose(battleType);
     const whileEmpty = await footerHeight();
     async function expectToFit() {
-      await expect(page.getByTestId('live-lines')).toContainText('%');
+      await expect(page.getByTestId('live-lead')).toContainText('%');
       await expect(page.getByTestId('live-odds').last()).not.toContainText('…');
       for (const width of [390, 375, 360, 320]) {
         await page.setViewportSize({ width, height: 568 });
@@ -84,7 +86,6 @@ for (const [name, battleType, attackers, defenders] of [
       }
       expect(await page.evaluate(brokenWords)).toEqual([]);
     }
-    await player.choose(battleType);
     await player.enter(attackers, defenders);
     await expectToFit();
     await player.tap('Attacker loss order');
@@ -100,3 +101,11 @@ for (const [name, battleType, attackers, defenders] of [
     expect(await page.evaluate(brokenWords)).toEqual([]);
   });
 }
+
+test('the defender’s figure names the defender at 320 wide, in a wide font', async ({
+  player,
+  page,
+}) => {
+  await player.enter({ Infantry: 1, Fighter: 2 }, { Infantry: 2 });
+  await expect(page.getByTestId('live-row').last()).toHaveText('Defender keeps it, at worst16.32%');
+});

@@ -1,7 +1,6 @@
 import { listedTypesOf } from '../src/helpers/battle/rankings';
 import { rankingOf } from '../src/helpers/entry/entry';
 import { idsOf } from '../src/helpers/rules/unitTypes';
-import { describeOdds } from '../src/helpers/wording/odds';
 import { TACTIC_WORDS } from '../src/helpers/wording/whatIfs';
 import { selectBattle, selectWhatIfs } from '../src/reducers/battleSelectors';
 import { selectOffer } from '../src/reducers/offers';
@@ -14,6 +13,7 @@ import {
   tacticApplied,
 } from '../src/reducers/setups';
 import { solveBattle } from '../src/services/engine';
+import { figuresOf } from './examples';
 import { setCounts, startedStore } from './startedStore';
 
 /** What a player can do and see, on a real store. Needs `startPhoneClock`. */
@@ -60,7 +60,7 @@ export async function atTheTable(storage) {
     undo: () => edit(editUndone),
     result: () => solveBattle(battle().setup, battle().research),
     headline() {
-      return describeOdds(battle(), [this.result()], 1).lead.percent.replace('%', '');
+      return figuresOf(battle(), this.result()).lead.text.replace('%', '');
     },
   };
 }

@@ -1,3 +1,5 @@
+import { describeOdds } from '../src/helpers/results/odds';
+import { linesOf } from '../src/helpers/wording/odds';
 import { solveBattle } from '../src/services/engine';
 import { battleFrom } from './battleCase';
 
@@ -17,4 +19,10 @@ export function fought(edition, type, attacker, defender, options = {}) {
     ...options,
   });
   return { battle, result: solveBattle(battle.setup, battle.research) };
+}
+
+/** One attack's figures in words, each under its id and under its kind. */
+export function figuresOf(battle, result, decimals = 1) {
+  const lines = linesOf(describeOdds([battle], [result])[0], decimals, null);
+  return Object.fromEntries(lines.flatMap(line => [line.id, line.kind].map(key => [key, line])));
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 import type { TextProps } from 'react-native';
-import { MAX_CONTENT_WIDTH, SPACE, TIGHT_FONT_SCALE, TYPE } from '../helpers/theme';
+import { SPACE, TIGHT_FONT_SCALE, TYPE } from '../helpers/theme';
 import { useTheme } from './themed';
 
 interface Props extends TextProps {
@@ -11,9 +11,6 @@ interface Props extends TextProps {
   /** For text in a box of fixed size. It grows with the system's text size only up to a limit. */
   tight?: boolean;
 }
-
-/** The average letter of a font that is a fifth wider than Roboto, in ems. */
-const WIDE_LETTER = 0.56;
 
 const variants = StyleSheet.create(TYPE);
 
@@ -43,12 +40,6 @@ export function Heading(props: Props): ReactElement {
 /** The room that `tight` text needs, given what it needs at the usual size. */
 export function useTightRoom(points: number): number {
   return points * Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE);
-}
-
-/** How many letters of `tight` text fit across the screen, less `inset`, even in a wide font. */
-export function useLettersAcross(variant: keyof typeof TYPE, inset: number): number {
-  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACE.m - inset;
-  return width / useTightRoom(WIDE_LETTER * TYPE[variant].fontSize);
 }
 
 /**

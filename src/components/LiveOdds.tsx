@@ -5,22 +5,21 @@ import { selectAnswer, selectStatus } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
 import type { Battle } from '../types';
 import { Announcement } from './Announcement';
-import { BRIEF_LINE_HEIGHT } from './BriefLine';
-import { Label, useTightRoom } from './Label';
-import { FIGURES_HEIGHT, LiveFigures } from './LiveFigures';
+import { Label } from './Label';
+import { LiveFigures } from './LiveFigures';
+import { useLiveTable } from './liveTable';
 
 interface Props {
   battle: Battle;
   /** What to tell the player to do when the figures take too long to follow the edits. */
   howToAsk: string;
-  /** Leaves out the line for transports. */
-  isCramped?: boolean;
+  /** Keeps only the leading chance and the net. */
+  isBrief?: boolean;
 }
 
 /** The odds of the battle being edited. Its height stays the same whatever it shows. */
-export function LiveOdds({ battle, howToAsk, isCramped }: Props): ReactElement {
-  const lines = isCramped ? 1 : 2;
-  const minHeight = useTightRoom(FIGURES_HEIGHT + lines * BRIEF_LINE_HEIGHT);
+export function LiveOdds({ battle, howToAsk, isBrief = false }: Props): ReactElement {
+  const { minHeight, type } = useLiveTable(isBrief ? 'brief' : battle.setup.battleType);
   const status = useAppSelector(state => selectStatus(state, battle));
   const failure = useAppSelector(state => selectAnswer(state, battle)?.failure?.message);
   const message =
@@ -30,11 +29,11 @@ export function LiveOdds({ battle, howToAsk, isCramped }: Props): ReactElement {
   return (
     <View testID="live-odds" style={[message !== null && styles.message, { minHeight }]}>
       {message === null ? (
-        <LiveFigures battle={battle} howToAsk={howToAsk} lines={lines} />
+        <LiveFigures battle={battle} isBrief={isBrief} type={type} />
       ) : (
         <>
           <Announcement isQueued text={message} />
-          <Label tight variant="label">
+          <Label tight variant="label" style={type.message}>
             {message}
           </Label>
         </>

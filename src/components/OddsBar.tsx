@@ -1,27 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_PARTS } from '../helpers/results/chances';
-import type { Bar } from '../helpers/results/chances';
+import type { Figure } from '../helpers/results/odds';
 import { useTheme } from './themed';
 
-/** A part whose figure isn't known yet is left empty. */
-export function OddsBar({ bar, height }: { bar: Bar; height: number }): ReactElement {
-  const { attacker, allOut, nobody, defender, panel } = useTheme();
-  const colors = { attacker: attacker.band, allOut, nobody, defender: defender.band };
+/** One attack's leading chance and the defender's. Without the latter, the rest is left empty. */
+export function OddsBar({ figures, height }: { figures: Figure[]; height: number }): ReactElement {
+  const theme = useTheme();
+  const [attacker, defender] = ['lead', 'defense'].map(
+    wanted => figures.find(({ kind }) => kind === wanted)?.value ?? null,
+  );
+  const part = (chance: number | null, backgroundColor: string): ReactElement => (
+    <View style={{ width: `${Math.round(1e4 * (chance ?? 0)) / 100}%`, backgroundColor }} />
+  );
+  const backgroundColor = defender === null ? theme.panel : theme.nobody;
   return (
-    <View style={[styles.bar, { height, backgroundColor: panel }]}>
-      {BAR_PARTS.map(part => (
-        <View
-          key={part}
-          testID={`bar-${part}`}
-          style={{
-            width: `${Number((100 * (bar[part] ?? 0)).toFixed(2))}%`,
-            backgroundColor: colors[part],
-          }}
-        />
-      ))}
+    <View testID="bar" style={[styles.bar, { height, backgroundColor }]}>
+      {part(attacker, theme.attacker.band)}
+      {part(defender, theme.defender.band)}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row', overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', justifyContent: 'space-between' },
+});

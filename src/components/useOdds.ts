@@ -1,25 +1,24 @@
 import { shallowEqual } from 'react-redux';
-import type { Results } from '../helpers/results/chances';
-import { PENDING } from '../helpers/wording/format';
-import { describeOdds } from '../helpers/wording/odds';
-import type { Odds } from '../helpers/wording/odds';
+import { describeOdds } from '../helpers/results/odds';
+import { linesOf } from '../helpers/wording/odds';
+import type { WordedAttack } from '../helpers/wording/odds';
+import { titlesOf } from '../helpers/wording/titles';
 import { attacksIn } from '../reducers/battleSelectors';
 import { selectExcuse, selectResult } from '../reducers/calc';
 import { useAppSelector } from '../reducers/hooks';
 import { selectDecimals } from '../reducers/settings';
 import type { Battle } from '../types';
 
-/** A battle's odds as far as they are known, and why the rest isn't on its way, if it isn't. */
-export function useOdds(battle: Battle): Odds & { results: Results; excuse: string | null } {
-  const attacks = attacksIn(battle);
-  const results = useAppSelector(state => attacks.map(it => selectResult(state, it)), shallowEqual);
-  const missing = attacks[results.indexOf(null)];
-  const excuse = useAppSelector(state => (missing ? selectExcuse(state, missing) : null));
-  const odds = describeOdds(
-    battle,
-    results,
-    useAppSelector(selectDecimals),
-    excuse ? '–' : PENDING,
-  );
-  return { ...odds, results, excuse };
+/** The attack as entered, and the second one if there is one, as far as they are known. */
+export function useOdds(battle: Battle): WordedAttack[] {
+  const battles = attacksIn(battle);
+  const results = useAppSelector(state => battles.map(it => selectResult(state, it)), shallowEqual);
+  const excuses = useAppSelector(state => battles.map(it => selectExcuse(state, it)), shallowEqual);
+  const decimals = useAppSelector(selectDecimals);
+  const titles = titlesOf(battles);
+  return describeOdds(battles, results).map((attack, index) => ({
+    title: titles[index],
+    lines: linesOf(attack, decimals, excuses[index]),
+    excuse: excuses[index],
+  }));
 }

@@ -12,8 +12,7 @@ export interface Theme extends Record<Role, SideColors> {
   ground: string;
   panel: string;
   line: string;
-  /** The parts of the odds bar that an attack all out adds, and that are neither side's. */
-  allOut: string;
+  /** The part of the odds bar that is neither side's. */
   nobody: string;
   ink: string;
   muted: string;
@@ -27,7 +26,6 @@ export interface Theme extends Record<Role, SideColors> {
 
 const NAVY = '#0B1F3F';
 const IN_BOTH = {
-  allOut: '#EE7385',
   onBand: '#FFFFFF',
   signal: '#FFCC00',
   onSignal: NAVY,
@@ -79,7 +77,6 @@ export const NOTICE_REACH = {
 export const TYPE = {
   headline: { fontSize: 52, fontWeight: '900' },
   figure: { fontSize: 24, fontWeight: '900' },
-  briefFigure: { fontSize: 22, fontWeight: '900' },
   title: { fontSize: 20, fontWeight: '800' },
   strong: { fontSize: 16, fontWeight: '700' },
   body: { fontSize: 16, fontWeight: '400' },

@@ -1,8 +1,8 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { attacksOf } from '../helpers/battle/allOut';
+import { attacksOf } from '../helpers/battle/attacks';
 import { battleOf } from '../helpers/battle/battleOf';
 import { newTypesOf } from '../helpers/battle/rankings';
-import { whatIfsOf } from '../helpers/battle/whatIfs';
+import { attacksShownFor, whatIfsOf } from '../helpers/battle/whatIfs';
 import { byRole } from '../helpers/rules/roles';
 import { rosterOf } from '../helpers/rules/roster';
 import { techsOf } from '../helpers/rules/techs';
@@ -28,6 +28,14 @@ export const selectBattle = createSelector([selectEdition, selectEntry, selectRe
 export const attacksIn = weakMapMemoize(attacksOf);
 
 export const selectWhatIfs = createSelector([selectBattle, selectEntry], whatIfsOf);
+
+/** What the what-ifs need besides the battle's own attacks. A row's first line comes first. */
+export const selectWhatIfBattles = createSelector([selectBattle, selectWhatIfs], (battle, rows) =>
+  [
+    ...rows.map(row => row.battle),
+    ...rows.flatMap(row => attacksShownFor(row.tactic, attacksIn(row.battle)).slice(1)),
+  ].filter(({ key }) => attacksIn(battle).every(own => own.key !== key)),
+);
 
 export const selectNewTypes = createSelector([selectBattle, selectEntry], newTypesOf);
 

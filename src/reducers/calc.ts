@@ -1,9 +1,8 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { answerFor, withinBounds } from '../helpers/results/answers';
-import type { Answer } from '../helpers/results/answers';
+import { answerFor, excuseOf, withinBounds } from '../helpers/results/answers';
+import type { Answer, Excuse } from '../helpers/results/answers';
 import { missingForces } from '../helpers/rules/validity';
-import { excuseOf } from '../helpers/wording/whatIfs';
 import type { Battle, Result } from '../types';
 import { appBackgrounded, appForegrounded, appStarted } from './appEvents';
 import type { RootState } from './store';
@@ -26,7 +25,7 @@ interface Work {
 }
 
 export interface CalcState extends Work {
-  /** The key of the battle in view, and then that of the attack all out if it differs. */
+  /** The battle in view, its second attack, and any what-ifs that the player has asked for. */
   keys: string[];
   /** Recent ones, the last used first. */
   answers: Answer[];
@@ -49,7 +48,6 @@ const initialState: CalcState = {
   preview: null,
 };
 
-/** Calculate asks for the headline and the attack all out, but not for the what-ifs. */
 function isAskedFor({ isResultsOpen, keys }: CalcState, key: string): boolean {
   return isResultsOpen && keys.includes(key);
 }
@@ -92,9 +90,10 @@ export const calcSlice = createSlice({
     workCancelled(state) {
       Object.assign(state, CANCELLED);
     },
-    /** After the offer to stop, or after a Cancel that left Results open. */
-    waitingContinued(state) {
-      Object.assign(state, { waitedMs: 0, isCancelled: false });
+    /** After the offer to stop, a Cancel that left Results open, or the allowance's end. */
+    workAskedFor(state, { payload }: PayloadAction<string[]>) {
+      const keys = [...new Set([...state.keys, ...payload])];
+      Object.assign(state, { keys, waitedMs: 0, isBusy: true, isCancelled: false });
     },
     battleAnswered(state, { payload }: PayloadAction<{ answer: Answer; keysInUse: string[] }>) {
       state.answers = withinBounds([payload.answer, ...current(state).answers], payload.keysInUse);
@@ -115,7 +114,7 @@ export const {
   resultsClosed,
   timePassed,
   workCancelled,
-  waitingContinued,
+  workAskedFor,
   battleAnswered,
 } = calcSlice.actions;
 
@@ -132,13 +131,13 @@ export function selectIsStopped({ calc }: RootState, { key }: Battle): boolean {
   return calc.isCancelled || (calc.unaskedMs >= UNASKED_ALLOWANCE_MS && !isAskedFor(calc, key));
 }
 
-export function selectExcuse(state: RootState, battle: Battle): string | null {
+export function selectExcuse(state: RootState, battle: Battle): Excuse | null {
   return excuseOf(selectAnswer(state, battle), selectIsStopped(state, battle));
 }
 
 export type Status = 'idle' | 'running' | 'stopped' | 'done' | 'failed';
 
-/** How far the battle in view has come, or its attack all out. */
+/** How far one of the battles in `keys` has come. */
 export function selectStatus(state: RootState, battle: Battle): Status {
   const { keys, isInBackground } = state.calc;
   const answer = selectAnswer(state, battle);
@@ -154,6 +153,11 @@ export function selectStatus(state: RootState, battle: Battle): Status {
   return isInBackground ? 'idle' : 'running';
 }
 
-export const selectIsBusy = ({ calc }: RootState): boolean => calc.isBusy;
+/** Whether the wait for this battle has been long enough to show. */
+export function selectIsWaitedFor(state: RootState, battle: Battle): boolean {
+  const { isBusy, keys } = state.calc;
+  return isBusy && keys.includes(battle.key) && !selectAnswer(state, battle);
+}
+
 export const selectIsOverdue = ({ calc }: RootState): boolean => calc.waitedMs >= OVERDUE_AFTER_MS;
 export const selectProgress = ({ calc }: RootState): number => calc.progress;

@@ -12,12 +12,12 @@ import {
   resultsClosed,
   resultsOpened,
   selectAnswer,
-  selectIsBusy,
   selectIsOverdue,
+  selectIsWaitedFor,
   selectProgress,
   selectResult,
   selectStatus,
-  waitingContinued,
+  workAskedFor,
 } from './calc';
 import { editionChosen } from './settings';
 import {
@@ -37,7 +37,7 @@ const calc = (state = store.getState()) => ({
   status: selectStatus(state, battle()),
   result: selectResult(state, battle()),
   failure: selectAnswer(state, battle())?.failure?.message,
-  isBusy: selectIsBusy(state),
+  isBusy: selectIsWaitedFor(state, battle()),
   isOverdue: selectIsOverdue(state),
 });
 
@@ -150,7 +150,7 @@ test('Results is busy from 200 ms, and offers to stop after each 30 s in the for
   store.dispatch(appForegrounded());
   expect(await after(29_500)).toEqual([true, false]);
   expect(await after(500)).toEqual([true, true]);
-  store.dispatch(waitingContinued());
+  store.dispatch(workAskedFor([]));
   expect(await after(29_700)).toEqual([true, false]);
   expect(await after(500)).toEqual([true, true]);
   await wait(7000);

@@ -1,10 +1,9 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
-import { hasTransports } from '../helpers/battle/forces';
 import type { Answer } from '../helpers/results/answers';
 import { BattleTooLargeError, battleSteps } from '../services/engine';
 import { runInSlices } from '../services/runInSlices';
 import type { Battle } from '../types';
-import { attacksIn, selectBattle, selectWhatIfs } from './battleSelectors';
+import { attacksIn, selectBattle, selectWhatIfBattles } from './battleSelectors';
 import {
   battleAnswered,
   battleChanged,
@@ -30,13 +29,8 @@ function selectBattleInView(state: RootState): Battle {
 
 /** Every battle whose figures the screen has a place for, in the order that they are worked out. */
 function selectWantedBattles(state: RootState): Battle[] {
-  const whatIfs = state.calc.isResultsOpen ? selectWhatIfs(state) : [];
-  // A defender's row gives its transports' figure, which needs that battle's attack all out.
-  const forTransports = whatIfs
-    .filter(({ tactic: { role }, battle }) => role === 'defender' && hasTransports(battle, role))
-    .flatMap(({ battle }) => attacksIn(battle));
-  const rows = whatIfs.map(({ battle }) => battle);
-  return [...attacksIn(selectBattleInView(state)), ...rows, ...forTransports];
+  const whatIfs = state.calc.isResultsOpen ? selectWhatIfBattles(state) : [];
+  return [...attacksIn(selectBattleInView(state)), ...whatIfs];
 }
 
 function keysOf(battles: Battle[]): string[] {

@@ -1,9 +1,9 @@
 import { atTheTable } from '../../test/atTheTable';
+import { figuresOf } from '../../test/examples';
 import { startPhoneClock } from '../../test/phoneClock';
 import { slowEngine } from '../../test/slowEngine';
 import { wait } from '../../test/startedStore';
 import { MOST_OUTCOMES } from '../helpers/results/answers';
-import { describeOdds } from '../helpers/wording/odds';
 import { TACTIC_WORDS } from '../helpers/wording/whatIfs';
 import * as engine from '../services/engine';
 import { appBackgrounded } from './appEvents';
@@ -21,8 +21,9 @@ async function rows() {
   openResults();
   await wait(1000);
   return player.select(selectWhatIfs).map(({ tactic, battle }) => {
-    const { lead, transports, netIpc } = describeOdds(battle, attacksIn(battle).map(resultOf), 1);
-    return [tactic.role, labelOf(tactic), lead.percent, transports[tactic.role]?.percent, netIpc]
+    const { lead, net, clearWithTransports, keepTransports } = figuresOf(battle, resultOf(battle));
+    const transports = tactic.role === 'attacker' ? clearWithTransports : keepTransports;
+    return [tactic.role, labelOf(tactic), lead.text, transports?.text, net.text]
       .filter(Boolean)
       .join(' ');
   });
@@ -40,7 +41,7 @@ describe('the what-ifs', () => {
     [
       { infantry: 2, fighter: 2 },
       { infantry: 3 },
-      ['attacker Must take 78.3% -4.2', 'attacker Aircraft leave 42.4% +1.6'],
+      ['attacker Must take 78.3% −4.2', 'attacker Aircraft leave 42.4% +1.6'],
     ],
     [
       { infantry: 6, tank: 4 },
@@ -77,7 +78,7 @@ describe('the what-ifs', () => {
     global.cleanups.push(() => spy.mockRestore());
     player.enter({ infantry: 2, fighter: 2 }, { infantry: 3, bomber: 1 });
     expect(await rows()).toHaveLength(3);
-    expect(runs).toBe(4);
+    expect(runs).toBe(5);
   });
 
   test('can be undone on Results, back to the last other change', () => {

@@ -1,7 +1,7 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTightRoom } from '../components/Label';
 import { Screen } from '../components/Screen';
@@ -12,6 +12,7 @@ import { FormBody } from '../components/setup/FormBody';
 import type { FormHandle } from '../components/setup/FormBody';
 import { LossOrderButton } from '../components/setup/LossOrderButton';
 import { SetupFooter } from '../components/setup/SetupFooter';
+import type { Room } from '../components/setup/SetupFooter';
 import { SideGrid } from '../components/setup/SideGrid';
 import { TechChips } from '../components/setup/TechChips';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
@@ -20,8 +21,11 @@ import { setupCleared } from '../reducers/setups';
 import type { Role } from '../types';
 import type { ScreenProps } from './routes';
 
-/** With less height than this, as above a small phone's keypad, the footer shows less. */
-const ROOMY_HEIGHT = 300;
+/** Every keypad is taller than this, and leaves a small phone less than `CRAMPED_HEIGHT`. */
+const LEAST_KEYPAD = 150;
+const CRAMPED_HEIGHT = 300;
+/** No whole screen is shorter. */
+const LEAST_SCREEN = 400;
 
 export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -30,8 +34,12 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
   // The keyboard covers the home bar, so the padding for that bar may lie behind the keyboard.
   const keyboardOffset = useHeaderHeight() - useSafeAreaInsets().bottom;
   const [timesCleared, setTimesCleared] = useState(0);
-  const roomyHeight = useTightRoom(ROOMY_HEIGHT);
-  const [isCramped, setCramped] = useState(false);
+  const crampedHeight = useTightRoom(CRAMPED_HEIGHT);
+  const wholeHeight = Math.max(
+    LEAST_SCREEN,
+    useWindowDimensions().height - keyboardOffset - LEAST_KEYPAD,
+  );
+  const [room, setRoom] = useState<Room>('full');
 
   useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
 
@@ -66,10 +74,14 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
     >
       <Screen
         hasOffers
-        onHeight={height => setCramped(height < roomyHeight)}
+        onHeight={height =>
+          setRoom(
+            height < crampedHeight ? 'cramped' : height < wholeHeight ? 'aboveKeypad' : 'full',
+          )
+        }
         footer={
           <SetupFooter
-            isCramped={isCramped}
+            room={room}
             onShowOptions={showOptions}
             onReorder={openLossOrder}
             onClear={clear}

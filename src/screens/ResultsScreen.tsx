@@ -10,7 +10,7 @@ import { SteadyScroll } from '../components/results/SteadyScroll';
 import { WhatIfUndo } from '../components/results/WhatIfUndo';
 import { Screen } from '../components/Screen';
 import { selectBattle } from '../reducers/battleSelectors';
-import { resultsClosed, resultsOpened, selectAnswer, selectIsBusy } from '../reducers/calc';
+import { resultsClosed, resultsOpened, selectAnswer, selectIsWaitedFor } from '../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { editUndone, selectEntry, selectWhatIfToUndo } from '../reducers/setups';
 import type { Entry } from '../types';
@@ -20,7 +20,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
   const dispatch = useAppDispatch();
   const battle = useAppSelector(selectBattle);
   const answer = useAppSelector(state => selectAnswer(state, battle));
-  const isBusy = useAppSelector(state => !selectAnswer(state, battle) && selectIsBusy(state));
+  const isBusy = useAppSelector(state => selectIsWaitedFor(state, battle));
   const stepToUndo = useAppSelector(selectWhatIfToUndo);
   // Once there, Undo stays, so that one tap too many can't land on what lies behind it.
   const [hasUndo, setHasUndo] = useState(false);

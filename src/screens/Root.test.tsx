@@ -28,7 +28,9 @@ test('Results gives the trade the right way round, and what is left', async () =
   );
   await press('Calculate');
   expect(screen.getByTestId('headline')).toHaveTextContent('Takes the territory59.5%');
-  expect(screen.getByTestId('ipc')).toHaveTextContent('IPC lost37.7IPC destroyed43.1Net IPC+5.5');
+  expect(screen.getByTestId('ipc')).toHaveTextContent(
+    'IPC lost37.7IPC destroyed43.1Attacker’s net+5.5',
+  );
   expect(screen.getByTestId('attacker-left-fighter')).toHaveTextContent('Fighter1.4 of 267.2%');
 });
 
@@ -45,7 +47,9 @@ test('a what-if is applied with a tap, and can be undone', async () => {
   await openBattle({ Infantry: 2, Fighter: 2 }, { Infantry: 3 });
   await press('Calculate');
   await pass(100);
-  await press('Apply Must take, attacker’s choice: Takes the territory 78.3%, net -4.2 IPC');
+  await press(
+    'Apply Must take, attacker’s choice: Takes the territory 78.3%, Attacker’s net IPC −4.2.',
+  );
   expect(screen.getByTestId('headline')).toHaveTextContent(/78\.3%/);
   expect(screen.getByTestId('summary')).toHaveTextContent(/Must take/);
   await press(/^Undo/);

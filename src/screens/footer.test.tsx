@@ -125,7 +125,7 @@ test('through any turns, both forces are shown, and what should be marked is', a
       await render(
         <Provider store={player.store}>
           <NavigationContainer>
-            <SetupFooter isCramped={false} />
+            <SetupFooter room="full" />
           </NavigationContainer>
         </Provider>,
       );

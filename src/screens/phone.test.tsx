@@ -1,6 +1,6 @@
 // What only a phone does, driven by the events that React Native's own modules listen for.
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, ScrollView, TextInput, View } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform, ScrollView, TextInput, View } from 'react-native';
 import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
 import { button, count, emit, moveApp, openApp, openBattle, pass, press } from '../../test/openApp';
@@ -175,6 +175,23 @@ describe('a count with the focus', () => {
     expect(await shownAt(244)).toEqual(['live-odds', 'notice']);
   });
 
+  test.each([
+    ['Land', { Tank: 1, Fighter: 1 }, [3, 3, 2]],
+    ['Sea', { Transport: 1, Fighter: 1 }, [6, 2, 2]],
+  ])('%s: above any keypad, the table is no higher than on land', async (type, attackers, rows) => {
+    await openBattle(attackers, { Fighter: 1, [Object.keys(attackers)[0]]: 1 }, type);
+    const window = Dimensions.get('window').height;
+    const shown = [];
+    for (const height of [window - 100, window - 100 - 216, 244]) {
+      await fireEvent(screen.getByTestId('screen'), 'layout', {
+        nativeEvent: { layout: { height } },
+      });
+      shown.push(screen.getAllByTestId('live-row').length);
+      expect(screen.getByTestId('live-odds')).toHaveTextContent(/%.*net IPC[+−]?\d/);
+    }
+    expect(shown).toEqual(rows);
+  });
+
   test('doesn’t make a dialog swallow its first tap', async () => {
     await openApp();
     await press(/^Max rounds/);
@@ -192,7 +209,8 @@ describe('a screen reader', () => {
     await press('Clear');
     await pass(500);
     expect(announced()).toEqual([
-      expect.stringMatching(/^then: Clears the sea zone in 20 rounds \d+\.\d\d%$/),
+      expect.stringMatching(/^then: Max 20 rounds, custom order: .*Clears the sea zone \d+\.\d\d%/),
+      expect.stringMatching(/^then: If all out: .*Clears the sea zone \d+\.\d\d%/),
       '122 is over 99. Kept 1.',
       'Both land and sea cleared, and custom loss orders reset.',
       'then: Add a unit to each side.',
@@ -206,7 +224,20 @@ describe('a screen reader', () => {
     await press('More: Attacker Tank');
     await pass(100);
     await pass(500);
-    expect(announced()).toEqual(['then: Takes the territory 99.8%']);
+    expect(announced()).toEqual([
+      'then: Takes the territory 99.8%, Attacker’s net IPC +1.1, Defender keeps it 0.2%.',
+    ]);
+  });
+
+  test('hears each attack under its title, and can read both again', async () => {
+    await openBattle({ Infantry: 1, Fighter: 2 }, { Infantry: 2 });
+    await pass(500);
+    const attacks = [
+      'Must take is off: Takes the territory 30.1%, Attacker’s net IPC −0.3.',
+      'If must take: Takes the territory 83.7%, Attacker’s net IPC −5.2, Defender keeps it 16.3%.',
+    ];
+    expect(announced()).toEqual(attacks.map(text => `then: ${text}`));
+    expect(screen.getByLabelText(attacks.join(' '))).toBeOnTheScreen();
   });
 
   test('hears a storage fault once, however many screens are open', async () => {

@@ -58,6 +58,8 @@ export interface Battle {
   edition: Edition;
   /** An option that can't act in this battle is off here, whatever was entered. */
   setup: BattleSetup & Options;
+  /** The options as entered, whether or not they can act. */
+  chosen: Options;
   research: CountryTech[];
   rosters: Record<Role, Roster>;
 }

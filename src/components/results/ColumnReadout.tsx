@@ -25,7 +25,7 @@ function Forces({ column, battle, format }: SideProps & { column: Column }): Rea
         .slice(0, shown)
         .map(({ units, p }, index) => (
           <View key={index} testID="force">
-            <Figure isMinor label={formatForce(battle.edition, units)} value={format(p)} />
+            <Figure size="minor" label={formatForce(battle.edition, units)} value={format(p)} />
           </View>
         ))}
       {hidden > 0 && (

@@ -1,35 +1,49 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../helpers/theme';
 import { Label, useWordRoom } from '../Label';
 
-/** Fits "10 battleships,", which has no break in it. */
-const WORD_WIDTH = 124;
+/**
+ * The name's type and the value's, and the room for each. The name's fits its longest word, such
+ * as "10 battleships,". A value that comes late has its room before, so that it wraps no name.
+ */
+const SIZES = {
+  headline: ['title', 'headline', 100, 0],
+  lead: ['strong', 'figure', 100, 112],
+  chance: ['body', 'title', 100, 92],
+  plain: ['body', 'strong', 124, 0],
+  minor: ['small', 'label', 124, 0],
+} as const;
 
 interface Props {
   label: string;
   value: string;
-  isMinor?: boolean;
+  size?: keyof typeof SIZES;
+  color?: string;
 }
 
 /** A name and its number on one line, or on two under large text. */
-export function Figure({ label, value, isMinor = false }: Props): ReactElement {
+export function Figure({ label, value, size = 'plain', color }: Props): ReactElement {
+  const [nameType, valueType, nameRoom, valueRoom] = SIZES[size];
+  const minWidth = valueRoom * useWindowDimensions().fontScale;
   return (
-    <View accessible style={styles.figure}>
-      <Label variant={isMinor ? 'small' : 'body'} style={useWordRoom(WORD_WIDTH)}>
+    <View accessible testID={size} style={styles.figure}>
+      <Label variant={nameType} color={color} style={useWordRoom(nameRoom)}>
         {label}
       </Label>
-      <Label variant={isMinor ? 'label' : 'strong'}>{value}</Label>
+      <Label
+        variant={valueType}
+        color={color}
+        maxFontSizeMultiplier={size === 'headline' ? 1.5 : 0}
+        style={[styles.value, { minWidth }]}
+      >
+        {value}
+      </Label>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACE.s,
-  },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
+  value: { marginLeft: 'auto', textAlign: 'right' },
 });

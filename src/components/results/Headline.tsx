@@ -1,76 +1,81 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LayoutChangeEvent } from 'react-native';
-import { barOf } from '../../helpers/results/chances';
 import { SPACE } from '../../helpers/theme';
-import type { OddsLine } from '../../helpers/wording/odds';
-import type { Battle } from '../../types';
+import { retreatBanOf } from '../../helpers/wording/landing';
+import { sayAttack } from '../../helpers/wording/odds';
+import type { Line, WordedAttack } from '../../helpers/wording/odds';
+import { explainSecond } from '../../helpers/wording/titles';
+import { attacksIn } from '../../reducers/battleSelectors';
+import type { Battle, Result } from '../../types';
 import { Announcement } from '../Announcement';
-import { Label, useWordRoom } from '../Label';
+import { Heading, Label } from '../Label';
+import { Note } from '../Note';
 import { OddsBar } from '../OddsBar';
-import { useInk } from '../themed';
+import { useTheme } from '../themed';
 import { useOdds } from '../useOdds';
-import { AllOutLine } from './AllOutLine';
+import { Figure } from './Figure';
+import { IpcRow } from './IpcRow';
+import { Waiting } from './Waiting';
 
-/** Fits "territory" in the title's type. */
-const WORD_WIDTH = 100;
-const SIZES = {
-  lead: ['title', 'headline'],
-  major: ['strong', 'figure'],
-  minor: ['body', 'title'],
-} as const;
-
-interface LineProps extends OddsLine {
-  testID: string;
-  size: keyof typeof SIZES;
-}
-
-function Line({ testID, label, percent, role, size }: LineProps): ReactElement {
-  const color = useInk(role);
-  const [words, figure] = SIZES[size];
+/** Each side's chances, with the bar between them. The entered attack's net is in its IPC tiles. */
+function Figures({ attack, isFirst }: { attack: WordedAttack; isFirst: boolean }): ReactElement {
+  const theme = useTheme();
+  const draw = (
+    test: (line: Line) => boolean,
+    size: 'headline' | 'lead' | 'chance' = 'chance',
+  ): ReactElement[] =>
+    attack.lines
+      .filter(test)
+      .map(({ id, role, label, limit, text }) => (
+        <Figure
+          key={id}
+          size={size}
+          color={role && theme[role].ink}
+          label={label + limit}
+          value={text}
+        />
+      ));
   return (
-    <View accessible testID={testID} style={styles.line}>
-      <Label variant={words} color={color} style={useWordRoom(WORD_WIDTH)}>
-        {label}
-      </Label>
-      <Label variant={figure} color={color} maxFontSizeMultiplier={size === 'lead' ? 1.5 : 0}>
-        {percent}
-      </Label>
+    <View style={styles.lines}>
+      <Announcement isQueued text={sayAttack(attack)} />
+      {draw(({ kind }) => kind === 'lead', isFirst ? 'headline' : 'lead')}
+      {/* Reversed, "Clears it and keeps…" follows "Clears". */}
+      {draw(({ kind, role }) => kind !== 'lead' && role === 'attacker').reverse()}
+      {draw(({ kind }) => kind === 'net' && !isFirst)}
+      <OddsBar figures={attack.lines} height={isFirst ? 16 : 6} />
+      {draw(({ role }) => role === 'defender')}
     </View>
   );
 }
 
-/** Each side's own chances, with the bar between them. */
-export function Headline({ battle }: { battle: Battle }): ReactElement {
-  const { lead, second, transports, defender, results, excuse } = useOdds(battle);
-  // Figures that come late may take less room than the wait did, which mustn't move what is below.
-  const [minHeight, setMinHeight] = useState(0);
-  const keepRoom = ({ nativeEvent }: LayoutChangeEvent): void =>
-    setMinHeight(nativeEvent.layout.height);
+/** The attack as entered, and then the second attack in a panel of its own. */
+export function Headline({ battle, result }: { battle: Battle; result: Result }): ReactElement {
+  const borderColor = useTheme().line;
+  const [entered, second] = useOdds(battle);
+  const retreatBan = retreatBanOf(battle);
   return (
-    <View style={styles.lines}>
-      <Announcement isQueued text={`${lead.label} ${lead.percent}`} />
-      <Line testID="headline" size="lead" {...lead} />
-      {second && <Line testID="second-chance" size="minor" {...second} />}
-      {transports.attacker && (
-        <Line testID="with-transports" size="minor" {...transports.attacker} />
-      )}
-      <OddsBar bar={barOf(battle, results)} height={20} />
-      <View
-        style={[styles.lines, { minHeight }]}
-        onLayout={results.includes(null) ? keepRoom : undefined}
-      >
-        {defender.map((line, index) => (
-          <Line key={index} testID="defender-figure" size={index ? 'minor' : 'major'} {...line} />
-        ))}
-        {results.length > 1 && <AllOutLine battle={battle} excuse={excuse} />}
+    <>
+      <View testID="entered-attack" style={styles.lines}>
+        {second && <Heading>{entered.title}</Heading>}
+        {retreatBan !== null && <Note>{retreatBan}</Note>}
+        <Figures attack={entered} isFirst />
+        <IpcRow result={result} net={entered.lines.find(({ id }) => id === 'net')?.text} />
       </View>
-    </View>
+      {second && (
+        <View testID="second-attack" style={[styles.lines, styles.panel, { borderColor }]}>
+          <Heading variant="small" muted>
+            <Label variant="strong">{second.title}:</Label> {explainSecond(attacksIn(battle))}
+          </Heading>
+          <Waiting battles={attacksIn(battle).slice(1)}>
+            <Figures attack={second} isFirst={false} />
+          </Waiting>
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   lines: { gap: SPACE.xs },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
+  panel: { padding: SPACE.s, borderWidth: 1 },
 });

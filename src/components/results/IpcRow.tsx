@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../helpers/theme';
-import { formatNetIpc } from '../../helpers/wording/odds';
 import type { Result } from '../../types';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
 
 /** The average trade, from the attacker's side. */
-export function IpcRow({ result }: { result: Result }): ReactElement {
+export function IpcRow({ result, net }: { result: Result; net?: string }): ReactElement {
   const theme = useTheme();
   const cells = [
     ['IPC lost', result.ipcLossAttacker.toFixed(1), theme.attacker.tint, theme.attacker.ink],
     ['IPC destroyed', result.ipcLossDefender.toFixed(1), theme.defender.tint, theme.defender.ink],
-    ['Net IPC', formatNetIpc(result), theme.ink, theme.ground],
+    ['Attacker’s net', net, theme.ink, theme.ground],
   ];
   return (
     <View testID="ipc" style={styles.row}>
@@ -31,6 +30,6 @@ export function IpcRow({ result }: { result: Result }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, marginTop: SPACE.xs },
   cell: { flexGrow: 1, minWidth: '32%', padding: SPACE.s },
 });

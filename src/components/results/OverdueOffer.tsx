@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../helpers/theme';
-import { selectIsOverdue, waitingContinued } from '../../reducers/calc';
+import { selectIsOverdue, workAskedFor } from '../../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { Announcement } from '../Announcement';
 import { Button } from '../Button';
@@ -16,7 +16,7 @@ export function OverdueOffer(): ReactElement | null {
     <View style={styles.offer}>
       <Announcement text={OVERDUE} />
       <Label role="alert">{OVERDUE}</Label>
-      <Button label="Keep waiting" variant="primary" onPress={() => dispatch(waitingContinued())} />
+      <Button label="Keep waiting" variant="primary" onPress={() => dispatch(workAskedFor([]))} />
     </View>
   ) : null;
 }

@@ -6,17 +6,14 @@ import { ACCURACY } from '../../helpers/rules/limits';
 import { SPACE } from '../../helpers/theme';
 import { describeVerdicts } from '../../helpers/wording/endings';
 import { formatAmount, formatQuantity } from '../../helpers/wording/format';
-import { retreatBanOf } from '../../helpers/wording/landing';
 import { formatLeast, formatPercent } from '../../helpers/wording/percent';
 import { useAppSelector } from '../../reducers/hooks';
 import { selectDecimals } from '../../reducers/settings';
 import { ROLES } from '../../types';
 import type { Battle, Result } from '../../types';
 import { Label } from '../Label';
-import { Note } from '../Note';
 import { Figure } from './Figure';
 import { Headline } from './Headline';
-import { IpcRow } from './IpcRow';
 import { SideResult } from './SideResult';
 import { Verdicts } from './Verdicts';
 import { WhatIfs } from './WhatIfs';
@@ -28,14 +25,11 @@ interface Props {
 
 export const ResultDetails = memo(function Details({ battle, result }: Props): ReactElement {
   const decimals = useAppSelector(selectDecimals);
-  const retreatBan = retreatBanOf(battle);
   // The survivors lie below the answer and take longest to draw, so they come a frame after it.
   const showsSides = useDeferredValue(true, false);
   return (
     <>
-      <Headline key={battle.key} battle={battle} />
-      {retreatBan !== null && <Note>{retreatBan}</Note>}
-      <IpcRow result={result} />
+      <Headline battle={battle} result={result} />
       <Verdicts battle={battle} verdicts={describeVerdicts(battle, result, decimals)} />
       <WhatIfs battle={battle} />
       <View testID="other-figures" style={styles.figures}>

@@ -28,7 +28,7 @@ export function SideResult({ result, ...side }: SideProps & { result: Result }):
   const size = likeliestSizeOf(columns);
   const ofThatSize = columns[size].outcomes;
   const typical = ofThatSize[likeliestIndex(ofThatSize)];
-  const heading = `What ${countryNameOf(battle, role)} has left${formatLimit(battle, 'after')}`;
+  const heading = `What ${countryNameOf(battle, role)} has left${formatLimit(battle)}`;
 
   function force(title: string, { units, p }: Outcome): ReactElement {
     return (

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../helpers/theme';
 import type { VerdictOdds } from '../../helpers/wording/endings';
-import { allOutWordsOf } from '../../helpers/wording/odds';
+import { inSentence } from '../../helpers/wording/format';
+import { titlesOf } from '../../helpers/wording/titles';
 import { attacksIn } from '../../reducers/battleSelectors';
 import type { Battle } from '../../types';
 import { Heading, Label, useWordRoom } from '../Label';
@@ -30,7 +31,7 @@ function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactEleme
         </Label>
       </View>
       {parts.map(part => (
-        <Figure key={part.label} isMinor label={part.label} value={part.percent} />
+        <Figure key={part.label} size="minor" label={part.label} value={part.percent} />
       ))}
     </View>
   );
@@ -42,11 +43,10 @@ interface Props {
 }
 
 export function Verdicts({ battle, verdicts }: Props): ReactElement {
+  const [title] = titlesOf(attacksIn(battle));
   return (
     <View style={styles.panel}>
-      <Heading>
-        How the fighting ends{attacksIn(battle).length > 1 && ` ${allOutWordsOf(battle).otherwise}`}
-      </Heading>
+      <Heading>How the fighting ends{title && ` (${inSentence(title)})`}</Heading>
       {verdicts.map(verdict => (
         <VerdictRow key={verdict.verdict} {...verdict} />
       ))}

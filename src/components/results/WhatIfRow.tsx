@@ -1,60 +1,58 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { attacksShownFor } from '../../helpers/battle/whatIfs';
 import type { WhatIf } from '../../helpers/battle/whatIfs';
 import { inSentence, ROLE_NAMES } from '../../helpers/wording/format';
-import type { OddsLine } from '../../helpers/wording/odds';
+import { sayAttack } from '../../helpers/wording/odds';
 import { TACTIC_WORDS } from '../../helpers/wording/whatIfs';
-import { selectAnswer } from '../../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { selectEntry, tacticApplied } from '../../reducers/setups';
-import { BriefLine } from '../BriefLine';
 import { Label } from '../Label';
 import { useTheme } from '../themed';
 import { Touchable } from '../Touchable';
 import { useOdds } from '../useOdds';
-import { Columns, rowStyles } from './WhatIfColumns';
+import { WhatIfLine } from './WhatIfLine';
 
-export function WhatIfRow({ tactic, battle }: WhatIf): ReactElement {
-  const { id, role } = tactic;
+export const WhatIfRow = memo(function WhatIfRowView({ tactic, battle }: WhatIf): ReactElement {
+  const { role } = tactic;
+  const words = TACTIC_WORDS[tactic.id];
   const { ink, tint } = useTheme()[role];
   const dispatch = useAppDispatch();
-  const odds = useOdds(battle);
-  const hasFailed = useAppSelector(state => Boolean(selectAnswer(state, battle)?.failure));
-  const excuse = odds.results[0] ? null : odds.excuse;
-  const caveat = TACTIC_WORDS[id].caveat(useAppSelector(selectEntry), role);
-  const transports = odds.transports[role];
-  const inWords = ({ label, percent }: OddsLine): string => `${label} ${percent}`;
-  const figures = [...odds.goals, transports ?? []].flat().map(inWords).join(', ');
-  const outcome = odds.results[0] ? `${figures}, net ${odds.netIpc} IPC` : excuse ?? 'Calculating';
+  const attacks = attacksShownFor(tactic, useOdds(battle)).map((attack, index) => ({
+    ...attack,
+    title: index > 0 ? attack.title : undefined,
+    lines: attack.lines.filter(it =>
+      it.kind === 'transports' ? it.role === role : it.kind !== 'defense',
+    ),
+  }));
+  const caveat = words.caveat(useAppSelector(selectEntry), role);
   const choice = `${ROLE_NAMES[role]}’s choice`;
-  const title = `Apply ${TACTIC_WORDS[id].label}, ${inSentence(choice)}`;
+  const outcome = [...attacks.map(sayAttack), caveat].filter(Boolean).join(' ');
   return (
     <Touchable
       testID="what-if"
-      label={`${title}: ${outcome}${caveat ? `. ${caveat}` : ''}`}
-      disabled={hasFailed}
+      label={`Apply ${words.label}, ${inSentence(choice)}: ${outcome}`}
+      disabled={![null, 'stopped'].includes(attacks[0].excuse)}
       onPress={() => dispatch(tacticApplied({ editionId: battle.edition.id, tactic }))}
-      style={[rowStyles.row, { backgroundColor: tint }]}
+      style={{ backgroundColor: tint }}
     >
-      <View style={rowStyles.name}>
-        <Label tight variant="label" color={ink}>
-          {TACTIC_WORDS[id].label}
+      {attacks.map((attack, index) => (
+        <WhatIfLine
+          key={index}
+          name={attack.title ?? words.label}
+          detail={index > 0 ? undefined : choice}
+          color={ink}
+          attack={attack}
+        />
+      ))}
+      {caveat !== null && (
+        <Label tight variant="caption" style={styles.caveat}>
+          {caveat}
         </Label>
-        <Label tight variant="caption" muted>
-          {choice}
-        </Label>
-      </View>
-      <Columns odds={odds} words={excuse ? [excuse] : undefined} />
-      <View style={styles.below}>
-        {transports && <BriefLine {...transports} />}
-        {caveat !== null && (
-          <Label tight variant="caption">
-            {caveat}
-          </Label>
-        )}
-      </View>
+      )}
     </Touchable>
   );
-}
+});
 
-const styles = StyleSheet.create({ below: { width: '100%' } });
+const styles = StyleSheet.create({ caveat: { paddingHorizontal: 6, paddingBottom: 4 } });

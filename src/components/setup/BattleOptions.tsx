@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { hasGroundOptions } from '../../helpers/rules/options';
-import { OPTION_NAMES } from '../../helpers/wording/edits';
+import { OPTION_NAMES } from '../../helpers/wording/options';
 import { TECHS_UNREAD } from '../../helpers/wording/summary';
 import { selectRelevantTechs } from '../../reducers/battleSelectors';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';

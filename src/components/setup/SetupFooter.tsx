@@ -13,9 +13,11 @@ import { ButtonRow } from '../Screen';
 import { ForcesInBrief } from './ForcesInBrief';
 import { OfferPlace } from './OfferPlace';
 
+/** Above a keypad the taller table drops rows. A small phone also drops the options and forces. */
+export type Room = 'full' | 'aboveKeypad' | 'cramped';
+
 interface Props {
-  /** Leaves out the transports' line, the options line and the forces. */
-  isCramped: boolean;
+  room: Room;
   onShowOptions: () => void;
   onReorder: (role: Role) => void;
   onClear: () => void;
@@ -24,14 +26,16 @@ interface Props {
 
 /** All that follows the battle. A notice takes the place of the options line, and of nothing else. */
 function BattleInBrief({
-  isCramped,
+  room,
   onShowOptions,
   onReorder,
 }: Omit<Props, 'onClear' | 'onCalculate'>): ReactElement {
   const battle = useAppSelector(selectBattle);
+  const isCramped = room === 'cramped';
+  const isBrief = isCramped || (room === 'aboveKeypad' && battle.setup.battleType === 'sea');
   return (
     <>
-      <LiveOdds battle={battle} howToAsk="Tap Calculate" isCramped={isCramped} />
+      <LiveOdds battle={battle} howToAsk="Tap Calculate" isBrief={isBrief} />
       <OfferPlace onReorder={onReorder}>
         {!isCramped && <Conditions battle={battle} onShowOptions={onShowOptions} />}
       </OfferPlace>

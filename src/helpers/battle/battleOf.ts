@@ -46,7 +46,7 @@ export function asFought(sides: Sides, research: CountryTech[]): Battle {
     lossOrder: idsOf(lossOrderOf(sides, role)),
   }));
   const setup = { editionId, battleType, ...ordered, ...optionsThatCanAct(sides), updatedAt };
-  const battle = { edition, setup, research, rosters };
+  const battle = { edition, setup, chosen: optionsIn(sides.setup), research, rosters };
   return { ...battle, key: keyOf(battle) };
 }
 

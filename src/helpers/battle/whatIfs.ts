@@ -25,6 +25,11 @@ export function withTactic(edition: Edition, entry: Entry, tactic: Tactic): Entr
     : withOptionOn(entry, tactic.id);
 }
 
+/** The defender can't count on the attacker's choices, so its rows have the second attack too. */
+export function attacksShownFor<T>({ role }: Tactic, attacks: T[]): T[] {
+  return role === 'defender' ? attacks : attacks.slice(0, 1);
+}
+
 function optionTacticsOf(battle: Battle): Tactic[] {
   const options: GroundOption[] =
     canCapture(battle) && mayAircraftLeave(battle) ? ['mustTake', 'aircraftRetreat'] : ['mustTake'];

@@ -15,6 +15,16 @@ export function answerFor(answers: Answer[], key: string): Answer | undefined {
   return answers.find(answer => answer.key === key);
 }
 
+/** Why a battle's figures aren't on their way. */
+export type Excuse = 'tooLarge' | 'failed' | 'stopped';
+
+export function excuseOf(answer: Answer | undefined, isStopped: boolean): Excuse | null {
+  if (answer?.failure) {
+    return answer.failure.isTooLarge ? 'tooLarge' : 'failed';
+  }
+  return !answer && isStopped ? 'stopped' : null;
+}
+
 function outcomesIn({ result }: Answer): number {
   return result ? result.attackerOutcomes.length + result.defenderOutcomes.length : 0;
 }

@@ -2,11 +2,11 @@ import { ROLES } from '../../types';
 import type { Edition, Entry, OptionId } from '../../types';
 import { hasOtherBattle } from '../entry/clearing';
 import { rivalIn, roundsOf } from '../entry/options';
-import type { Rounds } from '../entry/options';
 import { DIGITS } from '../entry/parseCount';
 import { MAX_COUNT } from '../rules/limits';
 import { OPTION_IDS } from '../rules/options';
 import type { GroundOption } from '../rules/options';
+import { OPTION_NAMES, roundsNameOf } from './options';
 
 /** Names what Clear takes from this entry that isn't in view. */
 export function describeClearing(edition: Edition, entry: Entry): string {
@@ -16,20 +16,9 @@ export function describeClearing(edition: Edition, entry: Entry): string {
   return `${isBoth ? 'Both land and sea' : 'Battle'} cleared${orders}.`;
 }
 
-export const OPTION_NAMES: Record<GroundOption, string> = {
-  mustTake: 'Must take',
-  aircraftRetreat: 'Aircraft leave',
-};
-
 export function describeRivalry(entry: Entry, option: GroundOption): string | undefined {
   const rival = rivalIn(entry, option);
   return rival ? `“${OPTION_NAMES[option]}” has turned “${OPTION_NAMES[rival]}” off.` : undefined;
-}
-
-export function roundsNameOf(rounds: Rounds): string {
-  return typeof rounds === 'number'
-    ? String(rounds)
-    : { all: 'All', aircraftRetreat: OPTION_NAMES.aircraftRetreat }[rounds];
 }
 
 /** An edit may have changed options besides what its name says. */

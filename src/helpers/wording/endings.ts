@@ -5,7 +5,6 @@ import { mayRetreat } from '../battle/landing';
 import { ACCURACY } from '../rules/limits';
 import { isOnly, isSurfaceShip } from '../rules/unitTypes';
 import { formatList, inSentence } from './format';
-import type { OddsLine } from './odds';
 import { formatDraw, formatPercent } from './percent';
 
 interface Name {
@@ -86,9 +85,11 @@ export function namedEndingsOf(battle: Battle, { endings }: Result): NamedEnding
 }
 
 /** One of the three results, with its endings where its name doesn't say it all. */
-export interface VerdictOdds extends OddsLine {
+export interface VerdictOdds {
   verdict: Verdict;
-  parts: OddsLine[];
+  label: string;
+  percent: string;
+  parts: { label: string; percent: string }[];
 }
 
 export function describeVerdicts(

@@ -8,9 +8,6 @@ export const ROLE_ADJECTIVES: Record<Role, string> = {
   defender: 'defending',
 };
 
-/** Stands for a figure that is still being worked out. */
-export const PENDING = '…';
-
 export function countryNameIn({ countries }: Edition, countryId: CountryId): string {
   return countries.find(({ id }) => id === countryId)?.name ?? countryId;
 }
@@ -26,10 +23,12 @@ export function formatQuantity(amount: number, noun: string): string {
   return `${number} ${noun}${number === '1' ? '' : 's'}`;
 }
 
-/** " in 2 rounds", or nothing. A limit that is left from the last battle changes figures a lot. */
-export function formatLimit(battle: Battle, preposition: 'in' | 'after'): string {
+/** " after 2 rounds", or nothing. A limit that is left from the last battle changes a lot. */
+export function formatLimit(battle: Battle): string {
   const limit = roundLimitOf(battle);
-  return limit === null ? '' : ` ${preposition} ${formatQuantity(limit, 'round')}`;
+  return limit === null
+    ? ''
+    : ` after\u00a0${formatQuantity(limit, 'round').replace(' ', '\u00a0')}`;
 }
 
 /** Lowers a name's first letter, unless it starts with an abbreviation. */

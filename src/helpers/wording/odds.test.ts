@@ -1,9 +1,8 @@
 import { battleFrom } from '../../../test/battleCase';
-import { fought, README_FORCES } from '../../../test/examples';
+import { figuresOf, fought, README_FORCES } from '../../../test/examples';
 import { randomBattles } from '../../../test/randomBattles';
 import { solveBattle } from '../../services/engine';
 import { describeVerdicts, namedEndingsOf } from './endings';
-import { describeOdds } from './odds';
 
 function oddsOf(...args) {
   return described(fought(...args), 1);
@@ -11,20 +10,20 @@ function oddsOf(...args) {
 
 function described({ battle, result }, decimals) {
   return {
-    ...describeOdds(battle, [result], decimals),
+    ...figuresOf(battle, result, decimals),
     verdicts: describeVerdicts(battle, result, decimals),
   };
 }
 
-const read = ({ label, percent }) => `${label} ${percent}`;
+const read = ({ label, percent, text }) => `${label} ${percent ?? text}`;
 const partsOf = ({ verdicts }) => verdicts.flatMap(({ parts }) => parts.map(read));
 
 test.each([
-  [{ infantry: 2, fighter: 2 }, {}, 'Takes the territory 42.4%', '-0.4'],
-  [{ infantry: 2, fighter: 2 }, { mustTake: true }, 'Takes the territory 78.3%', '-4.2'],
+  [{ infantry: 2, fighter: 2 }, {}, 'Takes the territory 42.4%', '−0.4'],
+  [{ infantry: 2, fighter: 2 }, { mustTake: true }, 'Takes the territory 78.3%', '−4.2'],
 ])('on land, %j with %j: %s', (attackers, options, headline, net) => {
   const odds = oddsOf('revised', 'land', attackers, { infantry: 3 }, options);
-  expect([read(odds.lead), odds.netIpc]).toEqual([headline, net]);
+  expect([read(odds.lead), odds.net.text]).toEqual([headline, net]);
 });
 
 test('aircraft alone win, and are said to take nothing', () => {
@@ -46,7 +45,7 @@ test.each([
     expect.stringMatching(/^Attacker has only aircraft and transports, defender only submarines, which are out/)],
   ['anniv50', { destroyer: 1, transport: 1 }, { submarine: 1 }, 'Clears the sea zone 75.0%', '25.0%',
     'Defender destroyed, the attacker has only transports 12.5%'],
-  ['anniv50', { fighter: 2, bomber: 1 }, { cruiser: 1, submarine: 1, transport: 1 }, 'Sinks the surface ships 99.8%', '0.2%',
+  ['anniv50', { fighter: 2, bomber: 1 }, { cruiser: 1, submarine: 1, transport: 1 }, 'Sinks all surface ships 99.8%', '0.2%',
     'Attacker has only aircraft, defender only submarines, which are out of reach 99.8%'],
   ['anniv50', { destroyer: 1, transport: 1 }, { battleship: 1 }, 'Clears the sea zone 6.1%', '93.9%',
     'Escort lost, the defender keeps the zone 93.9%'],
@@ -63,7 +62,7 @@ test.each([
 ])('in %s, %j v %j: %s', (edition, attackers, defenders, headline, kept, part) => {
   const odds = oddsOf(edition, 'sea', attackers, defenders);
   expect(read(odds.lead)).toBe(headline);
-  expect(odds.defender[0].percent).toEqual(kept);
+  expect(odds.defense.text).toEqual(kept);
   expect(partsOf(odds)).toContainEqual(part);
 });
 
@@ -71,8 +70,8 @@ test('surface ships that are sunk before a retreat are said to be so, and clear 
   const [raid, fleet] = [{ bomber: 2 }, { battleship: 2 }].map(attackers =>
     oddsOf('revised', 'sea', attackers, { transport: 1, submarine: 3 }, { maxRounds: 1 }),
   );
-  expect(read(raid.lead)).toBe('Sinks the surface ships in 1 round 88.9%');
-  expect(read(fleet.lead)).toBe('Clears the sea zone in 1 round 0.0%');
+  expect(read(raid.lead)).toBe('Sinks all surface ships 88.9%');
+  expect(read(fleet.lead)).toBe('Clears the sea zone 0.0%');
   expect(
     partsOf(
       oddsOf('revised', 'sea', { fighter: 2 }, { transport: 1, fighter: 2 }, { maxRounds: 1 }),
@@ -84,17 +83,17 @@ test('surface ships that are sunk before a retreat are said to be so, and clear 
 
 test('transports have a figure of their own', () => {
   expect(oddsOf('revised', 'sea', FLEET, RAIDERS)).toMatchObject({
-    lead: { percent: '99.3%' },
-    transports: { attacker: { percent: '20.3%' } },
+    lead: { text: '99.3%' },
+    clearWithTransports: { text: '20.3%' },
   });
-  expect(oddsOf('revised', 'sea', { destroyer: 1 }, RAIDERS).transports.attacker).toBeUndefined();
+  expect(oddsOf('revised', 'sea', { destroyer: 1 }, RAIDERS).clearWithTransports).toBeUndefined();
 });
 
 test('also where it reads the same as the headline', () => {
   const odds = oddsOf('anniv50', 'sea', { cruiser: 1, transport: 1 }, { cruiser: 1, transport: 1 });
   expect(odds).toMatchObject({
-    lead: { percent: '33.3%' },
-    transports: { attacker: { percent: '33.3%' } },
+    lead: { text: '33.3%' },
+    clearWithTransports: { text: '33.3%' },
   });
 });
 
@@ -115,12 +114,12 @@ test('an ending that is all of its result is named only if it adds something', (
 
 test.each([
   [{ infantry: 2, fighter: 1 }, { infantry: 2 }, '58.6%', '0.0', '+1.0'],
-  [{ infantry: 2, fighter: 2 }, { infantry: 3 }, '42.4%', '-0.4', '+1.6'],
+  [{ infantry: 2, fighter: 2 }, { infantry: 3 }, '42.4%', '−0.4', '+1.6'],
   [
     { infantry: 6, artillery: 1, tank: 3, fighter: 2 },
     { infantry: 9, tank: 2 },
     '56.7%',
-    '-2.0',
+    '−2.0',
     '+0.8',
   ],
 ])(
@@ -129,7 +128,7 @@ test.each([
     const both = [false, true].map(aircraftRetreat =>
       oddsOf('revised', 'land', attackers, defenders, { aircraftRetreat }),
     );
-    expect(both).toMatchObject(nets.map(netIpc => ({ lead: { percent }, netIpc })));
+    expect(both).toMatchObject(nets.map(text => ({ lead: { text: percent }, net: { text } })));
     expect(both[1].verdicts[1].label).toBe('Defender holds (attacker retreats)');
     expect(partsOf(both[1])).toContainEqual(
       expect.stringMatching(/^Ground units lost, the aircraft leave/),
@@ -153,8 +152,8 @@ test('a round limit keeps its label, and tells a rout from a retreat', () => {
 });
 
 test('the net is what is destroyed less what is lost, and zero has no sign', () => {
-  expect(oddsOf('revised', 'land', ...README_FORCES).netIpc).toBe('+5.5');
-  expect(oddsOf('revised', 'land', { tank: 3 }, { tank: 3 }).netIpc).toBe('0.0');
+  expect(oddsOf('revised', 'land', ...README_FORCES).net.text).toBe('+5.5');
+  expect(oddsOf('revised', 'land', { tank: 3 }, { tank: 3 }).net.text).toBe('0.0');
 });
 
 describe('in whole percents', () => {
@@ -164,13 +163,13 @@ describe('in whole percents', () => {
   test('each figure is rounded by itself, and the draw takes up the difference', () => {
     const even = whole('land', { tank: 1 }, { tank: 1 });
     expect(resultsOf(even)).toEqual(['33%', '33%', '34%']);
-    expect([even.lead, ...even.defender].map(({ percent }) => percent)).toEqual(['33%', '67%']);
+    expect([even.lead.text, even.defense.text]).toEqual(['33%', '67%']);
     const forces = [{ infantry: 2, tank: 1, fighter: 2, bomber: 1 }, { infantry: 10 }];
-    const { battle, result } = fought('revised', 'land', ...forces);
-    const allOut = fought('revised', 'land', ...forces, { mustTake: true }).result;
-    expect(
-      [0, 2].map(decimals => read(describeOdds(battle, [result, allOut], decimals).defender[0])),
-    ).toEqual(['94%', '94.46%'].map(percent => `With must take, defender keeps it ${percent}`));
+    const { battle, result } = fought('revised', 'land', ...forces, { mustTake: true });
+    expect([0, 2].map(decimals => figuresOf(battle, result, decimals).defense.text)).toEqual([
+      '94%',
+      '94.46%',
+    ]);
   });
 
   test('two halves leave no draw of less than nothing', () => {
@@ -179,17 +178,21 @@ describe('in whole percents', () => {
   });
 
   test('the results add up to 100, and no part reads higher than its whole', () => {
-    const numberIn = ({ percent }) => ({ '<1%': 0, '>99%': 100 }[percent] ?? parseFloat(percent));
+    const numberIn = ({ text, percent = text }) =>
+      ({ '<1%': 0, '>99%': 100 }[percent] ?? parseFloat(percent));
     randomBattles(11, 600, 'sea', 1, 5).forEach(random => {
       const battle = battleFrom(random);
       const result = solveBattle(battle.setup, battle.research);
-      const { verdicts, goals, transports, defender } = described({ battle, result }, 0);
+      const { verdicts, sink, clear, clearWithTransports, defense, keepTransports } = described(
+        { battle, result },
+        0,
+      );
       expect(verdicts.reduce((sum, verdict) => sum + numberIn(verdict), 0)).toBe(100);
       const wholesAndParts = [
         ...verdicts.map(verdict => [verdict, verdict.parts]),
-        [goals[0], goals],
-        [goals.at(-1), [transports.attacker].filter(Boolean)],
-        [defender[0], defender],
+        [sink ?? clear, [clear]],
+        [clear, [clearWithTransports].filter(Boolean)],
+        [defense, [keepTransports].filter(Boolean)],
       ];
       wholesAndParts.forEach(([all, parts]) =>
         expect(parts.filter(part => numberIn(part) > numberIn(all))).toEqual([]),

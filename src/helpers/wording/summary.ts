@@ -6,8 +6,8 @@ import { countsOf, countUnits } from '../rules/counts';
 import { LARGE_FORCE } from '../rules/limits';
 import { lossOrderOf } from '../rules/lossOrder';
 import { isSubmarine, kindOf } from '../rules/unitTypes';
-import { OPTION_NAMES } from './edits';
 import { formatForce, formatQuantity, inSentence, ROLE_NAMES } from './format';
+import { formatMaxRounds, OPTION_NAMES } from './options';
 
 /** About two lines of a small phone. A longer line counts ships and technologies instead. */
 const LONGEST_NAMING = 76;
@@ -16,7 +16,7 @@ export const TECHS_UNREAD = 'The saved technologies couldn’t be read, so the o
 
 function describeOptions({ setup: { maxRounds, aircraftRetreat, mustTake } }: Battle): string {
   const names: Record<OptionId, string | false> = {
-    maxRounds: maxRounds !== null && `Max ${formatQuantity(maxRounds, 'round')}`,
+    maxRounds: maxRounds !== null && formatMaxRounds(maxRounds),
     aircraftRetreat: aircraftRetreat && OPTION_NAMES.aircraftRetreat,
     mustTake: mustTake && OPTION_NAMES.mustTake,
   };

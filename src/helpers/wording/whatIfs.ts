@@ -2,9 +2,8 @@ import type { Entry, Role } from '../../types';
 import type { Tactic } from '../battle/whatIfs';
 import { rankingOf } from '../entry/entry';
 import { rivalIn } from '../entry/options';
-import type { Answer } from '../results/answers';
 import type { GroundOption } from '../rules/options';
-import { OPTION_NAMES } from './edits';
+import { OPTION_NAMES } from './options';
 
 interface Words {
   label: string;
@@ -29,11 +28,3 @@ export const TACTIC_WORDS: Record<Tactic['id'], Words> = {
   transportsLast: { label: 'Transports last', caveat: replacesOrder },
   weakestFirst: { label: 'Weakest first', caveat: replacesOrder },
 };
-
-/** Why a battle's figures aren't on their way. */
-export function excuseOf(answer: Answer | undefined, isStopped: boolean): string | null {
-  if (answer?.failure) {
-    return answer.failure.isTooLarge ? 'Too large' : 'No result';
-  }
-  return !answer && isStopped ? 'Not calculated' : null;
-}
