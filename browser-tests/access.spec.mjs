@@ -69,7 +69,7 @@ function clippedText(scale) {
     element.dataset.size ??= sizes[index];
     // A browser ignores the limit that a phone puts on `tight` text.
     const isTight = element.closest(
-      '[data-testid=live-odds], [data-testid=conditions], [data-testid=notice], [data-testid=footer]:has([aria-label=Calculate]), [data-testid=axis], [data-testid=none-left], [data-testid=what-ifs], [data-testid=waiting]',
+      '[data-testid=live-odds], [data-testid=conditions], [data-testid=notice], [data-testid=footer]:has([aria-label=Calculate], [aria-label=Save]), [data-testid=axis], [data-testid=none-left], [data-testid=what-ifs], [data-testid=waiting]',
     );
     const factor = isTight ? Math.min(scale, 1.3) : scale;
     element.dataset.line ??= parseFloat(getComputedStyle(element).lineHeight);

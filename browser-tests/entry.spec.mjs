@@ -1,4 +1,4 @@
-import { centreOf, expect, test } from './player.mjs';
+import { centreOf, expect, test, WIDE_FONT } from './player.mjs';
 
 test.beforeEach(({ player }) => player.start());
 
@@ -110,6 +110,21 @@ test('a tap on the footer’s conditions shows what they name', async ({ player,
   await expect(player.control('switch', 'Must take')).toBeInViewport({ ratio: 1 });
 });
 
+for (const battleType of ['Land', 'Sea']) {
+  test(`${battleType}: Options brings the options into view on the smallest phone`, async ({
+    player,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await player.changeEdition('50th Anniversary');
+    await player.choose(battleType);
+    await player.tap('Options');
+    for (const option of [player.button('Max rounds'), player.button('Technologies applied')]) {
+      await expect(option).toBeInViewport({ ratio: 0.99 });
+    }
+  });
+}
+
 test('on a narrow phone a value keeps a word, and a name that wraps moves both columns', async ({
   player,
   page,
@@ -142,12 +157,54 @@ test('the longest storage notices keep to their place', async ({ player, page })
     };
   });
   await page.reload();
+  await page.addStyleTag(WIDE_FONT);
   for (const text of [/^A newer app/, /^Couldn’t read the saved battles and technologies/]) {
     await expect(page.getByRole('alert')).toHaveText(text);
     expect((await page.getByTestId('notice').boundingBox()).height).toBe(39);
     await player.tap('Dismiss notice');
   }
 });
+
+for (const [name, text] of [
+  ['Restore', /^Last chance for the earlier 50th.* aren’t saved\.$/],
+  ['a newer release', /^A newer app saved the 50th.* aren’t saved\.$/],
+]) {
+  test(`the notice for ${name} keeps to its place while it holds a battle back`, async ({
+    player,
+    page,
+  }, info) => {
+    const KEY = 'setup:anniv50';
+    await page.setViewportSize({ width: 320, height: 568 });
+    await player.changeEdition('50th Anniversary');
+    await player.enter({ Tank: 8 });
+    await expect.poll(() => player.storage('get', KEY)).toMatch(/"tank":8/);
+    if (name !== 'Restore') {
+      await player.storage('put', '{"version":99}', KEY);
+    }
+    const before = await player.storage('get', KEY);
+    await page.addInitScript(failing => {
+      const { get } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.get = function (key) {
+        if (key === failing && !window.isMended) {
+          throw new Error('The disk failed.');
+        }
+        return get.call(this, key);
+      };
+    }, KEY);
+    await page.reload();
+    await page.addStyleTag(WIDE_FONT);
+    await player.enter({ Tank: 1 });
+    await expect(page.getByRole('alert')).toHaveText(/^Couldn’t save/);
+    await page.evaluate(() => (window.isMended = true));
+    await player.tap('Retry');
+    await expect(page.getByRole('alert')).toHaveText(text);
+    await page.screenshot({ path: info.outputPath('notice.png') });
+    expect((await page.getByTestId('notice').boundingBox()).height).toBe(39);
+    expect(await player.storage('get', KEY)).toBe(before);
+    await player.enter({ Tank: 2 });
+    await expect.poll(() => player.storage('get', KEY)).toMatch(/"tank":2/);
+  });
+}
 
 test('a fleet stays at sea, and a ship that can’t bombard says why', async ({ player, page }) => {
   await player.choose('Sea');

@@ -98,3 +98,22 @@ test('new types join a saved order at the end, until Reset is saved', async ({ p
     await expect(player.button(shown)).toBeVisible();
   }
 });
+
+test('Reorder shows the new row on a small phone, and a drag of it takes its mark', async ({
+  player,
+  page,
+}, info) => {
+  await player.tap('Cancel');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await player.enter({ Fighter: 1, Cruiser: 1 });
+  await player.reorder('Attacker', 'Bomber up');
+  await player.enter({ Carrier: 1 });
+  await player.tap('Reorder');
+  const row = page.getByTestId('order-carrier');
+  await expect(row).toBeInViewport({ ratio: 0.99 });
+  await expect(row).toContainText('new');
+  await page.screenshot({ path: info.outputPath('reorder.png') });
+  await drag(player, 'grip-carrier', -2);
+  await expect(rows(page).nth(5)).not.toContainText('Carrier');
+  await expect(row).not.toContainText('new');
+});

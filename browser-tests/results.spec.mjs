@@ -196,6 +196,41 @@ test('a slow battle is warned of, shows that it is busy, and can be cancelled', 
   expect(await player.calculate()).toEqual(['50.0%', '25.0%', '25.0%']);
 });
 
+test('a slow second attack moves nothing, and its 30-second offer leaves no gap', async ({
+  player,
+  page,
+}, info) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await player.enter({ ...HUGE, Fighter: 20, Bomber: 20 }, { ...HUGE, Fighter: 20, 'AA gun': 1 });
+  await player.pick('Max rounds', '1');
+  // The engine runs only while the test lets it, so that a fast machine can't finish too soon.
+  await page.evaluate(() => {
+    const { requestIdleCallback } = window;
+    const isHeld = () => !window.isReleased && document.querySelector('[data-testid=waiting]');
+    const run = callback =>
+      isHeld() ? setTimeout(run, 50, callback) : requestIdleCallback(callback);
+    window.requestIdleCallback = run;
+  });
+  await player.calculate();
+  const panel = page.getByTestId('second-attack');
+  const top = () => page.getByTestId('odds-attacker').evaluate(row => row.parentElement.offsetTop);
+  await expect(panel.getByRole('progressbar')).toBeVisible();
+  const before = await top();
+  await page.evaluate(() => {
+    const { now } = Date;
+    Date.now = () => now() + 30_000;
+  });
+  await expect(player.button('Keep waiting')).toBeVisible();
+  await player.button('Keep waiting').scrollIntoViewIfNeeded();
+  await page.screenshot({ path: info.outputPath('offer.png') });
+  await player.tap('Keep waiting');
+  await expect.poll(top).toBe(before);
+  await page.evaluate(() => (window.isReleased = true));
+  await expect(panel.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
+  await expect(panel).toContainText('%');
+  expect(await top()).toBe(before);
+});
+
 test('a battle that is too large says so, and its setup is kept', async ({ player, page }) => {
   await player.changeEdition('Classic');
   await player.choose('Sea');

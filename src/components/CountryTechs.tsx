@@ -6,7 +6,7 @@ import { SPACE } from '../helpers/theme';
 import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { selectEdition } from '../reducers/settings';
 import { selectAreTechsUnread, selectResearch, techSwitched } from '../reducers/techs';
-import type { Country } from '../types';
+import type { Country, TechId } from '../types';
 import { Label } from './Label';
 import { LinkRow, SwitchRow } from './Row';
 import { themed } from './themed';
@@ -18,6 +18,8 @@ export function CountryTechs({ country }: { country: Country }): ReactElement {
   const researched = techsOf(edition, useAppSelector(selectResearch), country.id);
   const none = useAppSelector(selectAreTechsUnread) ? 'Not read' : 'No technologies';
   const [isOpen, setOpen] = useState(false);
+  const switchTech = (techId: TechId, isOn: boolean): unknown =>
+    dispatch(techSwitched({ editionId: edition.id, countryId: country.id, techId, isOn }));
 
   if (!country.canResearch) {
     return (
@@ -46,16 +48,7 @@ export function CountryTechs({ country }: { country: Country }): ReactElement {
               title={tech.name}
               detail={tech.summary}
               isOn={researched.includes(tech)}
-              onPress={() =>
-                dispatch(
-                  techSwitched({
-                    editionId: edition.id,
-                    countryId: country.id,
-                    techId: tech.id,
-                    isOn: !researched.includes(tech),
-                  }),
-                )
-              }
+              onPress={() => switchTech(tech.id, !researched.includes(tech))}
             />
           ))}
         </View>

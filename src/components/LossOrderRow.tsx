@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../helpers/theme';
 import { MARKS } from '../helpers/wording/marks';
 import { valueNameOf } from '../helpers/wording/unitValue';
-import { selectMarked, selectUnitValue } from '../reducers/battleSelectors';
+import { selectUnitValue } from '../reducers/battleSelectors';
 import { useAppSelector } from '../reducers/hooks';
 import { selectCount } from '../reducers/setups';
 import type { Role, Unit } from '../types';
@@ -29,6 +29,7 @@ interface Moves {
 interface Props {
   role: Role;
   unit: Unit;
+  isNew?: boolean;
   /** Absent for a type that is always lost last. */
   moves?: Moves;
 }
@@ -38,10 +39,10 @@ function formatCost({ cost, printedCost }: Unit): string {
   return `${cost}\u00a0IPC${cost === printedCost ? '' : ` (printed\u00a0${printedCost})`}`;
 }
 
-function Description({ role, unit, moves, count }: Props & { count: number }): ReactElement {
+function Description(props: Props & { count: number }): ReactElement {
+  const { role, unit, isNew, moves, count } = props;
   const theme = useTheme();
   const value = useAppSelector(state => selectUnitValue(state, role, unit));
-  const isNew = useAppSelector(state => selectMarked(state)[role].newToOrder.includes(unit.id));
   const isAbsent = count === 0;
   const detail = moves
     ? `${valueNameOf(unit, role)} ${value} · ${formatCost(unit)}`
@@ -59,17 +60,11 @@ function Description({ role, unit, moves, count }: Props & { count: number }): R
         <Label variant={isAbsent ? 'body' : 'strong'} muted={isAbsent}>
           {unit.name}
           {!isAbsent && <Label> ×{count}</Label>}
+          {isNew && ' '}
           {isNew && (
-            <>
-              {' '}
-              <Label
-                variant="label"
-                color={theme.onSignal}
-                style={{ backgroundColor: theme.signal }}
-              >
-                {NEW}
-              </Label>
-            </>
+            <Label variant="label" color={theme.onSignal} style={{ backgroundColor: theme.signal }}>
+              {NEW}
+            </Label>
           )}
         </Label>
         <Label variant="small" muted>
@@ -94,31 +89,27 @@ export function LossOrderRow(props: Props): ReactElement {
   );
   const { ink, tint } = count > 0 ? theme[role] : { ink: theme.muted, tint: theme.ground };
   if (!moves) {
+    const fixed = { backgroundColor: theme.panel, borderColor: theme.panel };
     return (
-      <View
-        testID={`order-${unit.id}`}
-        style={[
-          styles.row,
-          styles.fixed,
-          { backgroundColor: theme.panel, borderColor: theme.panel },
-        ]}
-      >
+      <View testID={`order-${unit.id}`} style={[styles.row, styles.fixed, fixed]}>
         <Description {...props} count={count} />
       </View>
     );
   }
   const { isDragged, needsHolding, onDrag, onUp, onDown } = moves;
+  const backgroundColor = isDragged ? theme.signalTint : tint;
+  const borderColor = count > 0 ? tint : theme.line;
+  const arrow = (icon: 'up' | 'down', onPress?: () => void): ReactElement => (
+    <IconButton
+      icon={icon}
+      label={`Move ${unit.name} ${icon}`}
+      color={ink}
+      disabled={!onPress}
+      onPress={onPress}
+    />
+  );
   return (
-    <View
-      testID={`order-${unit.id}`}
-      style={[
-        styles.row,
-        {
-          backgroundColor: isDragged ? theme.signalTint : tint,
-          borderColor: count > 0 ? tint : theme.line,
-        },
-      ]}
-    >
+    <View testID={`order-${unit.id}`} style={[styles.row, { backgroundColor, borderColor }]}>
       <Pressable {...TOUCH_ONLY} testID={`grip-${unit.id}`} style={styles.grip} onPressIn={onDrag}>
         <Icon name="grip" color={ink} />
       </Pressable>
@@ -131,20 +122,8 @@ export function LossOrderRow(props: Props): ReactElement {
       >
         <Description {...props} count={count} />
       </Pressable>
-      <IconButton
-        icon="up"
-        label={`Move ${unit.name} up`}
-        color={ink}
-        disabled={!onUp}
-        onPress={onUp}
-      />
-      <IconButton
-        icon="down"
-        label={`Move ${unit.name} down`}
-        color={ink}
-        disabled={!onDown}
-        onPress={onDown}
-      />
+      {arrow('up', onUp)}
+      {arrow('down', onDown)}
     </View>
   );
 }

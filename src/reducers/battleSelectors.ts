@@ -1,8 +1,9 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { attacksOf } from '../helpers/battle/attacks';
 import { battleOf } from '../helpers/battle/battleOf';
-import { newTypesOf } from '../helpers/battle/rankings';
+import { typesNewTo } from '../helpers/battle/rankings';
 import { attacksShownFor, whatIfsOf } from '../helpers/battle/whatIfs';
+import { rankingOf } from '../helpers/entry/entry';
 import { byRole } from '../helpers/rules/roles';
 import { rosterOf } from '../helpers/rules/roster';
 import { techsOf } from '../helpers/rules/techs';
@@ -37,7 +38,9 @@ export const selectWhatIfBattles = createSelector([selectBattle, selectWhatIfs],
   ].filter(({ key }) => attacksIn(battle).every(own => own.key !== key)),
 );
 
-export const selectNewTypes = createSelector([selectBattle, selectEntry], newTypesOf);
+export const selectNewTypes = createSelector([selectBattle, selectEntry], (battle, entry) =>
+  byRole(role => typesNewTo(rankingOf(entry, role), battle, role)),
+);
 
 export const selectMarked = createSelector(
   [selectNewTypes, (state: RootState) => selectForm(state).carried],

@@ -59,8 +59,9 @@ describe.each([
     };
     player.enter(...entered.slice(1));
     await mend();
-    await expectBattle(entered);
+    expect([player.entry(), storage.json(KEY)].map(forcesOf)).toEqual([entered, storedForces]);
     expect(player.offer().accept.label).toBe('Restore');
+    player.store.dispatch(player.offer().shown);
     player.accept();
     await expectBattle(storedForces);
     player.dismiss();
@@ -69,7 +70,7 @@ describe.each([
     expect(player.offer().text).toBe('Undone: Restore.');
     await expectBattle(entered);
     player.dismiss();
-    expect(player.offer().accept.label).toBe('Restore');
+    expect(player.offer().text).toBe('Last chance for the earlier Revised battle.');
     player.dismiss();
     await expectBattle(entered);
     expect(player.offer()).toBeNull();
@@ -130,6 +131,22 @@ describe('a stored battle that is read late', () => {
     player.choose('classic');
     await wait(300);
     expect(player.offer()).toBeNull();
+  });
+
+  test('is kept through any edits until Restore has been shown', async () => {
+    await reopen('failingReads');
+    player.enter({ tank: 1 });
+    await retry();
+    player.enter({ tank: 2 });
+    await wait(5000);
+    expect(storage.json(KEY).attacker.units).toEqual({ tank: 8 });
+    player.store.dispatch(player.offer().shown);
+    player.enter({ tank: 3 });
+    await wait(300);
+    expect(storage.json(KEY).attacker.units).toEqual({ tank: 3 });
+    player.edit(setupCleared);
+    await wait(300);
+    expect(storage.json(KEY).attacker.units).toEqual({ tank: 8 });
   });
 
   test('is still offered after an Undo of an earlier step', async () => {

@@ -1,7 +1,7 @@
 import { atTheTable } from '../../test/atTheTable';
 import { startPhoneClock } from '../../test/phoneClock';
 import { hasCustomOrder } from '../helpers/battle/forces';
-import { moveItem } from '../helpers/battle/rankings';
+import { afterMove } from '../helpers/battle/rankings';
 import { rankingOf } from '../helpers/entry/entry';
 import { selectMarked } from './battleSelectors';
 import { setupCleared, sidesSwapped } from './setups';
@@ -64,7 +64,7 @@ test('a move among the present types keeps the places of the absent ones', () =>
   player.enter({ infantry: 1, tank: 1, fighter: 1, bomber: 1 });
   player.save('attacker', ['infantry', 'fighter', 'bomber', 'tank']);
   player.enter({ infantry: 1, artillery: 1, tank: 1 });
-  player.save('attacker', moveItem(player.list('attacker'), 4, 3));
+  player.save('attacker', afterMove(player.list('attacker'), 4, 3, []));
   player.enter({ infantry: 2, tank: 1, fighter: 2, bomber: 1 }, { infantry: 5 });
   expect([player.headline(), player.offer()]).toEqual(['91.4', null]);
 });
@@ -125,6 +125,17 @@ describe('with fighters saved before tanks, and neither present', () => {
     player.dismiss();
     player.save('attacker', ['bomber', 'tank']);
     expect(player.offer().reorder).toBe('attacker');
+  });
+
+  test('and in the same order, after Clear', () => {
+    const saved = ranking();
+    player.set('attacker', { tank: 1 });
+    const { units } = player.entry().attacker;
+    player.dismiss();
+    player.edit(setupCleared);
+    player.save('attacker', saved);
+    player.set('attacker', units);
+    expect(player.offer()?.reorder).toBe('attacker');
   });
 
   test('the line yields to the aircraft that came along', () => {

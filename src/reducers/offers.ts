@@ -7,9 +7,11 @@ import { hasUnits } from '../helpers/entry/entry';
 import { describeRefusal } from '../helpers/wording/edits';
 import { describeCarried, describeNewTypes } from '../helpers/wording/marks';
 import type { Mark } from '../helpers/wording/marks';
+import { EDITION_IDS, EDITIONS } from '../services/editions';
+import { CHANGES_UNSAVED } from '../services/storage';
 import { ROLES } from '../types';
 import type { Battle, Role } from '../types';
-import { newerDataWarnedOf } from './appEvents';
+import { warningShown } from './appEvents';
 import { selectBattle, selectNewTypes } from './battleSelectors';
 import type { Form } from './form';
 import { selectEditionId } from './settings';
@@ -17,10 +19,8 @@ import {
   carriedAircraftKept,
   carriedAircraftRemoved,
   newTypesDismissed,
-  noteDismissed,
-  refusalDismissed,
+  noticeDismissed,
   selectForm,
-  storedBattleDismissed,
   storedBattleRestored,
 } from './setups';
 import { faultsDismissed, selectStorageNotice, storageRetried } from './storage';
@@ -44,25 +44,47 @@ export interface Offer {
   shown?: UnknownAction;
 }
 
-export const selectStorageOffer = createSelector([selectStorageNotice], (notice): Offer | null => {
-  if (!notice) {
-    return null;
-  }
-  const { kind, text, mayRetry, warnsOfNewer } = notice;
+function restoreOffer({ entry }: Form, isUnsaved: boolean): Offer {
+  const { editionId } = entry;
+  const text = `Last chance for the earlier ${EDITIONS[editionId].name} battle.`;
   return {
-    text,
+    text: isUnsaved ? text + CHANGES_UNSAVED : text,
     tone: 'fault',
-    accept: mayRetry ? { label: 'Retry', action: () => storageRetried() } : undefined,
-    dismiss: faultsDismissed(kind),
-    shown: warnsOfNewer ? newerDataWarnedOf() : undefined,
+    accept: { label: 'Restore', action: () => storedBattleRestored({ editionId }) },
+    // Dismissed from an empty form, it would be lost for nothing.
+    dismiss: hasUnits(entry) ? noticeDismissed({ editionId, about: 'setAside' }) : undefined,
+    shown: warningShown([`setup:${editionId}`]),
   };
-});
+}
+
+/** Every screen shows it, whichever edition it is about. */
+export const selectStorageOffer = createSelector(
+  [
+    ({ setups }: RootState) => EDITION_IDS.map(id => setups[id]).find(form => form.setAside),
+    ({ storage }: RootState) => storage.faults,
+    selectStorageNotice,
+  ],
+  (form, { unsaved, withheld, newer }, notice): Offer | null =>
+    form
+      ? restoreOffer(form, unsaved.length + withheld.length > 0)
+      : notice && {
+          text: notice.text,
+          tone: 'fault',
+          accept: notice.mayRetry ? { label: 'Retry', action: () => storageRetried() } : undefined,
+          dismiss: notice.kind && faultsDismissed(notice.kind),
+          shown: notice.kind === 'newer' ? warningShown(newer) : undefined,
+        },
+);
 
 /** A selector of its own, so that other changes don't rebuild the offer and restart its timer. */
 const selectNoteOffer = createSelector(
   [(state: RootState) => selectForm(state).note, selectEditionId],
   (note, editionId): Offer | null =>
-    note && { text: note.text, tone: 'note', dismiss: noteDismissed({ editionId }) },
+    note && {
+      text: note.text,
+      tone: 'note',
+      dismiss: noticeDismissed({ editionId, about: 'note' }),
+    },
 );
 
 function refusalOffer({ entry: { editionId }, typing }: Form): Offer | null {
@@ -70,22 +92,9 @@ function refusalOffer({ entry: { editionId }, typing }: Form): Offer | null {
     ? {
         text: describeRefusal(typing.text, typing.before),
         tone: 'offer',
-        dismiss: refusalDismissed({ editionId }),
+        dismiss: noticeDismissed({ editionId, about: 'typing' }),
       }
     : null;
-}
-
-function restoreOffer({ entry, setAside }: Form): Offer | null {
-  const { editionId } = entry;
-  return (
-    setAside && {
-      text: 'The battle from last time has been read.',
-      tone: 'fault',
-      accept: { label: 'Restore', action: () => storedBattleRestored({ editionId }) },
-      // Dismissed from an empty form, it would be lost for nothing.
-      dismiss: hasUnits(entry) ? storedBattleDismissed({ editionId }) : undefined,
-    }
-  );
 }
 
 function aircraftOffer({ edition }: Battle, form: Form): Offer | null {
@@ -123,7 +132,6 @@ export const selectOffer = createSelector(
     refusalOffer(form) ??
     noteOffer ??
     storageOffer ??
-    restoreOffer(form) ??
     aircraftOffer(battle, form) ??
     reorderOffer(battle, form, newTypes),
 );

@@ -7,11 +7,11 @@ import {
   appBackgrounded,
   appForegrounded,
   appStarted,
-  newerDataWarnedOf,
   storageRead,
+  warningShown,
 } from './appEvents';
 import { entryToStore } from './form';
-import { faultFound, faultMended, retryEnded, storageOpened, storageRetried } from './storage';
+import { faultChanged, retryEnded, storageOpened, storageRetried } from './storage';
 import type { RootState, StartListening } from './store';
 
 const SETUP_DEBOUNCE_MS = 300;
@@ -29,8 +29,10 @@ function needsWritingAtOnce(state: RootState, before: RootState): boolean {
   return state.settings !== before.settings || state.techs !== before.techs;
 }
 
-function hasEditedBattle({ setups }: RootState, before: RootState): boolean {
-  return EDITION_IDS.some(id => entryToStore(setups[id]) !== entryToStore(before.setups[id]));
+function hasEditedBattle({ setups }: RootState, { setups: before }: RootState): boolean {
+  return EDITION_IDS.some(
+    id => setups[id].entry !== before[id].entry || setups[id].setAside !== before[id].setAside,
+  );
 }
 
 export function listenForPersistence(
@@ -41,10 +43,11 @@ export function listenForPersistence(
   const keeper = createKeeper(storage, {
     values: () => storedValues(getState()),
     onRead: values => dispatch(storageRead(values)),
-    onFault: fault => dispatch(faultFound(fault)),
-    onMended: fault => {
-      if (getState().storage.faults[fault.kind].includes(fault.key)) {
-        dispatch(faultMended(fault));
+    isSetAside: key =>
+      EDITION_IDS.some(id => key === `setup:${id}` && getState().setups[id].setAside),
+    onFault: fault => {
+      if (fault.isPresent !== getState().storage.faults[fault.kind].includes(fault.key)) {
+        dispatch(faultChanged(fault));
       }
     },
   });
@@ -57,12 +60,8 @@ export function listenForPersistence(
     },
   });
 
-  startListening({
-    matcher: isAnyOf(appBackgrounded, appForegrounded),
-    effect: keeper.sync,
-  });
-
-  startListening({ actionCreator: newerDataWarnedOf, effect: keeper.noteWarning });
+  startListening({ matcher: isAnyOf(appBackgrounded, appForegrounded), effect: keeper.sync });
+  startListening({ actionCreator: warningShown, effect: it => keeper.noteWarning(it.payload) });
 
   startListening({
     actionCreator: storageRetried,

@@ -14,9 +14,11 @@ export const settingsSlice = createSlice({
       state.activeEdition = payload;
       state.onboarded = true;
     },
-    decimalsChosen(state, { payload }: PayloadAction<Decimals>) {
-      state.decimals = payload;
-    },
+    /** A new state even for the same number, since settings that are unread may hold another. */
+    decimalsChosen: (state, action: PayloadAction<Decimals>) => ({
+      ...state,
+      decimals: action.payload,
+    }),
     errorReportingSwitched(state, { payload }: PayloadAction<boolean>) {
       state.errorReporting = payload;
     },

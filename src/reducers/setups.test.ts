@@ -4,9 +4,11 @@ import { startPhoneClock } from '../../test/phoneClock';
 import { unitTotalOf } from '../helpers/battle/forces';
 import { bombardmentCaveat } from '../helpers/wording/landing';
 import { describeBriefly } from '../helpers/wording/summary';
+import { TACTIC_WORDS } from '../helpers/wording/whatIfs';
 import { defaultEntry } from '../services/storage';
 import {
   selectBattle,
+  selectMarked,
   selectMissingForces,
   selectRoster,
   selectUnitValue,
@@ -139,7 +141,7 @@ describe('aircraft that come along on a switch', () => {
     player.set(role, { destroyer: 1 });
     switchTo('land');
     const { text } = player.offer();
-    expect(text).toBe('3 attacking and 5 defending aircraft came along.');
+    expect(text).toBe('3 attacking and 1 defending aircraft came along.');
     ['sea', 'land'].forEach(switchTo);
     expect(player.offer().text).toBe(text);
   });
@@ -162,6 +164,15 @@ describe('aircraft that come along on a switch', () => {
     player.dismiss();
     expect([player.offer(), player.entry()]).toEqual([null, before]);
   });
+});
+
+test('a defending bomber, which was never at sea, doesn’t come along from there', () => {
+  edit(sidesSwapped);
+  play('revised', { infantry: 1 }, { bomber: 1 });
+  switchTo('sea');
+  player.set(role, { destroyer: 1 });
+  switchTo('land');
+  expect([player.offer(), select(selectMarked).defender.cameAlong]).toEqual([null, []]);
 });
 
 test('bombers that a swap at sea has hidden are removed on land', () => {
@@ -238,6 +249,36 @@ describe('must take and the retreat of aircraft', () => {
     expect(player.offer().text).toBe(
       'Undone: Max rounds, back to Aircraft leave; Must take, back to off.',
     );
+  });
+
+  test.each([
+    ['Aircraft leave', leave],
+    ['Must take', () => edit(mustTakeSwitched, { isOn: true })],
+  ])('at sea, where %s doesn’t show, Undo doesn’t name it', (_, turnOn) => {
+    turnOn();
+    switchTo('sea');
+    edit(setupCleared);
+    player.undo();
+    expect(player.offer().text).toBe('Undone: Clear.');
+    player.undo();
+    expect(player.offer().text).toBe('Undone: the switch to sea.');
+  });
+
+  test('behind a round limit, "Aircraft leave" is never said to go or come back', () => {
+    player.enter({ infantry: 1, fighter: 1 }, { infantry: 1 });
+    leave();
+    switchTo('sea');
+    edit(maxRoundsChosen, { rounds: 2 });
+    switchTo('land');
+    player.dismiss();
+    expect(TACTIC_WORDS.mustTake.caveat(player.entry())).toBeNull();
+    edit(maxRoundsChosen, { rounds: 2 });
+    edit(mustTakeSwitched, { isOn: true });
+    expect(player.offer()).toBeNull();
+    player.undo();
+    expect(player.offer().text).toBe('Undone: Must take, back to off.');
+    player.undo();
+    expect(player.offer().text).toBe('Undone: the switch to land.');
   });
 
   test('keep the odds of a battle that was stored with both', async () => {

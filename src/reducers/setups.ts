@@ -61,10 +61,13 @@ export const setupsSlice = createSlice({
     battleTypeChosen: edit<{ battleType: BattleType }>((form, { battleType }): Change => {
       const { entry } = form;
       if (entry.battleType !== battleType) {
-        entry.battleType = battleType;
+        const types = current(form).history.map(({ actionType }) => actionType);
+        const wasSwapped =
+          types.lastIndexOf(sidesSwapped.type) > types.lastIndexOf(battleTypeChosen.type);
         // Switching straight back leaves the marks as they were.
         const before = lastStepIf(current(form), battleTypeChosen.type)?.before;
-        form.carried = before?.carried ?? aircraftIn(EDITIONS[entry.editionId], entry);
+        form.carried = before?.carried ?? aircraftIn(EDITIONS[entry.editionId], entry, wasSwapped);
+        entry.battleType = battleType;
       }
       return { name: `the switch to ${battleType}` };
     }),
@@ -153,20 +156,14 @@ export const setupsSlice = createSlice({
       return { name: 'Restore', note: 'Saved battle restored.' };
     }),
     editUndone: (forms, { payload }: InEdition) => undo(forms[payload.editionId]),
-    refusalDismissed(forms, { payload }: InEdition) {
-      forms[payload.editionId].typing = null;
-    },
-    noteDismissed(forms, { payload }: InEdition) {
-      forms[payload.editionId].note = null;
+    noticeDismissed(forms, { payload }: InEdition<{ about: 'typing' | 'note' | 'setAside' }>) {
+      forms[payload.editionId][payload.about] = null;
     },
     carriedAircraftKept(forms, { payload: { editionId } }: InEdition) {
       forms[editionId].carried = carriedThatAre('hidden', EDITIONS[editionId], forms[editionId]);
     },
     newTypesDismissed(forms, { payload }: InEdition<{ keys: string[] }>) {
       forms[payload.editionId].knownNewTypes.push(...payload.keys);
-    },
-    storedBattleDismissed(forms, { payload }: InEdition) {
-      forms[payload.editionId].setAside = null;
     },
   },
   extraReducers: builder =>
@@ -200,11 +197,9 @@ export const {
   setupCleared,
   storedBattleRestored,
   editUndone,
-  refusalDismissed,
-  noteDismissed,
+  noticeDismissed,
   carriedAircraftKept,
   newTypesDismissed,
-  storedBattleDismissed,
 } = setupsSlice.actions;
 
 export const selectForm = (state: RootState): Form => state.setups[selectEditionId(state)];

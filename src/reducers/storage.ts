@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { describeFaults, FAULT_KINDS, STORAGE_KEYS } from '../services/storage';
-import type { Fault, FaultKind, StorageKey } from '../services/storage';
+import { CHANGES_UNSAVED, describeFaults, NOTICE_KINDS, STORAGE_KEYS } from '../services/storage';
+import type { Fault, FaultKind, NoticeKind, StorageKey } from '../services/storage';
 import type { RootState } from './store';
 
 export interface StorageState {
@@ -15,7 +15,7 @@ export interface StorageState {
 
 const initialState: StorageState = {
   isOpen: false,
-  faults: { unsaved: [], unread: [], repaired: [], newer: [] },
+  faults: { unsaved: [], unread: [], repaired: [], newer: [], withheld: [] },
   isRetrying: false,
   failedRetries: 0,
 };
@@ -30,12 +30,10 @@ export const storageSlice = createSlice({
     storageOpened(state) {
       state.isOpen = true;
     },
-    faultFound({ faults }, { payload: { kind, key } }: PayloadAction<Fault>) {
-      faults[kind] = STORAGE_KEYS.filter(other => other === key || faults[kind].includes(other));
-    },
-    faultMended(state, { payload: { kind, key } }: PayloadAction<Fault>) {
-      state.faults[kind] = state.faults[kind].filter(other => other !== key);
-      state.failedRetries = 0;
+    faultChanged(state, { payload: { kind, key, isPresent } }: PayloadAction<Fault>) {
+      const keys = state.faults[kind];
+      state.faults[kind] = STORAGE_KEYS.filter(it => (it === key ? isPresent : keys.includes(it)));
+      state.failedRetries = isPresent ? state.failedRetries : 0;
     },
     faultsDismissed(state, { payload: kind }: PayloadAction<FaultKind>) {
       state.faults[kind] = [];
@@ -53,37 +51,30 @@ export const storageSlice = createSlice({
   },
 });
 
-export const {
-  storageOpened,
-  faultFound,
-  faultMended,
-  faultsDismissed,
-  storageRetried,
-  retryEnded,
-} = storageSlice.actions;
+export const { storageOpened, faultChanged, faultsDismissed, storageRetried, retryEnded } =
+  storageSlice.actions;
 
 export const selectIsOpen = (state: RootState): boolean => state.storage.isOpen;
 
 interface StorageNotice {
-  kind: FaultKind;
+  /** Absent while the text hides the fault, which can then be neither dismissed nor taken as seen. */
+  kind?: NoticeKind;
   text: string;
-  mayRetry: boolean;
-  warnsOfNewer?: boolean;
+  mayRetry?: boolean;
 }
 
 /** The most urgent kind of fault, and the data that it affects. Every Retry changes the text. */
 export const selectStorageNotice = createSelector(
   [(state: RootState) => state.storage],
   ({ faults, isRetrying, failedRetries }): StorageNotice | null => {
-    const kind = FAULT_KINDS.find(other => faults[other].length > 0);
-    if (!kind) {
-      return null;
+    const kind = NOTICE_KINDS.find(other => faults[other].length > 0);
+    if (!kind || isRetrying) {
+      return kind ? { text: 'Trying again…' } : null;
     }
-    if (isRetrying) {
-      return { kind, text: 'Trying again…', mayRetry: false };
-    }
-    const retries = failedRetries > 0 ? ` Retry ${failedRetries} failed.` : '';
-    const text = describeFaults(kind, faults[kind]) + retries;
-    return { kind, text, mayRetry: RETRIED_KINDS.includes(kind), warnsOfNewer: kind === 'newer' };
+    const mayRetry = RETRIED_KINDS.includes(kind);
+    const keys = kind === 'unsaved' ? [...faults.unsaved, ...faults.withheld] : faults[kind];
+    const unsaved = kind === 'newer' && faults.withheld.length > 0 ? CHANGES_UNSAVED : '';
+    const retries = mayRetry && failedRetries > 0 ? ` Retry ${failedRetries} failed.` : '';
+    return { kind, text: describeFaults(kind, keys) + unsaved + retries, mayRetry };
   },
 );

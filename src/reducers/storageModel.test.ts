@@ -4,8 +4,10 @@ import stored from '../../test/fixtures/stored-format-2.json';
 import { memoryStorage } from '../../test/memoryStorage';
 import { startPhoneClock } from '../../test/phoneClock';
 import { startedStore, wait } from '../../test/startedStore';
+import { DEFAULT_SETTINGS } from '../services/storage';
+import { decode } from '../services/storage/formats';
 import { appBackgrounded } from './appEvents';
-import { selectOffer } from './offers';
+import { selectOffer, selectStorageOffer } from './offers';
 import { storedValues } from './persistListener';
 import { decimalsChosen, editionChosen } from './settings';
 import {
@@ -18,8 +20,8 @@ import {
   sidesSwapped,
   unitCountChanged,
 } from './setups';
-import { selectStorageNotice, storageRetried } from './storage';
-import { techSwitched } from './techs';
+import { storageRetried } from './storage';
+import { techsReset, techSwitched } from './techs';
 
 // The model is the stored settings and technologies, changed directly, as if storage never failed.
 // A battle is never merged, and has a promise of its own at the end.
@@ -51,6 +53,10 @@ const playerSteps = [
         `${tech.countryId} ${tech.techId}`,
       ),
   ),
+  editionId.map(id => ({ store, model }) => {
+    store.dispatch(techsReset(id));
+    model[`techs:${id}`].clear();
+  }),
   editionId.map(id => ({ store, model }) => {
     store.dispatch(editionChosen(id));
     model.settings.activeEdition = id;
@@ -93,8 +99,11 @@ function modelOf(values) {
   );
 }
 
-test('no run of edits and storage faults loses anything', async () => {
+const SAYS_UNSAVED = /^Couldn’t save|aren’t saved/;
+
+test('no run of edits and storage faults loses anything, or leaves a change unsaved in silence', async () => {
   startPhoneClock();
+  let unsaved = 0;
   await fc.assert(
     fc.asyncProperty(
       fc.array(fault, { maxLength: 10 }),
@@ -104,25 +113,61 @@ test('no run of edits and storage faults loses anything', async () => {
         faultsAtLaunch.forEach(run => run({ storage }));
         const store = await startedStore(storage);
         await wait(2000);
-        const model = modelOf(
-          Object.fromEntries(Object.keys(stored).map(k => [k, storage.json(k)])),
-        );
+        const onDisk = () =>
+          modelOf(Object.fromEntries(Object.keys(stored).map(k => [k, storage.json(k)])));
+        const model = onDisk();
         for (const run of steps) {
           await run({ store, storage, model });
+        }
+        await wait(5000);
+        if (!isDeepStrictEqual(onDisk(), model)) {
+          expect(selectStorageOffer(store.getState())?.text).toMatch(SAYS_UNSAVED);
+          unsaved++;
         }
         mend({ storage });
         await wait(0);
         store.dispatch(appBackgrounded());
         await wait(5000);
+        for (
+          let offer;
+          (offer = selectStorageOffer(store.getState()))?.accept?.label === 'Restore';
 
-        expect(selectStorageNotice(store.getState())).toBeNull();
+        ) {
+          store.dispatch(offer.dismiss ?? offer.accept.action());
+          await wait(300);
+        }
+
+        expect(selectStorageOffer(store.getState())).toBeNull();
         expect(modelOf(storedValues(store.getState()))).toEqual(model);
         expect(storedValues((await startedStore(storage)).getState())).toEqual(
           storedValues(store.getState()),
         );
       },
     ),
-    { seed: 1, numRuns: 150 },
+    { seed: 1, numRuns: 400 },
+  );
+  expect(unsaved).toBeGreaterThan(50);
+});
+
+test('a damaged setting takes no other with it', async () => {
+  startPhoneClock();
+  const settings = { activeEdition: 'classic', decimals: 2, errorReporting: true, onboarded: true };
+  const damage = fc.dictionary(
+    fc.constantFrom(...Object.keys(settings)),
+    fc.constantFrom(null, 'x', 7, []),
+  );
+  await fc.assert(
+    fc.asyncProperty(damage, async bad => {
+      const storage = memoryStorage({ settings: JSON.stringify({ ...settings, ...bad }) });
+      const store = await startedStore(storage);
+      const defaults = Object.fromEntries(
+        Object.keys(bad).map(name => [name, DEFAULT_SETTINGS[name]]),
+      );
+      expect([store.getState().settings, storage.json('settings')]).toEqual(
+        Array(2).fill({ ...settings, ...defaults }),
+      );
+    }),
+    { seed: 1, numRuns: 30 },
   );
 });
 
@@ -137,6 +182,10 @@ describe('a stored battle that the player hasn’t seen', () => {
     ({ store }) => {
       const offer = selectOffer(store.getState());
       const action = button === 'accept' ? offer?.accept?.action() : offer?.dismiss;
+      if (offer?.tone === 'fault' && offer.dismiss) {
+        // What can be dismissed says what is wrong, and with what.
+        expect(offer.text).toMatch(/battle|settings/);
+      }
       return action && store.dispatch(action);
     };
   const infantry = { role: 'attacker', group: 'units', unitId: 'infantry' };
@@ -163,7 +212,10 @@ describe('a stored battle that the player hasn’t seen', () => {
       .flatMap(side => Object.values({ ...side.bombarding, ...side.units }))
       .filter(Boolean);
 
-  /** Plays random steps from a failed or slow read, and calls `check` with each write of the key. */
+  /**
+   * Plays random steps from a failed or slow read, and calls `check` with each write of the key.
+   * A battle on screen must end up saved, or the player told that it isn't.
+   */
   function withEachWrite(text, check) {
     startPhoneClock();
     const steps = fc.array(fc.oneof(formStep, formStep, storageStep), {
@@ -186,13 +238,30 @@ describe('a stored battle that the player hasn’t seen', () => {
           }
           return setItem(name, value);
         });
-        for (const run of [...runs, mend, tap(storageRetried), () => wait(5000)]) {
+        let saidUnsaved = null;
+        const expectSavedOrTold = async () => {
+          await wait(5000);
+          const entry = selectEntry(store.getState());
+          const isSaved = isDeepStrictEqual(decode(KEY, storage.items.get(KEY)).value, entry);
+          // A note has the place for 4 s.
+          const isTold =
+            SAYS_UNSAVED.test(selectStorageOffer(store.getState())?.text) || saidUnsaved === entry;
+          expect(unitsOf(entry).length === 0 || isSaved || isTold).toBe(true);
+        };
+        for (const run of [
+          ...runs,
+          expectSavedOrTold,
+          mend,
+          tap(storageRetried),
+          expectSavedOrTold,
+        ]) {
           await run({ store, storage });
           // As the footer does, once it has drawn a notice.
-          const shown = selectOffer(store.getState())?.shown;
+          const { shown, text: drawn } = selectOffer(store.getState()) ?? {};
           if (shown) {
             store.dispatch(shown);
           }
+          saidUnsaved = SAYS_UNSAVED.test(drawn) ? selectEntry(store.getState()) : saidUnsaved;
         }
         store.dispatch(appBackgrounded());
         writes.forEach(write => check(...write));
@@ -223,6 +292,22 @@ describe('a stored battle that the player hasn’t seen', () => {
       }
     });
     expect(emptyWrites).toBeGreaterThan(5);
+  });
+
+  test('nor by another battle, until the player has acted with Restore in view', async () => {
+    let replaced = 0;
+    await withEachWrite(stored[KEY], (_, before, states) => {
+      const forms = states.map(state => state.setups.anniv50);
+      if (before === stored[KEY] && forms.some(form => form.setAside)) {
+        replaced++;
+        const offered = states.findIndex(state => selectOffer(state)?.accept?.label === 'Restore');
+        const hasActed = forms
+          .slice(offered)
+          .some(({ entry, setAside }) => entry !== forms[offered]?.entry || !setAside);
+        expect([offered >= 0, hasActed]).toEqual([true, true]);
+      }
+    });
+    expect(replaced).toBeGreaterThan(10);
   });
 
   test('and, if a newer release stored it, only by an edit after the notice', async () => {

@@ -122,7 +122,7 @@ test('whenever storage answers, the battle is one that was entered or stored who
         await wait(300);
         if (hasUnits(onScreen)) {
           expect(player.entry()).toBe(onScreen);
-          expect(storage.json(KEY)).toMatchObject(onScreen);
+          expect(storage.json(KEY)).toMatchObject(wholeOld);
           while (player.offer().accept?.label !== 'Restore') {
             player.dismiss();
           }

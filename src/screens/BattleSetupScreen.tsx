@@ -35,13 +35,15 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
   const keyboardOffset = useHeaderHeight() - useSafeAreaInsets().bottom;
   const [timesCleared, setTimesCleared] = useState(0);
   const crampedHeight = useTightRoom(CRAMPED_HEIGHT);
-  const wholeHeight = Math.max(
-    LEAST_SCREEN,
-    useWindowDimensions().height - keyboardOffset - LEAST_KEYPAD,
-  );
+  const frameHeight = useWindowDimensions().height - keyboardOffset;
   const [room, setRoom] = useState<Room>('full');
 
   useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
+
+  function noteHeight(height: number): void {
+    const isKeypadUp = height < Math.max(LEAST_SCREEN, frameHeight - LEAST_KEYPAD);
+    setRoom(height < crampedHeight ? 'cramped' : isKeypadUp ? 'aboveKeypad' : 'full');
+  }
 
   function clear(): void {
     setTimesCleared(timesCleared + 1);
@@ -74,11 +76,7 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
     >
       <Screen
         hasOffers
-        onHeight={height =>
-          setRoom(
-            height < crampedHeight ? 'cramped' : height < wholeHeight ? 'aboveKeypad' : 'full',
-          )
-        }
+        onHeight={noteHeight}
         footer={
           <SetupFooter
             room={room}
@@ -95,8 +93,6 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
           ref={form}
           options={
             <>
-              <OneShotUnits />
-              <SideGrid rows={[lossOrderButton]} />
               <BattleOptions onOpenTechnology={openTechnology} />
               <TechChips onPress={openTechnology} />
             </>
@@ -104,6 +100,8 @@ export function BattleSetupScreen({ navigation }: ScreenProps<'BattleSetup'>): R
         >
           <BattleChoice />
           <Combatants />
+          <OneShotUnits />
+          <SideGrid rows={[lossOrderButton]} />
         </FormBody>
       </Screen>
     </KeyboardAvoidingView>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { EditionCard } from '../components/EditionCard';
 import { Heading, Label } from '../components/Label';
@@ -11,6 +12,13 @@ import type { ScreenProps } from './routes';
 export function EditionPickerScreen({ navigation }: ScreenProps<'EditionPicker'>): ReactElement {
   const dispatch = useAppDispatch();
   const { activeEdition, onboarded } = useAppSelector(selectSettings);
+
+  // Settings that are read late may show that this is no first launch.
+  useEffect(() => {
+    if (onboarded && !navigation.canGoBack()) {
+      navigation.popTo('BattleSetup');
+    }
+  }, [onboarded, navigation]);
 
   function choose(editionId: EditionId): void {
     dispatch(editionChosen(editionId));

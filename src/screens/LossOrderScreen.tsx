@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { Conditions } from '../components/Conditions';
 import { Label } from '../components/Label';
@@ -12,7 +12,7 @@ import { ButtonRow, Screen } from '../components/Screen';
 import { SideBand } from '../components/SideBand';
 import { battleOf } from '../helpers/battle/battleOf';
 import { canCapture } from '../helpers/battle/forces';
-import { listedTypesOf, moveItem, weakestFirst } from '../helpers/battle/rankings';
+import { afterMove, listedTypesOf, typesNewTo, weakestFirst } from '../helpers/battle/rankings';
 import { isSameEntry, rankingOf, withRanking } from '../helpers/entry/entry';
 import { isAlwaysLast, isDefaultOrder, lossOrderOf } from '../helpers/rules/lossOrder';
 import { idsOf } from '../helpers/rules/unitTypes';
@@ -25,6 +25,8 @@ import { useAppDispatch, useAppSelector } from '../reducers/hooks';
 import { lossOrderSaved, selectEntry } from '../reducers/setups';
 import type { UnitId } from '../types';
 import type { ScreenProps } from './routes';
+
+const PLACES = { land: 'on land', sea: 'at sea' };
 
 export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>): ReactElement {
   const { role } = route.params;
@@ -42,6 +44,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
     [edition, entry, role, list, research],
   );
   const inForce = lossOrderOf(battle, role);
+  const newIds = idsOf(typesNewTo(ranking, battle, role));
 
   useEffect(() => {
     dispatch(battlePreviewed(battle));
@@ -69,12 +72,13 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
           <LiveOdds battle={battle} howToAsk="Save, and tap Calculate" />
           <Conditions battle={battle} />
           <ButtonRow>
-            <Button label="Reset" onPress={() => setRanking([])} />
+            <Button tight label="Reset" onPress={() => setRanking([])} />
             <Button
+              tight
               label={TACTIC_WORDS.weakestFirst.label}
               onPress={() => setRanking(weakestFirst(saved, role))}
             />
-            <Button label="Save" variant="primary" onPress={save} />
+            <Button tight label="Save" variant="primary" onPress={save} />
           </ButtonRow>
         </>
       }
@@ -82,14 +86,13 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
       <LossOrderList
         role={role}
         units={list}
-        onMove={(from, to) => setRanking(idsOf(moveItem(list, from, to)))}
+        newIds={newIds}
+        onMove={(from, to) => setRanking(afterMove(idsOf(list), from, to, newIds))}
         header={
           <>
             <SideBand
               role={role}
-              detail={`${countryNameOf(battle, role)}, ${
-                battleType === 'land' ? 'on land' : 'at sea'
-              }`}
+              detail={`${countryNameOf(battle, role)}, ${PLACES[battleType]}`}
             />
             {inForce.length + list.length === 0 && (
               <Label variant="small" muted>
@@ -102,7 +105,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
           </>
         }
         footer={
-          <View>
+          <>
             {inForce.filter(isAlwaysLast).map(unit => (
               <LossOrderRow key={unit.id} role={role} unit={unit} />
             ))}
@@ -111,7 +114,7 @@ export function LossOrderScreen({ navigation, route }: ScreenProps<'LossOrder'>)
                 ? 'By default, the type with the lowest printed cost is lost first.'
                 : 'A type that isn’t listed joins at the end. Reset brings back the default order.'}
             </Label>
-          </View>
+          </>
         }
       />
     </Screen>

@@ -192,6 +192,23 @@ describe('Loss Order', () => {
   });
 
   test.each([
+    [[], 'artillery bomber'],
+    [['Reset'], ''],
+    [['Weakest first'], ''],
+    [['Move Artillery up'], 'bomber'],
+    [['Move Fighter up'], 'artillery bomber'],
+    [['Move Bomber up'], 'artillery'],
+  ])('after %j, the rows marked as new are: %s', async (taps, expected) => {
+    await press('Save');
+    await enter({ Artillery: 1, Bomber: 1 });
+    for (const name of ['Reorder', ...taps]) {
+      await press(name);
+    }
+    const marked = screen.getAllByTestId(/^order-/).filter(row => within(row).queryByText(/! new/));
+    expect(marked.map(({ props }) => props.testID.slice(6)).join(' ')).toBe(expected);
+  });
+
+  test.each([
     ['without a change keeps', [], 'custom: Infantry, Fighter, Tank'],
     [
       'after a move and its reverse keeps',

@@ -98,46 +98,6 @@ test('Retry writes what had failed', async () => {
   expect(screen.queryByText(/^Couldn’t/)).toBeNull();
 });
 
-test('a newer release’s battle is kept while "Couldn’t save" stands in front of its notice', async () => {
-  const NEWER = '{"version":99}';
-  storage.items.set('setup:anniv50', NEWER);
-  storage.items.set('techs:classic', 'damaged');
-  storage.failingWrites.add('techs:classic');
-  storage.held.add('setup:anniv50');
-  await openApp(storage);
-  await pass(2000);
-  storage.release();
-  await pass(10);
-  await press('More: Attacker Tank');
-  await pass(5000);
-  expect(notice()).toHaveTextContent(/^Couldn’t save/);
-  expect(storage.items.get('setup:anniv50')).toBe(NEWER);
-  await press('Dismiss notice');
-  expect(notice()).toHaveTextContent(/^A newer app saved/);
-  await moveApp('background');
-  expect(storage.items.get('setup:anniv50')).toBe(NEWER);
-  await moveApp('active');
-  await press('More: Attacker Tank');
-  await pass(400);
-  expect(storage.json('setup:anniv50').attacker.units).toEqual({ tank: 2 });
-});
-
-test('"Reset all" while technologies are unread also resets the stored ones', async () => {
-  storage.failingReads.add('techs:anniv50');
-  await openApp(storage);
-  await press(/^Technologies applied/);
-  await press(/^USA\./);
-  await fireEvent.press(screen.getByRole('switch', { name: /^Radar/ }));
-  await press('Reset all');
-  await press('Reset technologies');
-  expect(storage.items.get('techs:anniv50')).toBe(stored['techs:anniv50']);
-  storage.failingReads.clear();
-  await press('Retry');
-  await pass(10);
-  expect(storage.json('techs:anniv50')).toEqual([]);
-  expect(button('Italy. No technologies')).toBeOnTheScreen();
-});
-
 test('Retry on Loss Order brings the stored order into the list, and Save keeps it', async () => {
   storage.failingReads.add('setup:anniv50');
   await openApp(storage);

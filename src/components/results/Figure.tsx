@@ -15,10 +15,12 @@ const SIZES = {
   minor: ['small', 'label', 124, 0],
 } as const;
 
+export type FigureSize = keyof typeof SIZES;
+
 interface Props {
   label: string;
   value: string;
-  size?: keyof typeof SIZES;
+  size?: FigureSize;
   color?: string;
 }
 

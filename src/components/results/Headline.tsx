@@ -14,27 +14,18 @@ import { OddsBar } from '../OddsBar';
 import { useTheme } from '../themed';
 import { useOdds } from '../useOdds';
 import { Figure } from './Figure';
+import type { FigureSize } from './Figure';
 import { IpcRow } from './IpcRow';
 import { Waiting } from './Waiting';
 
 /** Each side's chances, with the bar between them. The entered attack's net is in its IPC tiles. */
 function Figures({ attack, isFirst }: { attack: WordedAttack; isFirst: boolean }): ReactElement {
   const theme = useTheme();
-  const draw = (
-    test: (line: Line) => boolean,
-    size: 'headline' | 'lead' | 'chance' = 'chance',
-  ): ReactElement[] =>
-    attack.lines
-      .filter(test)
-      .map(({ id, role, label, limit, text }) => (
-        <Figure
-          key={id}
-          size={size}
-          color={role && theme[role].ink}
-          label={label + limit}
-          value={text}
-        />
-      ));
+  const draw = (test: (line: Line) => boolean, size: FigureSize = 'chance'): ReactElement[] =>
+    attack.lines.filter(test).map(({ id, role, label, limit, text }) => {
+      const color = role && theme[role].ink;
+      return <Figure key={id} size={size} color={color} label={label + limit} value={text} />;
+    });
   return (
     <View style={styles.lines}>
       <Announcement isQueued text={sayAttack(attack)} />

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../helpers/theme';
 import { selectIsOverdue, workAskedFor } from '../../reducers/calc';
 import { useAppDispatch, useAppSelector } from '../../reducers/hooks';
 import { Announcement } from '../Announcement';
@@ -13,12 +11,10 @@ const OVERDUE = 'This is taking a long time. Keep waiting, or cancel and try few
 export function OverdueOffer(): ReactElement | null {
   const dispatch = useAppDispatch();
   return useAppSelector(selectIsOverdue) ? (
-    <View style={styles.offer}>
+    <>
       <Announcement text={OVERDUE} />
       <Label role="alert">{OVERDUE}</Label>
       <Button label="Keep waiting" variant="primary" onPress={() => dispatch(workAskedFor([]))} />
-    </View>
+    </>
   ) : null;
 }
-
-const styles = StyleSheet.create({ offer: { gap: SPACE.m } });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { hasAaGun } from '../../helpers/battle/forces';
 import { ACCURACY } from '../../helpers/rules/limits';
 import { SPACE } from '../../helpers/theme';
-import { describeVerdicts } from '../../helpers/wording/endings';
 import { formatAmount, formatQuantity } from '../../helpers/wording/format';
 import { formatLeast, formatPercent } from '../../helpers/wording/percent';
 import { useAppSelector } from '../../reducers/hooks';
@@ -23,14 +22,17 @@ interface Props {
   result: Result;
 }
 
-export const ResultDetails = memo(function Details({ battle, result }: Props): ReactElement {
+export const ResultDetails = memo(function Details(props: Props): ReactElement {
+  const { battle, result } = props;
   const decimals = useAppSelector(selectDecimals);
+  const format = (chance: number): string =>
+    chance > ACCURACY ? formatPercent(chance, decimals) : formatLeast(decimals);
   // The survivors lie below the answer and take longest to draw, so they come a frame after it.
   const showsSides = useDeferredValue(true, false);
   return (
     <>
       <Headline battle={battle} result={result} />
-      <Verdicts battle={battle} verdicts={describeVerdicts(battle, result, decimals)} />
+      <Verdicts battle={battle} result={result} />
       <WhatIfs battle={battle} />
       <View testID="other-figures" style={styles.figures}>
         <Figure label="Expected length" value={formatQuantity(result.expectedRounds, 'round')} />
@@ -48,15 +50,7 @@ export const ResultDetails = memo(function Details({ battle, result }: Props): R
       </View>
       {showsSides &&
         ROLES.map(role => (
-          <SideResult
-            key={`${role} ${battle.key}`}
-            role={role}
-            battle={battle}
-            result={result}
-            format={chance =>
-              chance > ACCURACY ? formatPercent(chance, decimals) : formatLeast(decimals)
-            }
-          />
+          <SideResult key={role + battle.key} {...props} role={role} format={format} />
         ))}
     </>
   );

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../helpers/theme';
+import { describeVerdicts } from '../../helpers/wording/endings';
 import type { VerdictOdds } from '../../helpers/wording/endings';
 import { inSentence } from '../../helpers/wording/format';
 import { titlesOf } from '../../helpers/wording/titles';
 import { attacksIn } from '../../reducers/battleSelectors';
-import type { Battle } from '../../types';
+import { useAppSelector } from '../../reducers/hooks';
+import { selectDecimals } from '../../reducers/settings';
+import type { Battle, Result } from '../../types';
 import { Heading, Label, useWordRoom } from '../Label';
 import { Flag } from '../SideBand';
 import { useTheme } from '../themed';
@@ -37,12 +40,8 @@ function VerdictRow({ verdict, label, percent, parts }: VerdictOdds): ReactEleme
   );
 }
 
-interface Props {
-  battle: Battle;
-  verdicts: VerdictOdds[];
-}
-
-export function Verdicts({ battle, verdicts }: Props): ReactElement {
+export function Verdicts({ battle, result }: { battle: Battle; result: Result }): ReactElement {
+  const verdicts = describeVerdicts(battle, result, useAppSelector(selectDecimals));
   const [title] = titlesOf(attacksIn(battle));
   return (
     <View style={styles.panel}>

@@ -26,6 +26,7 @@ export function WhatIfLine({ name, detail, color, attack, isHeading }: Props): R
   const width = useTightRoom(COLUMN_WIDTH);
   const columns = lines.filter(({ kind }) => kind !== 'transports' && kind !== 'defense');
   const texts = columns.map(({ label, text }) => (isHeading ? label : text));
+  const variant = isHeading ? 'caption' : 'label';
   const transports = isHeading ? [] : lines.filter(({ kind }) => kind === 'transports');
   return (
     <View testID="what-if-line" style={[styles.line, isHeading && styles.heading]}>
@@ -41,13 +42,7 @@ export function WhatIfLine({ name, detail, color, attack, isHeading }: Props): R
       </View>
       <View style={[styles.columns, { width: width * columns.length }]}>
         {(excuse ? [EXCUSES[excuse]] : texts).map((text, index) => (
-          <Label
-            key={index}
-            tight
-            variant={isHeading ? 'caption' : 'label'}
-            muted={isHeading}
-            style={styles.cell}
-          >
+          <Label key={index} tight variant={variant} muted={isHeading} style={styles.cell}>
             {text}
           </Label>
         ))}
@@ -67,15 +62,10 @@ export function WhatIfLine({ name, detail, color, attack, isHeading }: Props): R
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 6, paddingVertical: SPACE.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: SPACE.xs },
   heading: { paddingLeft: 0, paddingVertical: 0 },
-  name: { flexGrow: 1, flexBasis: 98, justifyContent: 'center' },
-  columns: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    alignSelf: 'center',
-    marginLeft: 'auto',
-  },
+  name: { flexGrow: 1, flexBasis: 98 },
+  columns: { flexDirection: 'row', alignItems: 'flex-end', marginLeft: 'auto' },
   cell: { flex: 1, paddingLeft: SPACE.xs, textAlign: 'right' },
   transports: { width: '100%', flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs },
   shrinks: { flexShrink: 1 },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { attacksShownFor } from '../../helpers/battle/whatIfs';
 import type { WhatIf } from '../../helpers/battle/whatIfs';
+import { SPACE } from '../../helpers/theme';
 import { inSentence, ROLE_NAMES } from '../../helpers/wording/format';
 import { sayAttack } from '../../helpers/wording/odds';
 import { TACTIC_WORDS } from '../../helpers/wording/whatIfs';
@@ -55,4 +56,4 @@ export const WhatIfRow = memo(function WhatIfRowView({ tactic, battle }: WhatIf)
   );
 });
 
-const styles = StyleSheet.create({ caveat: { paddingHorizontal: 6, paddingBottom: 4 } });
+const styles = StyleSheet.create({ caveat: { padding: SPACE.xs, paddingTop: 0 } });

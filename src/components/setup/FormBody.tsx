@@ -12,7 +12,7 @@ export interface FormHandle {
 interface Props {
   ref: Ref<FormHandle>;
   children: ReactNode;
-  /** What lies below the forces. */
+  /** The form's last part, which `showOptions` scrolls to. */
   options: ReactNode;
 }
 

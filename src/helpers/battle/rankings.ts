@@ -3,7 +3,6 @@ import type { Battle, Entry, Role, Unit, UnitId } from '../../types';
 import { rankingOf } from '../entry/entry';
 import { strengthOf } from '../rules/dice';
 import { inLossOrder, isAlwaysLast, lossOrderOf } from '../rules/lossOrder';
-import { byRole } from '../rules/roles';
 import { idsOf } from '../rules/unitTypes';
 import { hasCustomOrder, isPresent } from './forces';
 
@@ -38,23 +37,21 @@ export function transportsLast(battle: Battle, role: Role, ranking: UnitId[]): U
   ]);
 }
 
-export function moveItem<T>(items: T[], from: number, to: number): T[] {
-  const moved = [...items];
+/** The ranking after a move. The other new types stay out of it while they stand at the end. */
+export function afterMove(list: UnitId[], from: number, to: number, newIds: UnitId[]): UnitId[] {
+  const moved = [...list];
   moved.splice(to, 0, ...moved.splice(from, 1));
-  return moved;
+  const arePlaced = moved.map(id => id === list[from] || !newIds.includes(id));
+  return moved.slice(0, arePlaced.lastIndexOf(true) + 1);
 }
 
 /** A type that a saved loss order doesn't hold joins at its end, which can cost many points. */
 export type NewTypes = Record<Role, Unit[]>;
 
 /** None where the order in force is the default one, which is what a player expects. */
-export function newTypesOf(battle: Battle, entry: Entry): NewTypes {
-  return byRole(role => {
-    const ranking = rankingOf(entry, role);
-    return hasCustomOrder(battle, role)
-      ? lossOrderOf(battle, role).filter(unit => !ranking.includes(unit.id) && !isAlwaysLast(unit))
-      : [];
-  });
+export function typesNewTo(ranking: UnitId[], battle: Battle, role: Role): Unit[] {
+  const order = hasCustomOrder(battle, role) ? lossOrderOf(battle, role) : [];
+  return order.filter(unit => !ranking.includes(unit.id) && !isAlwaysLast(unit));
 }
 
 /** A type that joins another saved order, or this one after a change, is new again. */

@@ -1,4 +1,5 @@
 import type { Edition, Entry, Role, UnitId } from '../../types';
+import { typesPresent } from '../rules/counts';
 import { byRole } from '../rules/roles';
 import { idsOf, isCombatant } from '../rules/unitTypes';
 
@@ -10,26 +11,22 @@ export type Carried = Record<Role, UnitId[]>;
 
 export const NONE_CARRIED: Carried = { attacker: [], defender: [] };
 
-/** Hidden ones count too, since a swap of sides would bring them into the battle. */
-export function aircraftIn(edition: Edition, entry: Entry): Carried {
-  return byRole(role =>
-    idsOf(edition.unitTypes.filter(({ id, domain }) => domain === 'air' && entry[role].units[id])),
-  );
+/** Those that could fight in the entry's battle: on their side, or on either after a swap in it. */
+export function aircraftIn({ unitTypes }: Edition, entry: Entry, wasSwapped: boolean): Carried {
+  return byRole(role => {
+    const aircraft = typesPresent(unitTypes, entry[role].units).filter(it => it.domain === 'air');
+    return idsOf(aircraft.filter(unit => wasSwapped || isCombatant(unit, entry.battleType, role)));
+  });
 }
 
 /** The notice and its buttons are only about those that can be seen. */
 export function carriedThatAre(
   where: 'inView' | 'hidden',
-  edition: Edition,
+  { unitTypes }: Edition,
   { entry, carried }: { entry: Entry; carried: Carried },
 ): Carried {
-  return byRole(role =>
-    idsOf(
-      edition.unitTypes.filter(
-        unit =>
-          carried[role].includes(unit.id) &&
-          isCombatant(unit, entry.battleType, role) === (where === 'inView'),
-      ),
-    ),
-  );
+  return byRole(role => {
+    const inView = idsOf(unitTypes.filter(unit => isCombatant(unit, entry.battleType, role)));
+    return carried[role].filter(id => inView.includes(id) === (where === 'inView'));
+  });
 }

@@ -1,4 +1,4 @@
-import type { Entry } from '../../types';
+import type { Entry, Options } from '../../types';
 import { hasGroundOptions } from '../rules/options';
 import type { GroundOption } from '../rules/options';
 
@@ -12,9 +12,15 @@ export function withOptionOn(entry: Entry, option: GroundOption): Entry {
   return { ...entry, [option]: true, [RIVALS[option]]: false };
 }
 
-/** The option that `withOptionOn` turns off, if that is on. */
+/** The options as the form shows them. The entry may hold others, for a battle on land. */
+export function optionsShownIn(entry: Entry): Options {
+  const mustTake = entry.mustTake && hasGroundOptions(entry.battleType);
+  return { ...entry, mustTake, aircraftRetreat: roundsOf(entry) === 'aircraftRetreat' };
+}
+
+/** The option that `withOptionOn` turns off, if the form shows that as on. */
 export function rivalIn(entry: Entry, option: GroundOption): GroundOption | null {
-  return entry[RIVALS[option]] ? RIVALS[option] : null;
+  return optionsShownIn(entry)[RIVALS[option]] ? RIVALS[option] : null;
 }
 
 /** One choice in the Max rounds list. */
@@ -29,9 +35,7 @@ export function withRounds(entry: Entry, rounds: Rounds): Entry {
   if (rounds === 'aircraftRetreat') {
     return withOptionOn({ ...entry, maxRounds: null }, 'aircraftRetreat');
   }
-  return {
-    ...entry,
-    maxRounds: rounds === 'all' ? null : rounds,
-    aircraftRetreat: entry.aircraftRetreat && !hasGroundOptions(entry.battleType),
-  };
+  const maxRounds = rounds === 'all' ? null : rounds;
+  const aircraftRetreat = entry.aircraftRetreat && !hasGroundOptions(entry.battleType);
+  return rounds === roundsOf(entry) ? entry : { ...entry, maxRounds, aircraftRetreat };
 }

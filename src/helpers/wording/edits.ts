@@ -1,7 +1,7 @@
 import { ROLES } from '../../types';
 import type { Edition, Entry, OptionId } from '../../types';
 import { hasOtherBattle } from '../entry/clearing';
-import { rivalIn, roundsOf } from '../entry/options';
+import { optionsShownIn, rivalIn, roundsOf } from '../entry/options';
 import { DIGITS } from '../entry/parseCount';
 import { MAX_COUNT } from '../rules/limits';
 import { OPTION_IDS } from '../rules/options';
@@ -21,7 +21,7 @@ export function describeRivalry(entry: Entry, option: GroundOption): string | un
   return rival ? `“${OPTION_NAMES[option]}” has turned “${OPTION_NAMES[rival]}” off.` : undefined;
 }
 
-/** An edit may have changed options besides what its name says. */
+/** An edit may have changed options besides what its name says. Only those on the form are named. */
 export function describeUndoing(name: string | undefined, from: Entry, to: Entry): string {
   const rounds = `Max rounds, back to ${roundsNameOf(roundsOf(to))}`;
   const back: Record<OptionId, string> = {
@@ -29,7 +29,8 @@ export function describeUndoing(name: string | undefined, from: Entry, to: Entry
     aircraftRetreat: rounds,
     mustTake: `${OPTION_NAMES.mustTake}, back to ${to.mustTake ? 'on' : 'off'}`,
   };
-  const options = OPTION_IDS.filter(id => from[id] !== to[id]).map(id => back[id]);
+  const [was, is] = [{ ...from, battleType: to.battleType }, to].map(optionsShownIn);
+  const options = OPTION_IDS.filter(id => was[id] !== is[id]).map(id => back[id]);
   return `Undone: ${[name, ...new Set(options)].filter(Boolean).join('; ')}.`;
 }
 

@@ -1,7 +1,7 @@
-export { describeFaults } from './describe';
+export { CHANGES_UNSAVED, describeFaults } from './describe';
 export { STORAGE_KEYS } from './formats';
 export { createKeeper } from './keeper';
 export { DEFAULT_SETTINGS } from './settings';
 export { defaultEntry } from './setup';
-export { FAULT_KINDS } from './stored';
-export type { Fault, FaultKind, KeyValueStorage, StorageKey, StoredValues } from './stored';
+export { NOTICE_KINDS } from './stored';
+export type * from './stored';

@@ -1,5 +1,5 @@
 import { decode, encode, FORMATS, STORAGE_KEYS } from './formats';
-import type { Fault, KeyValueStorage, StorageKey, StoredValues } from './stored';
+import type { Fault, FaultKind, KeyValueStorage, StorageKey, StoredValues } from './stored';
 
 /** How long storage may take to answer before the player is told. */
 const PATIENCE_MS = 2000;
@@ -9,15 +9,16 @@ export interface KeptApp {
   values(): StoredValues;
   /** When it returns, `values` must give what was read together with the player's changes. */
   onRead(values: Partial<StoredValues>): void;
+  /** Whether what was read waits beside a value of the player's, who may yet choose it. */
+  isSetAside(key: StorageKey): boolean;
   onFault(fault: Fault): void;
-  onMended(fault: Fault): void;
 }
 
 export interface Keeper {
   /** Reads what hasn't been read, and writes what has changed. Never rejects or hangs. */
   sync(): Promise<void>;
-  /** The player has been shown that an edit may replace what a newer release stored. */
-  noteWarning(): void;
+  /** The player has been shown that an edit may replace what these keys hold. */
+  noteWarning(keys: StorageKey[]): void;
 }
 
 /** Waits until the work ends, fails or is overdue. Overdue work carries on. */
@@ -32,19 +33,27 @@ function patiently(work: Promise<void>): Promise<void> {
   });
 }
 
-/** Keeps one key in step with the app. It is never written before it has been read. */
+/**
+ * Keeps one key in step with the app. It is never written before it has been read. A value that
+ * the player hasn't seen is replaced only by an edit after the warning, and never by an empty one.
+ */
 function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): Keeper {
-  /** What a later release wrote is `newer`, and `replaceable` once the player has been warned. */
-  let holds: 'unread' | 'newer' | 'replaceable' | 'ours' = 'unread';
+  let holds: 'unread' | 'newer' | 'earlier' | 'ours' = 'unread';
   let wasReportedUnread = false;
   /** What storage holds, as this release would write it. Null if that is damaged or unknown. */
   let stored: string | null = null;
+  let wantedAtWarning: string | null = null;
   /** One write at a time, so that an older value can't land after a newer one. */
   let writing: Promise<void> | null = null;
+  const unedited = app.values()[key];
   const wanted = (): string => encode(key, app.values()[key]);
+  const hasContent = (): boolean => FORMATS[key].hasContent(app.values()[key]);
   const isRead = (): boolean => holds !== 'unread';
+  const isUnseen = (): boolean => holds === 'newer' || (holds === 'earlier' && app.isSetAside(key));
   const mayWrite = (): boolean =>
-    holds === 'ours' || (holds === 'replaceable' && FORMATS[key].hasContent(app.values()[key]));
+    !isUnseen() || (hasContent() && ![null, wanted()].includes(wantedAtWarning));
+  const report = (kind: FaultKind, isPresent: boolean = true): void =>
+    app.onFault({ kind, key, isPresent });
 
   async function read(): Promise<void> {
     const text = await storage.getItem(key);
@@ -53,16 +62,12 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): Keepe
       return;
     }
     const { value, isRepaired, isNewer } = decode(key, text);
-    holds = isNewer ? 'newer' : 'ours';
+    holds = isNewer ? 'newer' : 'earlier';
     stored = isRepaired ? null : encode(key, value);
     app.onRead({ [key]: value } as Partial<StoredValues>);
-    app.onMended({ kind: 'unread', key });
-    if (isRepaired) {
-      app.onFault({ kind: 'repaired', key });
-    }
-    if (isNewer) {
-      app.onFault({ kind: 'newer', key });
-    }
+    report('unread', false);
+    report('repaired', isRepaired);
+    report('newer', isNewer);
     save();
   }
 
@@ -75,25 +80,29 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): Keepe
           stored = text;
           holds = 'ours';
         },
-        () => app.onFault({ kind: 'unsaved', key }),
+        () => report('unsaved'),
       );
     }
+    // At once, or a change could join a write that has ended.
+    writing = null;
     if (stored !== null) {
-      app.onMended({ kind: 'unsaved', key });
-      app.onMended({ kind: 'newer', key });
+      report('unsaved', false);
+      report('newer', false);
     }
   }
 
   async function save(): Promise<void> {
-    if (stored !== wanted() && mayWrite()) {
-      writing ??= writeUntilCurrent().finally(() => (writing = null));
+    const isChanged = stored !== wanted();
+    report('withheld', isChanged && hasContent() && !mayWrite());
+    if (isChanged && mayWrite()) {
+      writing ??= writeUntilCurrent();
       const awaited = writing;
       await patiently(awaited);
       if (writing === awaited) {
-        app.onFault({ kind: 'unsaved', key });
+        report('unsaved');
       }
     } else {
-      app.onMended({ kind: 'unsaved', key });
+      report('unsaved', false);
     }
   }
 
@@ -107,21 +116,14 @@ function keepKey(storage: KeyValueStorage, key: StorageKey, app: KeptApp): Keepe
     }
     if (!wasReportedUnread) {
       wasReportedUnread = true;
-      app.onFault({ kind: 'unread', key });
+      report('unread');
     }
-    if (wanted() === encode(key, FORMATS[key].fresh)) {
-      app.onMended({ kind: 'unsaved', key });
-    } else {
-      app.onFault({ kind: 'unsaved', key });
-    }
+    // An edit that leads back to the default may still change what is stored.
+    report('unsaved', app.values()[key] !== unedited);
   }
 
-  function noteWarning(): void {
-    if (holds === 'newer') {
-      holds = 'replaceable';
-      // Edits so far were made without the warning, so they count as written.
-      stored = wanted();
-    }
+  function noteWarning(keys: StorageKey[]): void {
+    wantedAtWarning ??= keys.includes(key) ? wanted() : null;
   }
 
   return { sync, noteWarning };
@@ -134,6 +136,6 @@ export function createKeeper(storage: KeyValueStorage, app: KeptApp): Keeper {
     async sync() {
       await Promise.all(keepers.map(({ sync }) => sync()));
     },
-    noteWarning: () => keepers.forEach(({ noteWarning }) => noteWarning()),
+    noteWarning: keys => keepers.forEach(({ noteWarning }) => noteWarning(keys)),
   };
 }

@@ -18,11 +18,10 @@ const CHECKS: Record<keyof Settings, (stored: unknown) => boolean> = {
   onboarded: isSwitch,
 };
 
-/** A field that is missing is no damage: the setting is younger than what was stored. */
+/** A bad field gets its default. So does a missing one, which is no damage, but a younger setting. */
 export function validateSettings(stored: unknown): Validated<Settings> {
-  const value = { ...DEFAULT_SETTINGS, ...fieldsOf(stored) };
-  const fields = Object.keys(CHECKS) as (keyof Settings)[];
-  return isRecord(stored) && fields.every(field => CHECKS[field](value[field]))
-    ? { value, isRepaired: false }
-    : { value: DEFAULT_SETTINGS, isRepaired: true };
+  const read = { ...DEFAULT_SETTINGS, ...fieldsOf(stored) };
+  const bad = (Object.keys(CHECKS) as (keyof Settings)[]).filter(id => !CHECKS[id](read[id]));
+  const value = { ...read, ...Object.fromEntries(bad.map(id => [id, DEFAULT_SETTINGS[id]])) };
+  return { value, isRepaired: bad.length > 0 || !isRecord(stored) };
 }

@@ -14,13 +14,17 @@ export type StorageKey = keyof StoredValues;
 
 export type StoredValue = StoredValues[StorageKey];
 
-/** What can go wrong with a key, most urgent first. */
-export const FAULT_KINDS = ['unsaved', 'newer', 'unread', 'repaired'] as const;
-export type FaultKind = (typeof FAULT_KINDS)[number];
+/** The faults that have a notice, most urgent first. */
+export const NOTICE_KINDS = ['unsaved', 'newer', 'unread', 'repaired'] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+/** A change is `withheld` while it would replace a value that the player hasn't seen. */
+export type FaultKind = NoticeKind | 'withheld';
 
 export interface Fault {
   kind: FaultKind;
   key: StorageKey;
+  isPresent: boolean;
 }
 
 /** A usable value made from whatever was stored, and whether any of that had to be replaced. */
