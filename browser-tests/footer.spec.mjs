@@ -42,7 +42,7 @@ function watchFooter(textScale) {
       }
     });
     all('live-row').forEach(row => {
-      const [label, ...figures] = [...row.querySelectorAll('[dir=auto]')].map(linesOf);
+      const [label, ...figures] = [...row.children].filter(it => it.textContent).map(linesOf);
       const edges = [Math.max(...label.map(it => it.right)), ...figures.map(([it]) => it.right)];
       if (figures.some((it, at) => it.length > 1 || it[0].left < edges[at] + 3)) {
         note(seen.faults, row.textContent);

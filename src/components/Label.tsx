@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 import type { TextProps } from 'react-native';
@@ -15,7 +16,7 @@ interface Props extends TextProps {
 const variants = StyleSheet.create(TYPE);
 
 /** All of the app's text. */
-export function Label({
+export const Label = memo(function LabelView({
   variant = 'body',
   color,
   muted = false,
@@ -31,7 +32,7 @@ export function Label({
       {...props}
     />
   );
-}
+});
 
 export function Heading(props: Props): ReactElement {
   return <Label role="heading" aria-level={2} variant="strong" {...props} />;

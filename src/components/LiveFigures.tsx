@@ -22,7 +22,6 @@ export function LiveFigures({ battle, isBrief, type }: Props): ReactElement {
   const theme = useTheme();
   const attacks = useOdds(battle);
   const [entered, second] = attacks;
-  const borderColor = second ? theme.line : theme.ground;
 
   function row({ id, kind, role, label, text }: Line): ReactElement | null {
     const size = kind === 'lead' || kind === 'net' ? kind : 'chance';
@@ -32,61 +31,55 @@ export function LiveFigures({ battle, isBrief, type }: Props): ReactElement {
     const figure = { ...words, variant: size === 'chance' ? 'strong' : 'figure' } as const;
     return isBrief && size === 'chance' ? null : (
       <View key={id} testID="live-row" style={styles.row}>
-        <Label
-          {...words}
-          variant={kind === 'lead' ? 'caption' : 'fine'}
-          style={[styles.label, type.label]}
-        >
+        <Label {...words} variant={kind === 'lead' ? 'caption' : 'fine'} style={type.label}>
           {first ? label : `${label}, at worst`}
         </Label>
         {first && (
-          <Label {...figure} testID={`live-${kind}`} style={[styles.end, type[`first-${size}`]]}>
+          <Label {...figure} testID={`live-${kind}`} style={type[`first-${size}`]}>
             {first.text}
           </Label>
         )}
-        <View style={[styles.second, type.column, { borderColor }]}>
-          {second && (
-            <Label
-              {...figure}
-              testID={`second-${kind}`}
-              style={[styles.end, excuse ? type.excuse : type[`second-${size}`]]}
-            >
-              {excuse ? EXCUSES[excuse] : text}
-            </Label>
-          )}
-        </View>
+        <Label
+          {...figure}
+          testID={`second-${kind}`}
+          style={excuse ? type.excuse : type[`second-${size}`]}
+        >
+          {second && (excuse ? EXCUSES[excuse] : text)}
+        </Label>
       </View>
     );
   }
 
   return (
-    <View accessible role="group" aria-label={attacks.map(sayAttack).join(' ')}>
+    <View
+      accessible
+      role="group"
+      aria-label={attacks.map(sayAttack).join(' ')}
+      style={styles.table}
+    >
       {attacks.map((it, index) => (
         <Announcement key={index} isQueued text={sayAttack(it)} />
       ))}
       <OddsBar figures={entered.lines} height={3} />
       <View testID="live-titles" style={styles.titles}>
-        <Label tight variant="caption" style={type.label}>
+        <Label tight variant="caption" style={type['first-title']}>
           {entered.title ?? '\u00a0'}
         </Label>
-        <Label
-          tight
-          variant="fine"
-          style={[styles.end, type.label, type.column, styles.secondTitle]}
-        >
+        <Label tight variant="fine" style={type['second-title']}>
           {second?.title}
         </Label>
       </View>
-      {(second ?? entered).lines.map(row)}
+      <View>
+        {(second ?? entered).lines.map(row)}
+        {second && <View style={[type.rule, { backgroundColor: theme.line }]} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  titles: { flexDirection: 'row', justifyContent: 'flex-end', columnGap: SPACE.xs },
-  secondTitle: { paddingLeft: SPACE.s },
+  // The bar lies over the footer's border.
+  table: { marginTop: -1 },
+  titles: { marginTop: 1, flexDirection: 'row', justifyContent: 'flex-end', columnGap: SPACE.xs },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.xs },
-  label: { flex: 1 },
-  second: { alignSelf: 'stretch', justifyContent: 'center', borderLeftWidth: 1 },
-  end: { flexShrink: 0, textAlign: 'right' },
 });

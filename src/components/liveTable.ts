@@ -3,6 +3,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { TextStyle } from 'react-native';
+import { SPACE } from '../helpers/theme';
 import { useTightRoom } from './Label';
 
 const HEIGHTS = { land: 71, sea: 126, brief: 57 };
@@ -10,9 +11,9 @@ const HEIGHTS = { land: 71, sea: 126, brief: 57 };
 const LEAST_WIDTH = 320;
 const ROOMY_WIDTH = 360;
 
-type Cell = 'lead' | 'net' | 'chance';
+type Cell = 'title' | 'lead' | 'net' | 'chance';
 export type TableStyles = Record<
-  'label' | 'message' | 'excuse' | 'column' | `${'first' | 'second'}-${Cell}`,
+  'label' | 'message' | 'excuse' | 'rule' | `${'first' | 'second'}-${Cell}`,
   TextStyle
 >;
 
@@ -24,19 +25,21 @@ function stylesOf(width: number, scale: number, systemScale: number): TableStyle
   const type = (size: number, line: number, room: number = 0): TextStyle => ({
     fontSize: (size * scale) / systemScale,
     lineHeight: (line * scale) / systemScale,
-    minWidth: room * scale,
+    ...(room > 0 && { minWidth: room * scale, flexShrink: 0, textAlign: 'right' }),
   });
   return StyleSheet.create({
-    label: type(11 + step, 12 + step),
+    label: { ...type(11 + step, 12 + step), flex: 1 },
     message: type(14, 18),
-    excuse: { ...type(10 + step, 10.5 + step), maxWidth: column * scale - 1 },
-    column: { minWidth: column * scale },
+    excuse: { ...type(10 + step, 10.5 + step, column), maxWidth: column * scale },
+    rule: { position: 'absolute', top: 0, bottom: 0, right: column * scale - 2, width: 1 },
+    'first-title': type(11 + step, 12 + step),
     'first-lead': type(20 + 2 * step, 21 + 3 * step, 94 + 10 * step),
     'first-net': type(16, 16 + step, 76),
     'first-chance': type(13, 13 + step, 60),
-    'second-lead': type(Math.min(15, column / 5), 16),
-    'second-net': type(13 + step, 15),
-    'second-chance': type(13, 13 + step),
+    'second-title': { ...type(11 + step, 12 + step, column), paddingLeft: SPACE.s },
+    'second-lead': type(Math.min(15, column / 5), 16, column),
+    'second-net': type(13 + step, 15, column),
+    'second-chance': type(13, 13 + step, column),
   });
 }
 

@@ -58,7 +58,13 @@ describe('opening', () => {
   });
 
   test.each(Object.keys(DEFAULT_SETTINGS))('settings that lack %s keep the rest', async field => {
-    const all = { activeEdition: 'classic', decimals: 2, errorReporting: true, onboarded: true };
+    const all = {
+      ...DEFAULT_SETTINGS,
+      activeEdition: 'classic',
+      decimals: 2,
+      errorReporting: true,
+      onboarded: true,
+    };
     const { store } = await start({ settings: JSON.stringify({ ...all, [field]: undefined }) });
     expect(valuesIn(store).settings).toEqual({ ...all, [field]: DEFAULT_SETTINGS[field] });
     expect(noticeIn(store)).toBeNull();
@@ -175,7 +181,7 @@ describe('a corrupt value', () => {
     ...Object.entries({ decimals: 3, errorReporting: 1, onboarded: 'no' }).map(([field, bad]) => [
       'settings',
       JSON.stringify({ ...parsed.settings, [field]: bad }),
-      { ...parsed.settings, [field]: DEFAULT_SETTINGS[field] },
+      { ...DEFAULT_SETTINGS, ...parsed.settings, [field]: DEFAULT_SETTINGS[field] },
     ]),
     ['settings', '[]', DEFAULT_SETTINGS],
     ['techs:classic', 'null', []],

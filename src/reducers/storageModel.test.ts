@@ -94,7 +94,7 @@ function modelOf(values) {
         name,
         name.startsWith('techs:')
           ? new Set(values[name].flatMap(tech => tech.techIds.map(id => `${tech.countryId} ${id}`)))
-          : { ...values[name] },
+          : { ...DEFAULT_SETTINGS, ...values[name] },
       ]),
   );
 }
@@ -151,7 +151,13 @@ test('no run of edits and storage faults loses anything, or leaves a change unsa
 
 test('a damaged setting takes no other with it', async () => {
   startPhoneClock();
-  const settings = { activeEdition: 'classic', decimals: 2, errorReporting: true, onboarded: true };
+  const settings = {
+    ...DEFAULT_SETTINGS,
+    activeEdition: 'classic',
+    decimals: 2,
+    errorReporting: true,
+    onboarded: true,
+  };
   const damage = fc.dictionary(
     fc.constantFrom(...Object.keys(settings)),
     fc.constantFrom(null, 'x', 7, []),

@@ -22,17 +22,13 @@ interface Props {
   result: Result;
 }
 
-export const ResultDetails = memo(function Details(props: Props): ReactElement {
+function Rest(props: Props): ReactElement {
   const { battle, result } = props;
   const decimals = useAppSelector(selectDecimals);
   const format = (chance: number): string =>
     chance > ACCURACY ? formatPercent(chance, decimals) : formatLeast(decimals);
-  // The survivors lie below the answer and take longest to draw, so they come a frame after it.
-  const showsSides = useDeferredValue(true, false);
   return (
     <>
-      <Headline battle={battle} result={result} />
-      <Verdicts battle={battle} result={result} />
       <WhatIfs battle={battle} />
       <View testID="other-figures" style={styles.figures}>
         <Figure label="Expected length" value={formatQuantity(result.expectedRounds, 'round')} />
@@ -48,10 +44,21 @@ export const ResultDetails = memo(function Details(props: Props): ReactElement {
           </View>
         )}
       </View>
-      {showsSides &&
-        ROLES.map(role => (
-          <SideResult key={role + battle.key} {...props} role={role} format={format} />
-        ))}
+      {ROLES.map(role => (
+        <SideResult key={role + battle.key} {...props} role={role} format={format} />
+      ))}
+    </>
+  );
+}
+
+export const ResultDetails = memo(function Details(props: Props): ReactElement {
+  // What lies below the answer takes longest to draw, so it comes a frame after it.
+  const showsRest = useDeferredValue(true, false);
+  return (
+    <>
+      <Headline {...props} />
+      <Verdicts {...props} />
+      {showsRest && <Rest {...props} />}
     </>
   );
 });

@@ -6,6 +6,7 @@ import { byRole } from '../../helpers/rules/roles';
 import { EDITIONS } from '../editions';
 import { solveBattle } from '../engine';
 import { decode, encode } from './formats';
+import { DEFAULT_SETTINGS } from './settings';
 import stored from '../../../test/fixtures/stored-format-1.json';
 import format2 from '../../../test/fixtures/stored-format-2.json';
 import format3 from '../../../test/fixtures/stored-format-3.json';
@@ -36,7 +37,10 @@ test.each([1, 2])('format %i opens with the aircraft fighting on', format => {
 });
 
 test.each(Object.entries(format3))('%s of format 3 opens whole, and is written so', (key, text) => {
-  expect(encode(key, decode(key, text).value)).toBe(text);
+  // A setting that is younger than the sample gets its default.
+  const whole =
+    key === 'settings' ? JSON.stringify({ ...DEFAULT_SETTINGS, ...JSON.parse(text) }) : text;
+  expect(encode(key, decode(key, text).value)).toBe(whole);
 });
 
 test('the one loss order becomes two, and a fleet at sea does not bombard', () => {
