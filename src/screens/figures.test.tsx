@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { entryFrom, inputOf } from '../../test/battleCase';
 import { memoryStorage } from '../../test/memoryStorage';
 import { pass } from '../../test/openApp';
+import { ordersOf } from '../../test/ordersOf';
 import { startPhoneClock } from '../../test/phoneClock';
 import { randomBattles } from '../../test/randomBattles';
 import { solveByTheBook } from '../../test/referenceSolver';
@@ -340,10 +341,6 @@ describe('in random battles', () => {
   });
 
   test('on land, no order or option of the attacker’s leaves the defender less than "at worst"', async () => {
-    const ordersOf = ids =>
-      ids.length < 2
-        ? [ids]
-        : ids.flatMap(id => ordersOf(ids.filter(it => it !== id)).map(rest => [id, ...rest]));
     const choices = [
       {},
       { mustTake: true },

@@ -22,7 +22,7 @@ interface Props {
   result: Result;
 }
 
-function Rest(props: Props): ReactElement {
+function BelowTheAnswer(props: Props): ReactElement {
   const { battle, result } = props;
   const decimals = useAppSelector(selectDecimals);
   const format = (chance: number): string =>
@@ -58,7 +58,7 @@ export const ResultDetails = memo(function Details(props: Props): ReactElement {
     <>
       <Headline {...props} />
       <Verdicts {...props} />
-      {showsRest && <Rest {...props} />}
+      {showsRest && <BelowTheAnswer {...props} />}
     </>
   );
 });

@@ -1,4 +1,5 @@
 import { battleFrom } from '../../../test/battleCase';
+import { ordersOf } from '../../../test/ordersOf';
 import { randomBattles } from '../../../test/randomBattles';
 import { solveBattle } from '../../services/engine';
 import { attacksOf } from '../battle/attacks';
@@ -13,12 +14,6 @@ const OPTIONS = [
 ];
 
 const solve = ({ setup, research }) => solveBattle(setup, research);
-
-function ordersOf(ids) {
-  return ids.length < 2
-    ? [ids]
-    : ids.flatMap(id => ordersOf(ids.filter(other => other !== id)).map(rest => [id, ...rest]));
-}
 
 // A cheap, weak new unit can break this: see "Adding an edition" in docs/engine.md.
 test('no round limit, option or order takes a territory more often than "Defender keeps it" allows', () => {

@@ -23,12 +23,12 @@ export function formatQuantity(amount: number, noun: string): string {
   return `${number} ${noun}${number === '1' ? '' : 's'}`;
 }
 
+const unbroken = (words: string): string => words.replace(/ /g, '\u00a0');
+
 /** " after 2 rounds", or nothing. A limit that is left from the last battle changes a lot. */
 export function formatLimit(battle: Battle): string {
   const limit = roundLimitOf(battle);
-  return limit === null
-    ? ''
-    : ` after\u00a0${formatQuantity(limit, 'round').replace(' ', '\u00a0')}`;
+  return limit === null ? '' : ` ${unbroken(`after ${formatQuantity(limit, 'round')}`)}`;
 }
 
 /** Lowers a name's first letter, unless it starts with an abbreviation. */
@@ -44,7 +44,7 @@ export function formatList(items: string[]): string {
 /** "2 infantry, 1 tank". No line breaks between a count and its unit. */
 export function formatForce(edition: Edition, units: UnitCounts): string {
   const parts = typesPresent(edition.unitTypes, units).map(({ id, name, pluralName }) =>
-    `${units[id]} ${inSentence(units[id] === 1 ? name : pluralName)}`.replace(/ /g, '\u00a0'),
+    unbroken(`${units[id]} ${inSentence(units[id] === 1 ? name : pluralName)}`),
   );
   return parts.join(', ') || 'No units';
 }
